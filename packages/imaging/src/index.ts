@@ -1,0 +1,2 @@
+export * from './provenance';
+export type * from './types';

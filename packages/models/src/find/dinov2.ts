@@ -1,0 +1,90 @@
+import { Graph, type Value } from '../onnx/graph';
+import { convolution, layerNorm } from '../onnx/layers';
+import { imageNetInput, pictureTensor, type Picture } from '../onnx/picture';
+import { openWeights } from '../onnx/safetensors';
+import { createSession, loadOnce } from '../onnx/session';
+import { transformerBlock, type BlockLayout } from '../onnx/transformer';
+import { manifest } from '../store/manifest';
+
+export const PATCH_SIDE = 14;
+
+const WIDTH = 384;
+const HEADS = 6;
+const BLOCKS = 12;
+const TRAINED_GRID = 37;
+
+const layout: BlockLayout = {
+  heads: HEADS,
+  attentionNorm: 'norm1',
+  projections: [
+    'attention.attention.query',
+    'attention.attention.key',
+    'attention.attention.value',
+  ],
+  attentionOut: 'attention.output.dense',
+  mlpNorm: 'norm2',
+  mlp: ['mlp.fc1', 'mlp.fc2'],
+  gelu: 'none',
+  gains: ['layer_scale1.lambda1', 'layer_scale2.lambda1'],
+};
+
+/** What DINOv2 sees in each patch of a picture, row by row. */
+export interface PatchFeatures {
+  columns: number;
+  rows: number;
+  depth: number;
+  features: Float32Array;
+  /** How much the summary of the whole picture draws on each patch. */
+  attention: Float32Array;
+}
+
+function embed(graph: Graph): Value {
+  const patches = convolution(
+    graph,
+    imageNetInput(graph, 'height', 'width'),
+    'embeddings.patch_embeddings.projection',
+    PATCH_SIDE,
+  );
+  const positions = graph.weight('embeddings.position_embeddings');
+  const trained = graph.reshape(graph.slice(positions, 1, 1), [1, TRAINED_GRID, -1, WIDTH]);
+  const resized = graph.op(
+    'Resize',
+    [graph.transpose(trained, [0, 3, 1, 2]), '', '', graph.op('Shape', [patches])],
+    { mode: 'cubic' },
+  );
+  const tokens = graph.reshape(graph.add(patches, resized), [1, WIDTH, -1]);
+  const summary = graph.add(graph.weight('embeddings.cls_token'), graph.slice(positions, 1, 0, 1));
+  return graph.concat([summary, graph.transpose(tokens, [0, 2, 1])], 1);
+}
+
+function summaryAttention(graph: Graph, query: Value, key: Value): Value {
+  const headWidth = WIDTH / HEADS;
+  const summary = graph.reshape(graph.slice(query, 1, 0, 1), [HEADS, 1, headWidth]);
+  const keys = graph.transpose(graph.reshape(key, [-1, HEADS, headWidth]), [1, 2, 0]);
+  const scores = graph.mul(graph.matMul(summary, keys), graph.floats(headWidth ** -0.5));
+  const mean = graph.op('ReduceMean', [graph.op('Softmax', [scores]), graph.ints([0])]);
+  return graph.slice(mean, 2, 1);
+}
+
+const session = loadOnce(async () => {
+  const graph = new Graph(await openWeights(manifest.find));
+  let block = { output: embed(graph), query: '', key: '' };
+  for (let index = 0; index < BLOCKS; index++) {
+    block = transformerBlock(graph, block.output, `encoder.layer.${index}.`, layout);
+  }
+  graph.output('features', graph.slice(layerNorm(graph, block.output, 'layernorm'), 1, 1));
+  graph.output('attention', summaryAttention(graph, block.query, block.key));
+  return createSession(graph);
+});
+
+/** Both sides of the picture must be multiples of `PATCH_SIDE`. */
+export async function describePatches(picture: Picture): Promise<PatchFeatures> {
+  const { features, attention } = await (await session()).run({ picture: pictureTensor(picture) });
+  return {
+    columns: picture.width / PATCH_SIDE,
+    rows: picture.height / PATCH_SIDE,
+    depth: WIDTH,
+    features: features.data as Float32Array,
+    attention: attention.data as Float32Array,
+  };
+}

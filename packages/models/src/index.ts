@@ -1,0 +1,3 @@
+export { describePatches, PATCH_SIDE, type PatchFeatures } from './find/dinov2';
+export type { Picture } from './onnx/picture';
+export { fetchModels, type FetchProgress } from './store/fetch-models';

@@ -9,3 +9,7 @@ export * from './text';
 export * from './backdrops';
 export * from './mood';
 export * from './studio-layout';
+export * from './channels';
+export * from './copy-voice';
+export * from './kinds';
+export * from './copy-prompts';

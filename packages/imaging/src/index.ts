@@ -1,2 +1,3 @@
 export * from './provenance';
 export type * from './types';
+export { chooseStance } from './stance/choose-stance';

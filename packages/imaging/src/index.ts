@@ -1,3 +1,4 @@
 export * from './provenance';
 export type * from './types';
 export { chooseStance } from './stance/choose-stance';
+export * from './film';

@@ -1,0 +1,38 @@
+import { type AspectRatio, filmSizes, type MotionStyle } from '#contract';
+
+import type { Provenance } from '../provenance';
+import { cameraMoves } from './camera';
+import { type Film, makeFilm } from './film';
+import { type FilmSource, flatten, layerSizeFor, layersOf } from './layers';
+import { toVideoPicture } from './planes';
+import { shoot } from './shoot';
+
+/** Any nearer, and an arc would carry the ground past the picture's edge. */
+const MAX_NEARNESS = 1.4;
+/** A table's edge is a step in depth; spread over this share of the height, it does not tear. */
+const DEPTH_BLEND = 0.015;
+
+function blended(nearness: Float32Array): Float32Array {
+  const reach = Math.round(nearness.length * DEPTH_BLEND);
+  return nearness.map((_, row) => {
+    const around = nearness.subarray(Math.max(0, row - reach), row + reach + 1);
+    return around.reduce((sum, value) => sum + Math.min(value, MAX_NEARNESS), 0) / around.length;
+  });
+}
+
+export async function renderProVideo(request: {
+  source: FilmSource;
+  aspectRatio: AspectRatio;
+  motion: MotionStyle;
+  provenance: Provenance;
+}): Promise<Film> {
+  const { source, aspectRatio, motion, provenance } = request;
+  const layers = await layersOf(source, layerSizeFor(aspectRatio));
+  const [backdrop, subject] = [toVideoPicture(layers.backdrop), toVideoPicture(layers.subject)];
+  const nearness = blended(layers.nearness);
+  return makeFilm(filmSizes[aspectRatio], await flatten(layers), provenance, (frame, progress) => {
+    const camera = cameraMoves[motion](progress);
+    shoot(backdrop, frame, camera, nearness);
+    shoot(subject, frame, camera);
+  });
+}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Brand } from './brand';
 import { placementSchema } from './frames';
+import { wishesOf } from './mood';
 import { categorySchema } from './product';
 
 export const poseLimits = { min: 2, max: 6 };
@@ -17,7 +18,12 @@ export const modelLooks = [
     swatch: '#b9825f',
   },
   { id: 'bold', name: 'Bold', note: 'Natural curls, ivory knit, rust skirt', swatch: '#6b4029' },
-  { id: 'fresh', name: 'Fresh', note: 'Copper bob, green knit, navy skirt', swatch: '#e6b99f' },
+  {
+    id: 'fresh',
+    name: 'Fresh',
+    note: 'Copper ponytail, green knit, navy skirt',
+    swatch: '#e6b99f',
+  },
 ] as const;
 export type ModelLook = (typeof modelLooks)[number]['id'];
 
@@ -88,8 +94,8 @@ export function castFor(params: Partial<Cast> & { seed: number }): Cast {
 }
 
 /** The scene that the brand's visual notes mention most, if they mention any. */
-export function suggestScene(brand: Pick<Brand, 'visualNotes'>): CampaignSceneId | undefined {
-  const notes = brand.visualNotes.toLowerCase().split(/[^a-z]+/);
+export function suggestScene(brand: Brand | null | undefined): CampaignSceneId | undefined {
+  const notes = brand ? wishesOf(brand) : [];
   const mentions = campaignScenes.map(({ words }) => words.filter((w) => notes.includes(w)).length);
   const most = Math.max(...mentions);
   return most > 0 ? campaignScenes[mentions.indexOf(most)]?.id : undefined;

@@ -1,5 +1,6 @@
 export * from './brand';
 export * from './campaign';
+export * from './campaign-fit';
 export * from './copy';
 export * from './credits';
 export * from './frames';

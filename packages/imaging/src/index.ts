@@ -2,3 +2,4 @@ export * from './provenance';
 export type * from './types';
 export { chooseStance } from './stance/choose-stance';
 export * from './film';
+export { takeIn, thumbnail } from './intake/take-in';

@@ -14,3 +14,4 @@ export * from './channels';
 export * from './copy-voice';
 export * from './kinds';
 export * from './copy-prompts';
+export * from './api';

@@ -1,0 +1,1 @@
+export { MenuNavigator as default } from '@/components/layout/menu-navigator';

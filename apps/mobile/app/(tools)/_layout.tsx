@@ -1,0 +1,1 @@
+export { ToolNavigator as default } from '@/components/layout/tool-navigator';

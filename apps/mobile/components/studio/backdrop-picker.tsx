@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import {
+  backdrops,
+  findBackdrop,
+  WHITE_BACKDROP,
+  type BackdropChoice,
+  type BackdropGroup,
+  type CameraAngle,
+  type Mood,
+} from '#contract';
+
+import { OptionCard } from '@/components/ui/option-card';
+import { Section } from '@/components/ui/section';
+import { Segmented } from '@/components/ui/segmented';
+import { Swatch } from '@/components/ui/swatch';
+import { Text } from '@/components/ui/text';
+import { space } from '@/theme';
+
+import { PlateImage } from './plate-image';
+
+interface BackdropPickerProps {
+  choice: BackdropChoice;
+  brandColours: string[];
+  angle: CameraAngle;
+  mood: Mood;
+  onChange: (choice: BackdropChoice) => void;
+}
+
+const groups = [
+  { value: 'colour', label: 'Colour' },
+  { value: 'concept', label: 'Concept' },
+  { value: 'location', label: 'Location' },
+] as const;
+
+const inGroup = (group: BackdropGroup) => backdrops.filter((backdrop) => backdrop.group === group);
+
+export function BackdropPicker(props: BackdropPickerProps) {
+  const { choice, angle, mood, onChange } = props;
+  const chosen = findBackdrop(choice);
+  // Browsing another group changes nothing, and a new choice from elsewhere brings its own group.
+  const [browsing, setBrowsing] = useState<{ group: BackdropGroup; from: string }>();
+  const group = browsing?.from === chosen.id ? browsing.group : chosen.group;
+  const choose = (next: BackdropChoice) => {
+    setBrowsing(undefined);
+    onChange({ colour: undefined, ...next });
+  };
+
+  const name = chosen.id === WHITE_BACKDROP ? `${chosen.name}, for marketplaces` : chosen.name;
+  return (
+    <Section
+      title="Backdrop"
+      action={
+        <Text variant="small" colour="body">
+          {name}
+        </Text>
+      }
+    >
+      <Segmented
+        label="Backdrop type"
+        options={groups}
+        value={group}
+        onChange={(next) => setBrowsing({ group: next, from: chosen.id })}
+      />
+      {group === 'colour' ? (
+        <Swatches {...props} onChange={choose} />
+      ) : (
+        <ScrollView
+          key={group}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.shelf}
+        >
+          <View role="radiogroup" aria-label="Backdrop" style={styles.cards}>
+            {inGroup(group).map(({ id, name: label }) => (
+              <View key={id} style={styles.card}>
+                <OptionCard
+                  label={label}
+                  pictureRatio={1.15}
+                  selected={id === chosen.id}
+                  onPress={() => choose({ backdrop: id })}
+                >
+                  <PlateImage
+                    plate={{ backdrop: id, angle, mood }}
+                    style={StyleSheet.absoluteFill}
+                  />
+                </OptionCard>
+              </View>
+            ))}
+          </View>
+        </ScrollView>
+      )}
+    </Section>
+  );
+}
+
+function Swatches({ choice, brandColours, onChange }: BackdropPickerProps) {
+  const chosen = findBackdrop(choice);
+  return (
+    <View role="radiogroup" aria-label="Surface colour" style={styles.swatches}>
+      {inGroup('colour').map(({ id, name, swatch }) => (
+        <Swatch
+          key={id}
+          colour={swatch}
+          label={name}
+          selected={id === chosen.id}
+          onPress={() => onChange({ backdrop: id })}
+        />
+      ))}
+      {[...new Set(brandColours)].map((colour) => (
+        <Swatch
+          key={colour}
+          colour={colour}
+          label={`Brand colour ${colour}`}
+          selected={colour === choice.colour}
+          onPress={() => onChange({ backdrop: WHITE_BACKDROP, colour })}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, rowGap: space.xs },
+  shelf: { marginHorizontal: -space.gutter },
+  cards: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gutter },
+  card: { width: 100 },
+});

@@ -1,0 +1,169 @@
+import { router } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
+import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Square from 'lucide-react-native/icons/square';
+import { useState } from 'react';
+
+import {
+  costs,
+  findBackdrop,
+  layoutStudio,
+  moodFor,
+  WHITE_BACKDROP,
+  type Asset,
+  type ProjectDetail,
+  type ReadyProduct,
+  type StudioLook,
+} from '#contract';
+
+import { DoubtNotice } from '@/components/cutout/doubt-notice';
+import { CostFooter } from '@/components/layout/cost-footer';
+import { Screen } from '@/components/layout/screen';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
+import { Segmented } from '@/components/ui/segmented';
+import { useAccount } from '@/hooks/use-account';
+import { useBrand } from '@/hooks/use-brand';
+import { useStartJob } from '@/hooks/use-jobs';
+import { projectPath } from '@/utils/navigation';
+
+import { BackdropPicker } from './backdrop-picker';
+import { LivePreview } from './live-preview';
+import { carriedOver, describeLook, looksAlike, openingLook } from './look';
+import { PlacementControls } from './placement-controls';
+import { ReferencePicker } from './reference-picker';
+
+const ratios = [
+  { value: '1:1', label: '1:1', icon: Square },
+  { value: '4:5', label: '4:5', icon: RectangleVertical },
+  { value: '9:16', label: '9:16', icon: Smartphone },
+  { value: '16:9', label: '16:9', icon: RectangleHorizontal },
+] as const;
+
+const angles = [
+  { value: 'eyeLevel', label: 'Eye level' },
+  { value: 'above', label: 'From above' },
+  { value: 'flatLay', label: 'Flat lay' },
+] as const;
+
+const SOFT_WARNING =
+  'The product has few pixels for this size and may look soft. Make it smaller, or use a closer photo.';
+
+export const studioTitle = { title: 'Studio', script: 'setup' };
+
+export function StudioSetup({
+  project,
+  product,
+}: {
+  project: ProjectDetail;
+  product: ReadyProduct;
+}) {
+  const brand = useBrand().data;
+  const lastLook = useAccount().data?.lastLook;
+  const [chosen, setChosen] = useState<Partial<StudioLook>>();
+  const [reference, setReference] = useState<Asset>();
+  const [offerUsed, setOfferUsed] = useState(false);
+  const start = useStartJob();
+
+  const look = { ...openingLook(brand), ...chosen };
+  const choose = (change: Partial<StudioLook>) => setChosen((old) => ({ ...old, ...change }));
+  const params = { ...look, referenceAssetId: reference?.id };
+  const { shape, stance } = product;
+  const layout = layoutStudio(shape, stance, look);
+  const mood = moodFor({ brand, reference: reference?.mood, shape, stance });
+  const offer = !offerUsed && lastLook && !looksAlike(lastLook, openingLook(brand)) && lastLook;
+
+  const generate = () => {
+    setOfferUsed(true);
+    start.mutate({
+      tool: 'studio',
+      projectId: project.id,
+      inputAssetIds: [project.sourceAssetId],
+      params,
+      cost: costs.studio,
+    });
+  };
+  const takeOffer = (offered: StudioLook) => {
+    setOfferUsed(true);
+    choose(carriedOver(offered));
+  };
+
+  return (
+    <Screen
+      {...studioTitle}
+      right={
+        <IconButton
+          icon={Scissors}
+          label="Fix cut-out"
+          onPress={() => router.push(projectPath(project.id, 'fix'))}
+        />
+      }
+      pinned={
+        <LivePreview
+          product={product}
+          params={params}
+          layout={layout}
+          mood={mood}
+          onPlace={(placement) => choose({ placement })}
+        />
+      }
+      footer={
+        <CostFooter
+          cost={costs.studio}
+          note={layout.tooFewPixels ? SOFT_WARNING : undefined}
+          busy={start.isPending}
+          error={start.failure}
+          onPress={generate}
+        />
+      }
+    >
+      <DoubtNotice projectId={project.id} product={product} />
+      {offer && (
+        <Notice
+          icon={History}
+          message={`Your last look: ${describeLook(offer)}`}
+          action={{ label: 'Use it', onPress: () => takeOffer(offer) }}
+        />
+      )}
+      <Segmented
+        label="Aspect ratio"
+        options={ratios}
+        value={look.aspectRatio}
+        onChange={(aspectRatio) => choose({ aspectRatio })}
+      />
+      <BackdropPicker
+        choice={look}
+        brandColours={brand?.colours ?? []}
+        angle={layout.angle}
+        mood={mood}
+        onChange={choose}
+      />
+      <Section
+        title="Camera angle"
+        hint="Chosen from your photo. Change it if the product seems to float."
+      >
+        <Segmented
+          label="Camera angle"
+          options={angles}
+          value={layout.angle}
+          onChange={(angle) => choose({ angle })}
+        />
+      </Section>
+      <PlacementControls
+        placement={look.placement}
+        canTurn={shape.cutEdges.length === 0}
+        onChange={(placement) => choose({ placement })}
+      />
+      <ReferencePicker
+        project={project}
+        reference={reference}
+        onPureWhite={findBackdrop(look).id === WHITE_BACKDROP}
+        onChange={setReference}
+      />
+    </Screen>
+  );
+}

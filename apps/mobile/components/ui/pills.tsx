@@ -1,0 +1,95 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colours, radii, space } from '@/theme';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface PillProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  disabled?: boolean;
+  icon?: LucideIcon;
+  role?: 'radio' | 'checkbox' | 'button';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Pill({ icon: Icon, style, ...pill }: PillProps) {
+  return (
+    <Touchable {...pill} style={[styles.pill, pill.selected && styles.selected, style]}>
+      {Icon && <Icon size={16} color={pill.selected ? colours.accent : colours.label} />}
+      <Text variant="label" colour={pill.selected ? 'title' : 'label'} style={styles.label}>
+        {pill.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function PillRow({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+}
+
+export interface ChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Choice<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function PillGroup<Value extends string | number>(
+  props: ChoiceProps<Value> & { scroll?: boolean },
+) {
+  const { label, options, value, onChange, scroll } = props;
+  const pills = (
+    <View role="radiogroup" aria-label={label} style={[styles.row, scroll && styles.oneLine]}>
+      {options.map((option) => (
+        <Pill
+          key={option.value}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!scroll) return pills;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.toTheEdges}>
+      {pills}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: 44,
+    minWidth: 52,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.card,
+  },
+  selected: { borderColor: colours.selection, backgroundColor: colours.selectionTint },
+  label: { flexShrink: 1, fontSize: 14 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  oneLine: { flexWrap: 'nowrap', paddingHorizontal: space.gutter },
+  toTheEdges: { flexGrow: 0, marginHorizontal: -space.gutter },
+});

@@ -1,0 +1,38 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useRef, useState } from 'react';
+
+import { Dialog } from '@/components/ui/dialog';
+
+/** Asks before unsaved work is left behind. Call `allowLeaving` once it is saved. */
+export function useLeaveGuard(dirty: boolean) {
+  const navigation = useNavigation();
+  const [heldBack, setHeldBack] = useState<NavigationAction>();
+  const allowed = useRef(false);
+
+  usePreventRemove(dirty, ({ data }) =>
+    allowed.current ? navigation.dispatch(data.action) : setHeldBack(data.action),
+  );
+
+  const discard = () => {
+    setHeldBack(undefined);
+    if (heldBack) navigation.dispatch(heldBack);
+  };
+  const dialog = (
+    <Dialog
+      visible={heldBack !== undefined}
+      tone="warning"
+      icon={TriangleAlert}
+      title="Discard your changes?"
+      message="They have not been saved."
+      confirm={{ label: 'Discard', onPress: discard }}
+      cancelLabel="Keep editing"
+      onClose={() => setHeldBack(undefined)}
+    />
+  );
+  const allowLeaving = () => {
+    allowed.current = true;
+  };
+  return { dialog, allowLeaving };
+}

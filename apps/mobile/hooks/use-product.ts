@@ -1,0 +1,25 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import type { ProductState, ReadyProduct } from '#contract';
+
+import { getProduct } from '@/api/cutouts';
+import { queryClient } from '@/api/query-client';
+
+import { pollAgain } from './polling';
+
+export const productKey = (assetId: string | undefined) => ['product', assetId];
+
+/** The cut-out and reading of a photo, followed until they are made. */
+export function useProduct(assetId: string | undefined) {
+  const queryKey = productKey(assetId);
+  const isPending = () => queryClient.getQueryData<ProductState>(queryKey)?.state === 'pending';
+  return useQuery({
+    queryKey,
+    queryFn: assetId ? () => getProduct(assetId, isPending() ? 'pending' : undefined) : skipToken,
+    refetchInterval: ({ state }) => state.data?.state === 'pending' && pollAgain(state.error),
+  });
+}
+
+export function rememberProduct(assetId: string, product: ReadyProduct): void {
+  queryClient.setQueryData(productKey(assetId), product);
+}

@@ -1,0 +1,11 @@
+const path = require('node:path');
+
+const lucideIcons = path.dirname(require.resolve('lucide-react-native/icons/check'));
+
+module.exports = {
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/native-modules.ts'],
+  moduleNameMapper: { '^lucide-react-native/icons/(.*)$': `${lucideIcons}/$1.js` },
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  // The first render in a file compiles much of React Native.
+  testTimeout: 60_000,
+};

@@ -1,9 +1,9 @@
 import type { Size } from '#contract';
 
+import { openRaster, readRaster } from '../pixels/raster';
 import { encodeStill, type Provenance } from '../provenance';
 import type { Raster } from '../types';
 import { type DrawFrame, encodeFilm } from './encode';
-import { fromRaster, toRaster } from './layers';
 
 export interface Film extends Size {
   mp4: Buffer;
@@ -17,6 +17,6 @@ export async function makeFilm(
   provenance: Provenance,
   draw: DrawFrame,
 ): Promise<Film> {
-  const poster = await encodeStill(await toRaster(fromRaster(picture).resize(size)), provenance);
+  const poster = await encodeStill(await readRaster(openRaster(picture).resize(size)), provenance);
   return { ...size, poster: poster.jpeg, mp4: await encodeFilm(size, draw, provenance) };
 }

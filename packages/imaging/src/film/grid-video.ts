@@ -2,19 +2,12 @@ import sharp from 'sharp';
 
 import { filmSizes } from '#contract';
 
+import { openRaster, readRaster } from '../pixels/raster';
 import type { Provenance } from '../provenance';
 import type { Raster } from '../types';
 import { type Camera, easeInOut, mix, stillCamera } from './camera';
 import { type Film, makeFilm } from './film';
-import {
-  type FilmSource,
-  flatten,
-  fromRaster,
-  layerSizeFor,
-  layersOf,
-  overlayOf,
-  toRaster,
-} from './layers';
+import { type FilmSource, flatten, layerSizeFor, layersOf, overlayOf } from './layers';
 import { toVideoPicture } from './planes';
 import { shoot } from './shoot';
 
@@ -63,7 +56,7 @@ async function mosaicOf(sources: FilmSource[]): Promise<Raster> {
   }
   const size = { width: 2 * width + GUTTER, height: 2 * height + GUTTER };
   const ground = sharp({ create: { ...size, channels: 3, background: 'white' } });
-  return toRaster(ground.composite(tiles).removeAlpha());
+  return readRaster(ground.composite(tiles).removeAlpha());
 }
 
 export async function renderGridVideo(request: {
@@ -71,7 +64,7 @@ export async function renderGridVideo(request: {
   provenance: Provenance;
 }): Promise<Film> {
   const mosaic = await mosaicOf(request.sources);
-  const small = await toRaster(fromRaster(mosaic).resize(mosaic.width / 2));
+  const small = await readRaster(openRaster(mosaic).resize(mosaic.width / 2));
   const [close, far] = [toVideoPicture(mosaic), toVideoPicture(small)];
   return makeFilm(filmSizes['9:16'], small, request.provenance, (frame, progress) => {
     const camera = tourCamera(progress);

@@ -1,7 +1,8 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
 
 import { type AspectRatio, filmSizes, type Size } from '#contract';
 
+import { openRaster, readRaster } from '../pixels/raster';
 import type { Layers, Raster } from '../types';
 
 /** One of our own pictures in its layers, or any other image file. */
@@ -19,14 +20,6 @@ export function layerSizeFor(aspectRatio: AspectRatio): Size {
   return { width: Math.round(width * OVERSAMPLING), height: Math.round(height * OVERSAMPLING) };
 }
 
-export const fromRaster = ({ data, width, height, channels }: Raster): Sharp =>
-  sharp(data, { raw: { width, height, channels } });
-
-export async function toRaster(image: Sharp): Promise<Raster> {
-  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
-  return { data, width: info.width, height: info.height, channels: info.channels === 4 ? 4 : 3 };
-}
-
 export async function layersOf(source: FilmSource, size: Size): Promise<Layers> {
   if (!(source instanceof Uint8Array)) return source;
   const { width, height } = await sharp(source).metadata();
@@ -37,19 +30,19 @@ export async function layersOf(source: FilmSource, size: Size): Promise<Layers> 
     data: new Uint8Array(size.width * size.height * 4),
   };
   if (Math.max(stretch, 1 / stretch) < TOLERATED_CROP) {
-    const backdrop = await toRaster(sharp(source).resize(size));
+    const backdrop = await readRaster(sharp(source).resize(size));
     return { backdrop, subject: clear, nearness: Float32Array.of(1) };
   }
   const small = { width: Math.round(size.width / 8), height: Math.round(size.height / 8) };
-  const blurred = await toRaster(sharp(source).resize(small).blur(12).linear(0.85));
-  const inset = await toRaster(
+  const blurred = await readRaster(sharp(source).resize(small).blur(12).linear(0.85));
+  const inset = await readRaster(
     sharp(source).resize(Math.round(size.width * INSET), Math.round(size.height * INSET), {
       fit: 'inside',
     }),
   );
   return {
-    backdrop: await toRaster(fromRaster(blurred).resize(size)),
-    subject: await toRaster(fromRaster(clear).composite([overlayOf(inset)])),
+    backdrop: await readRaster(openRaster(blurred).resize(size)),
+    subject: await readRaster(openRaster(clear).composite([overlayOf(inset)])),
     nearness: Float32Array.of(BLURRED_GROUND_NEARNESS),
   };
 }
@@ -60,8 +53,8 @@ export function overlayOf({ data, width, height, channels }: Raster) {
 }
 
 export function flatten({ backdrop, subject }: Layers): Promise<Raster> {
-  return toRaster(
-    fromRaster(backdrop)
+  return readRaster(
+    openRaster(backdrop)
       .composite([overlayOf(subject)])
       .removeAlpha(),
   );

@@ -3,3 +3,4 @@ export type * from './types';
 export { chooseStance } from './stance/choose-stance';
 export * from './film';
 export { takeIn, thumbnail } from './intake/take-in';
+export { cutOut, cutOutFile } from './cutout/cut-out';

@@ -34,12 +34,18 @@ async function checkedHeader(bytes: Buffer): Promise<Metadata> {
   return header;
 }
 
-const probe = (picture: Sharp) =>
-  picture.resize(PROBE_SIDE, PROBE_SIDE, { fit: 'fill' }).raw().toBuffer();
+/** Taking one column decodes every row, without holding the picture in memory. */
+function decodesCleanly(jpeg: Buffer, height: number): Promise<boolean> {
+  const column = sharp(jpeg).extract({ left: 0, top: 0, width: 1, height });
+  return column
+    .raw()
+    .toBuffer()
+    .then(Boolean, () => false);
+}
 
 async function ownTransparency(picture: Sharp): Promise<Buffer | null> {
   const alpha = await picture.extractChannel('alpha').png({ compressionLevel: 3 }).toBuffer();
-  const small = await probe(sharp(alpha));
+  const small = await sharp(alpha).resize(PROBE_SIDE, PROBE_SIDE, { fit: 'fill' }).raw().toBuffer();
   const clear = small.filter((value) => value < 128).length;
   return clear >= small.length * MIN_TRANSPARENT_SHARE ? alpha : null;
 }
@@ -58,8 +64,7 @@ async function saveAnew(bytes: Buffer, hasAlpha: boolean, failOn: 'warning' | 'e
 
 async function convert(bytes: Buffer, header: Metadata): Promise<StoredPhoto> {
   const bare = bareJpeg(bytes, header);
-  // Decoding it small is the quickest proof that all of it is there.
-  if (bare && (await probe(sharp(bare)).catch(() => null))) {
+  if (bare && (await decodesCleanly(bare, header.height))) {
     return { jpeg: bare, alpha: null, width: header.width, height: header.height };
   }
 

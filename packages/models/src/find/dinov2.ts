@@ -1,5 +1,5 @@
 import { Graph, type Value } from '../onnx/graph';
-import { convolution, layerNorm } from '../onnx/layers';
+import { convolution, layerNorm, linear, linearInt8 } from '../onnx/layers';
 import { imageNetInput, pictureTensor, type Picture } from '../onnx/picture';
 import { openWeights } from '../onnx/safetensors';
 import { createSession, loadOnce } from '../onnx/session';
@@ -26,6 +26,7 @@ const layout: BlockLayout = {
   mlp: ['mlp.fc1', 'mlp.fc2'],
   gelu: 'none',
   gains: ['layer_scale1.lambda1', 'layer_scale2.lambda1'],
+  dense: process.env.DQ ? linearInt8 : linear,
 };
 
 /** What DINOv2 sees in each patch of a picture, row by row. */
@@ -33,7 +34,10 @@ export interface PatchFeatures {
   columns: number;
   rows: number;
   depth: number;
+  /** Of length 1, after the picture's mean has been taken from each. */
   features: Float32Array;
+  /** The cosine between the features of each pair of patches. */
+  likeness: Float32Array;
   /** How much the summary of the whole picture draws on each patch. */
   attention: Float32Array;
 }
@@ -72,19 +76,26 @@ const session = loadOnce(async () => {
   for (let index = 0; index < BLOCKS; index++) {
     block = transformerBlock(graph, block.output, `encoder.layer.${index}.`, layout);
   }
-  graph.output('features', graph.slice(layerNorm(graph, block.output, 'layernorm'), 1, 1));
+  const patches = graph.slice(layerNorm(graph, block.output, 'layernorm'), 1, 1);
+  const mean = graph.op('ReduceMean', [patches, graph.ints([1])]);
+  const features = graph.op('LpNormalization', [graph.op('Sub', [patches, mean])]);
+  graph.output('features', features);
+  graph.output('likeness', graph.matMul(features, graph.transpose(features, [0, 2, 1])));
   graph.output('attention', summaryAttention(graph, block.query, block.key));
   return createSession(graph);
 });
 
 /** Both sides of the picture must be multiples of `PATCH_SIDE`. */
 export async function describePatches(picture: Picture): Promise<PatchFeatures> {
-  const { features, attention } = await (await session()).run({ picture: pictureTensor(picture) });
+  const { features, likeness, attention } = await (
+    await session()
+  ).run({ picture: pictureTensor(picture) });
   return {
     columns: picture.width / PATCH_SIDE,
     rows: picture.height / PATCH_SIDE,
     depth: WIDTH,
     features: features.data as Float32Array,
+    likeness: likeness.data as Float32Array,
     attention: attention.data as Float32Array,
   };
 }

@@ -1,0 +1,124 @@
+import type { Graph, Value } from '../onnx/graph';
+import { attention, convolution, layerNorm, linear, linearInt8 } from '../onnx/layers';
+import { imageNetInput } from '../onnx/picture';
+import { mlpBranch } from '../onnx/transformer';
+
+const BACKBONE = 'vision_encoder.backbone.';
+const STAGES = [
+  { blocks: 1, width: 96, window: 8 },
+  { blocks: 2, width: 192, window: 4 },
+  { blocks: process.env.SM ? 11 : 7, width: 384, window: 14 },
+  { blocks: 2, width: 768, window: 7 },
+];
+const GLOBAL_BLOCKS = process.env.SM ? [7, 10, 13] : [5, 7, 9];
+const HEAD_WIDTH = 96;
+const POSITION_GRID = 7;
+
+interface Block {
+  prefix: string;
+  inWidth: number;
+  width: number;
+  /** The side of the squares within which tokens attend, or 0 for the whole picture. */
+  window: number;
+  int8: boolean;
+}
+
+const sizeAlong = (graph: Graph, x: Value, axis: number) =>
+  graph.op('Shape', [x], { start: axis, end: axis + 1 });
+
+/** Cubic resizing as a `[size, 7]` matrix, which is far quicker than resizing every channel. */
+function cubicWeights(graph: Graph, size: Value): Value {
+  const identity = Array.from({ length: POSITION_GRID ** 2 }, (_, at) =>
+    Number(at % (POSITION_GRID + 1) === 0),
+  );
+  const square = graph.reshape(graph.floats(identity), [POSITION_GRID, -1]);
+  const sizes = graph.concat([size, graph.ints([POSITION_GRID])], 0);
+  return graph.op('Resize', [square, '', '', sizes], { mode: 'cubic' });
+}
+
+function embed(graph: Graph): Value {
+  const picture = imageNetInput(graph, 'height', 'width');
+  const patches = convolution(graph, picture, `${BACKBONE}patch_embed.projection`, 4, 3);
+  const channelsLast = (x: Value) =>
+    graph.op('Squeeze', [graph.transpose(x, [0, 2, 3, 1]), graph.ints([0])]);
+  const tokens = channelsLast(patches);
+  const shape = graph.op('Shape', [tokens]);
+
+  const [down, across] = [0, 1].map((axis) => cubicWeights(graph, sizeAlong(graph, tokens, axis)));
+  const widened = graph.matMul(across, channelsLast(graph.weight(`${BACKBONE}pos_embed`)));
+  const spread = graph.matMul(down, graph.reshape(widened, [POSITION_GRID, -1]));
+
+  const tile = channelsLast(graph.weight(`${BACKBONE}pos_embed_window`));
+  const tiled = graph.op('Tile', [tile, graph.op('Div', [shape, graph.op('Shape', [tile])])]);
+  return graph.add(graph.add(tokens, graph.op('Reshape', [spread, shape])), tiled);
+}
+
+/** The larger value of each 2 x 2 tokens, in rows of `columns` tokens. Gives `[-1, width]`. */
+function pool(graph: Graph, x: Value, columns: number, width: number): Value {
+  const quads = graph.reshape(x, [-1, 2, columns / 2, 2 * width]);
+  const larger = (pair: Value, axis: number) =>
+    graph.op('Max', graph.opWithOutputs(2, 'Split', [pair], { axis, num_outputs: 2 }));
+  return larger(larger(quads, 1), 3);
+}
+
+/** Takes and gives `[rows, columns, width]`. A block that widens also halves both sides. */
+function block(graph: Graph, x: Value, { prefix, inWidth, width, window, int8 }: Block): Value {
+  const dense = int8 ? linearInt8 : linear;
+  const shrinks = inWidth !== width;
+  const outWindow = shrinks ? window / 2 : window;
+  const shrink = (tokens: Value) =>
+    graph.reshape(pool(graph, tokens, window, width), [-1, outWindow ** 2, width]);
+
+  const strips = window ? graph.reshape(x, [0, -1, window, inWidth]) : x;
+  const windows = window
+    ? graph.reshape(graph.transpose(strips, [1, 0, 2, 3]), [-1, window ** 2, inWidth])
+    : graph.reshape(x, [1, -1, inWidth]);
+
+  const normed = layerNorm(graph, windows, `${prefix}layer_norm1`);
+  const projected = dense(graph, normed, `${prefix}attn.qkv`);
+  const [query, key, value] = graph.opWithOutputs(3, 'Split', [projected], {
+    axis: 2,
+    num_outputs: 3,
+  });
+  const mixed = attention(graph, [shrinks ? shrink(query) : query, key, value], width / HEAD_WIDTH);
+  const attended = graph.add(
+    shrinks ? shrink(dense(graph, normed, `${prefix}proj`)) : windows,
+    dense(graph, mixed, `${prefix}attn.proj`),
+  );
+  const output = graph.add(
+    attended,
+    mlpBranch(graph, attended, prefix, {
+      mlpNorm: 'layer_norm2',
+      mlp: ['mlp.proj_in', 'mlp.proj_out'],
+      gelu: 'none',
+      dense,
+    }),
+  );
+
+  if (!window) return graph.op('Reshape', [output, graph.op('Shape', [x])]);
+  const stripShape = graph.concat(
+    [sizeAlong(graph, strips, 1), graph.ints([-1, outWindow, width])],
+    0,
+  );
+  const rows = graph.transpose(graph.op('Reshape', [output, stripShape]), [1, 0, 2, 3]);
+  return graph.reshape(rows, [0, -1, width]);
+}
+
+/** SAM 2's backbone. Gives each stage's output, at 1/4 to 1/32 of the picture's size. */
+export function hiera(graph: Graph): Value[] {
+  let x = embed(graph);
+  let index = 0;
+  return STAGES.map((stage, stageIndex) => {
+    for (let step = 0; step < stage.blocks; step++, index++) {
+      const from = step === 0 && stageIndex > 0 ? STAGES[stageIndex - 1] : stage;
+      x = block(graph, x, {
+        prefix: `${BACKBONE}blocks.${index}.`,
+        inWidth: from.width,
+        width: stage.width,
+        window: GLOBAL_BLOCKS.includes(index) ? 0 : from.window,
+        int8: index >= Number(process.env.SQ ?? 1),
+      });
+    }
+    return x;
+  });
+}

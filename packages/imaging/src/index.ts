@@ -4,3 +4,4 @@ export { chooseStance } from './stance/choose-stance';
 export * from './film';
 export { takeIn, thumbnail } from './intake/take-in';
 export { cutOut, cutOutFile } from './cutout/cut-out';
+export * from './staging';

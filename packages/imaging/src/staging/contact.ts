@@ -1,0 +1,50 @@
+import { clamp, emptyPlane, type Plane } from '../pixels/plane';
+import { resample } from '../pixels/resample';
+import type { Footing } from './footing';
+import { soften } from './soften';
+
+/** Lengths here are shares of `size`, the product's longer side in cells. */
+const FOOT_HEIGHT = 0.05;
+
+/** The dark line where a standing product meets the ground, from 0 (none) to 1. */
+export function standingContact(
+  cover: Plane,
+  footing: Footing,
+  size: number,
+  pitch: number,
+): Plane {
+  const { underside, touch } = footing;
+  const foot = emptyPlane(cover);
+  const height = FOOT_HEIGHT * size;
+  for (let x = 0; x < cover.width; x++) {
+    const last = Math.min(Math.ceil(underside[x]), cover.height);
+    for (let y = Math.max(0, Math.floor(underside[x] - height)); y < last; y++) {
+      const at = y * cover.width + x;
+      foot.data[at] = cover.data[at] * touch[x] * Math.sqrt(clamp(1 - (underside[x] - y) / height));
+    }
+  }
+  // The steeper the view, the more of the ground under the product's edge shows.
+  const steep = Math.sin(pitch);
+  const tight = smudge(foot, (0.002 + 0.004 * steep) * size, 0, (0.001 + 0.007 * steep) * size);
+  const wide = smudge(foot, (0.006 + 0.02 * steep) * size, 0, (0.002 + 0.02 * steep) * size);
+  for (let at = 0; at < foot.data.length; at++) {
+    foot.data[at] = 1 - Math.exp(-2.4 * tight.data[at] - 1.1 * wide.data[at]);
+  }
+  return foot;
+}
+
+/** A product that lies flat touches all over: a thin dark rim inside a wider, fainter one. */
+export function lyingContact(cover: Plane, size: number): { contact: Plane; ambient: Plane } {
+  const contact = smudge(cover, 0.0035 * size, 0.001 * size, 0.002 * size);
+  const ambient = smudge(cover, 0.018 * size, 0.002 * size, 0.004 * size);
+  for (let at = 0; at < cover.data.length; at++) {
+    contact.data[at] *= 0.55;
+    ambient.data[at] *= 0.6;
+  }
+  return { contact, ambient };
+}
+
+function smudge(plane: Plane, sigma: number, right: number, down: number): Plane {
+  const { width, height } = plane;
+  return resample(soften(plane, sigma), plane, { left: -right, top: -down, width, height });
+}

@@ -24,7 +24,7 @@ export function useProjectAssets(project: ProjectDetail | undefined) {
     select: ({ pages }) => pages.flatMap((page) => page.assets),
     meta: { persist: false },
   });
-  return { assets: [...assets, ...(older.data ?? [])], loadOlder: () => loadMore(older) };
+  return { assets: [...assets, ...(older.data ?? [])], older, loadOlder: () => loadMore(older) };
 }
 
 export function useAsset(id: string, { enabled = true } = {}) {

@@ -17,9 +17,9 @@ interface WithCutoutProps extends Pick<HeaderProps, 'title' | 'script'> {
 
 /** Stands in for a screen until the route's project has its cut-out, or says why it has none. */
 export function WithCutout({ children, ...header }: WithCutoutProps) {
-  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const { projectId, assetId } = useLocalSearchParams<{ projectId: string; assetId?: string }>();
   const project = useProject(projectId);
-  const product = useProduct(project.data?.sourceAssetId);
+  const product = useProduct(assetId ?? project.data?.sourceAssetId);
   if (project.data && product.data?.state === 'ready') return children(project.data, product.data);
 
   return (

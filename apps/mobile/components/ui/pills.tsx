@@ -13,13 +13,16 @@ interface PillProps {
   selected?: boolean;
   disabled?: boolean;
   icon?: LucideIcon;
+  /** A colour, shown as a dot before the label. */
+  dot?: string;
   role?: 'radio' | 'checkbox' | 'button';
   style?: StyleProp<ViewStyle>;
 }
 
-export function Pill({ icon: Icon, style, ...pill }: PillProps) {
+export function Pill({ icon: Icon, dot, style, ...pill }: PillProps) {
   return (
     <Touchable {...pill} style={[styles.pill, pill.selected && styles.selected, style]}>
+      {!!dot && <View style={[styles.dot, { backgroundColor: dot }]} />}
       {Icon && <Icon size={16} color={pill.selected ? colours.accent : colours.label} />}
       <Text variant="label" colour={pill.selected ? 'title' : 'label'} style={styles.label}>
         {pill.label}
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.card,
   },
   selected: { borderColor: colours.selection, backgroundColor: colours.selectionTint },
+  dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 1, borderColor: colours.lineStrong },
   label: { flexShrink: 1, fontSize: 14 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   oneLine: { flexWrap: 'nowrap', paddingHorizontal: space.gutter },

@@ -6,11 +6,10 @@ import { idSchema } from './common';
 
 export const adCardLimits = { headline: 60, badge: 12, cta: 24 };
 
-/** Positions and sizes are fractions of the picture. */
 export const adLayoutSchema = z.object({
-  x: z.number().min(-1).max(1),
-  y: z.number().min(-1).max(1),
-  width: z.number().min(0.05).max(1),
+  x: z.number().min(0).max(1).describe('0 puts the card at the left edge, 1 at the right'),
+  y: z.number().min(0).max(1).describe('0 puts the card at the top, 1 at the bottom'),
+  width: z.number().min(0.05).max(1).describe("As a fraction of the picture's short side"),
   fontFamily: brandFontSchema,
   cardColour: hexColourSchema,
   accentColour: hexColourSchema,

@@ -1,0 +1,1 @@
+export { CopyScreen as default } from '@/components/copy/copy-screen';

@@ -1,0 +1,1 @@
+export { GridVideoScreen as default } from '@/components/film/grid-video-screen';

@@ -1,0 +1,1 @@
+export { ProVideoScreen as default } from '@/components/film/pro-video-screen';

@@ -1,0 +1,174 @@
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { neutralBrand, type AdCard, type ProjectDetail } from '#contract';
+
+import {
+  likeliestPicture,
+  ProjectPictures,
+  useProjectPictures,
+} from '@/components/assets/project-pictures';
+import { CostFooter } from '@/components/layout/cost-footer';
+import { ProjectGate, type ToolProps } from '@/components/layout/project-gate';
+import { Screen } from '@/components/layout/screen';
+import { Notice } from '@/components/ui/notice';
+import { Tabs } from '@/components/ui/tabs';
+import { useBrand } from '@/hooks/use-brand';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useOnline } from '@/hooks/use-online';
+import { useAdOutbox } from '@/store/ad-outbox';
+import { showToast } from '@/store/toast';
+import { MAX_CONTENT_WIDTH, space } from '@/theme';
+import { shareFile } from '@/utils/device/files';
+import { counted } from '@/utils/words';
+
+import { AdCanvas } from './ad-canvas';
+import { AdStyle, AdWords } from './ad-controls';
+import { checkDesign, startingDesign, type AdDesign } from './ad-design';
+import { exportAd } from './export-ad';
+
+const header = { title: 'Ad', script: 'creative' };
+
+const tabs = [
+  { value: 'words', label: 'Words' },
+  { value: 'style', label: 'Style' },
+  { value: 'picture', label: 'Picture' },
+] as const;
+
+const SHARE_OF_SCREEN = { resting: 0.36, typing: 0.14 };
+
+export function AdScreen() {
+  return <ProjectGate {...header}>{(tool) => <AdTool {...tool} />}</ProjectGate>;
+}
+
+/** Opened on an ad card, it goes back to that card's design and picture. */
+function AdTool({ project, assetId }: ToolProps) {
+  const { assets } = useProjectPictures(project, { including: assetId });
+  const earlier = assets.find(({ id }) => id === assetId)?.adCard ?? undefined;
+  const pictureId = earlier ? earlier.assetId : assetId;
+  return <AdEditor key={earlier?.id} project={project} pictureId={pictureId} earlier={earlier} />;
+}
+
+interface AdEditorProps {
+  project: ProjectDetail;
+  pictureId?: string | null;
+  earlier?: AdCard;
+}
+
+function AdEditor({ project, pictureId, earlier }: AdEditorProps) {
+  const brand = useBrand().data ?? neutralBrand;
+  const pictures = useProjectPictures(project, { cards: false, including: pictureId });
+  const online = useOnline();
+  const room = useCanvasRoom();
+  const canvas = useRef<View>(null);
+  const [tab, setTab] = useState<(typeof tabs)[number]['value']>('words');
+  const [chosenId, setChosenId] = useState(pictureId ?? likeliestPicture(pictures.assets)?.id);
+  const [loadedId, setLoadedId] = useState<string>();
+  const [changed, setChanged] = useState<AdDesign>();
+  const [exported, setExported] = useState<AdDesign>();
+  const guard = useLeaveGuard(changed !== exported);
+
+  const picture = pictures.assets.find(({ id }) => id === chosenId) ?? project.sourceAsset;
+  const design = changed ?? earlier ?? startingDesign(project.name, brand);
+  const { draft, errors, problem } = checkDesign(design, picture.id);
+  const loaded = loadedId === picture.id;
+
+  const exporting = useMutation({
+    mutationFn: exportAd,
+    onSuccess: ({ outcome }) => {
+      setExported(changed);
+      if (outcome === 'saved') showToast('Saved');
+    },
+  });
+  const unsaved = exporting.data?.outcome === 'denied' && exporting.data;
+  const unavailable =
+    !loaded &&
+    !online &&
+    "This picture isn't on this device. Choose one that you have opened before.";
+
+  return (
+    <Screen
+      {...header}
+      pinned={
+        <View style={styles.pinned}>
+          <AdCanvas
+            ref={canvas}
+            picture={picture}
+            design={design}
+            room={room}
+            onMove={(layout) => setChanged({ ...design, layout })}
+            onLoad={() => setLoadedId(picture.id)}
+          />
+          <Tabs label="What to change" options={tabs} value={tab} onChange={setTab} />
+        </View>
+      }
+      footer={
+        <CostFooter
+          cost={0}
+          label="Export"
+          icon={Download}
+          worksOffline
+          note={unavailable || problem}
+          disabled={!draft || !loaded}
+          busy={exporting.isPending}
+          error={exporting.error}
+          onPress={() =>
+            draft && canvas.current && exporting.mutate({ canvas: canvas.current, picture, draft })
+          }
+        />
+      }
+    >
+      {unsaved && (
+        <Notice
+          tone="warning"
+          message="Saving to your photos isn't allowed."
+          action={{ label: 'Share instead', onPress: () => shareFile(unsaved.file, unsaved.name) }}
+        />
+      )}
+      {!online && <WaitingCards projectId={project.id} />}
+      {earlier?.assetId === null && (
+        <Notice message="This card's picture was deleted, so another is shown." />
+      )}
+      {tab === 'words' && <AdWords design={design} errors={errors} onChange={setChanged} />}
+      {tab === 'style' && <AdStyle design={design} brand={brand} onChange={setChanged} />}
+      {tab === 'picture' && (
+        <ProjectPictures
+          {...pictures}
+          max={1}
+          selectedIds={[picture.id]}
+          onChange={([id]) => setChosenId(id)}
+        />
+      )}
+      {guard.dialog}
+    </Screen>
+  );
+}
+
+/** The canvas shrinks to leave the field in view above the keyboard. */
+function useCanvasRoom() {
+  const { width, height } = useWindowDimensions();
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  return {
+    width: Math.min(width, MAX_CONTENT_WIDTH) - 2 * space.gutter,
+    height: height * SHARE_OF_SCREEN[typing ? 'typing' : 'resting'],
+  };
+}
+
+function WaitingCards({ projectId }: { projectId: string }) {
+  const count = useAdOutbox(
+    ({ cards }) => cards.filter((card) => card.projectId === projectId).length,
+  );
+  if (count === 0) return null;
+  return (
+    <Notice
+      message={`${counted(count, 'ad card')} will join this project when you're back online.`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pinned: { gap: space.xs },
+});

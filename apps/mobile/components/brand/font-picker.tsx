@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { brandFonts, type BrandFont } from '#contract';
+
+import { Columns } from '@/components/ui/columns';
+import { OptionCard } from '@/components/ui/option-card';
+import { Text } from '@/components/ui/text';
+import { brandFontFiles, space } from '@/theme';
+
+interface FontPickerProps {
+  sample: string;
+  value: BrandFont;
+  onChange: (font: BrandFont) => void;
+}
+
+export function FontPicker({ sample, value, onChange }: FontPickerProps) {
+  return (
+    <Columns count={2}>
+      {brandFonts.map((font) => (
+        <OptionCard
+          key={font}
+          label={font}
+          selected={font === value}
+          pictureRatio={2.6}
+          onPress={() => onChange(font)}
+        >
+          <View style={styles.sample}>
+            <Text
+              variant="title"
+              centred
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={{ fontFamily: brandFontFiles[font].bold, lineHeight: 32 }}
+            >
+              {sample}
+            </Text>
+          </View>
+        </OptionCard>
+      ))}
+    </Columns>
+  );
+}
+
+const styles = StyleSheet.create({
+  sample: { flex: 1, justifyContent: 'center', paddingHorizontal: space.md },
+});

@@ -1,0 +1,154 @@
+import { useLocalSearchParams } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { costs, type ProjectDetail, type ReadyProduct } from '#contract';
+
+import { WithCutout } from '@/components/cutout/with-cutout';
+import { CostFooter } from '@/components/layout/cost-footer';
+import { Footer } from '@/components/layout/footer';
+import { Screen } from '@/components/layout/screen';
+import { Button } from '@/components/ui/button';
+import { EmptyState, LoadingState, QueryState } from '@/components/ui/states';
+import { Tabs } from '@/components/ui/tabs';
+import { Text } from '@/components/ui/text';
+import { useCopyJob, useCopyResults } from '@/hooks/use-copy';
+import { useBalance } from '@/hooks/use-credits';
+import { useCopyDesk } from '@/store/copy-desk';
+import { space } from '@/theme';
+import { copyText } from '@/utils/device/clipboard';
+import { creditsText } from '@/utils/format';
+
+import { allCardsText, stackCards, type CardStack } from './cards';
+import { CopyBrief } from './copy-brief';
+import { CopyCard } from './copy-card';
+import { RefundNotice } from './refund-notice';
+
+const header = { title: 'Shop', script: 'copy' };
+
+type Tab = 'details' | 'cards';
+
+export function CopyScreen() {
+  return (
+    <WithCutout {...header}>
+      {(project, product) => <CopyTool project={project} product={product} />}
+    </WithCutout>
+  );
+}
+
+function CopyTool({ project, product }: { project: ProjectDetail; product: ReadyProduct }) {
+  const { assetId = project.sourceAssetId } = useLocalSearchParams<{ assetId?: string }>();
+  const written = project.jobs.some(({ tool, state }) => tool === 'copy' && state !== 'refunded');
+  const [tab, setTab] = useState<Tab>(written ? 'cards' : 'details');
+  const results = useCopyResults(project.id);
+  const { otherLanguage, ...choices } = useCopyDesk((desk) => desk.choices);
+  const stacks = stackCards(
+    results.data ?? [],
+    useCopyDesk((desk) => desk.shown),
+  );
+  const writing = useCopyJob({ project, assetId, onStarted: () => setTab('cards') });
+
+  const tabs = (
+    <Tabs<Tab>
+      label="Copy"
+      options={[
+        { value: 'details', label: 'Details' },
+        { value: 'cards', label: stacks.length > 0 ? `Cards (${stacks.length})` : 'Cards' },
+      ]}
+      value={tab}
+      onChange={setTab}
+    />
+  );
+
+  // Each tab is its own Screen, so that it opens at the top.
+  if (tab === 'details') {
+    const nothingChosen = choices.outputs.length === 0;
+    const footer = (
+      <CostFooter
+        cost={costs.copy}
+        busy={writing.working}
+        disabled={nothingChosen}
+        note={nothingChosen ? 'Choose at least one thing to write.' : undefined}
+        error={writing.error}
+        onPress={() =>
+          writing.write({ ...choices, language: otherLanguage.trim() || choices.language })
+        }
+      />
+    );
+    return (
+      <Screen key={tab} {...header} pinned={tabs} footer={footer}>
+        <CopyBrief project={project} assetId={assetId} product={product} />
+      </Screen>
+    );
+  }
+
+  const arriving = writing.working || (stacks.length === 0 && writing.job?.state === 'succeeded');
+  return (
+    <Screen
+      key={tab}
+      {...header}
+      pinned={tabs}
+      footer={stacks.length > 0 && <CardsFooter stacks={stacks} />}
+    >
+      <RefundNotice job={writing.job} />
+      {arriving ? (
+        <LoadingState label="Writing" />
+      ) : (
+        <QueryState query={results}>
+          {() =>
+            stacks.length === 0 ? (
+              <EmptyState
+                icon={PenLine}
+                title="Nothing written yet"
+                message="Check what the photo shows, then tap Generate."
+                action={{ label: 'Go to details', onPress: () => setTab('details') }}
+              />
+            ) : (
+              <View style={styles.cards}>
+                {stacks.map((stack) => (
+                  <CopyCard
+                    key={stack.shown.type}
+                    project={project}
+                    assetId={assetId}
+                    stack={stack}
+                  />
+                ))}
+              </View>
+            )
+          }
+        </QueryState>
+      )}
+    </Screen>
+  );
+}
+
+function CardsFooter({ stacks }: { stacks: CardStack[] }) {
+  const balance = useBalance();
+  return (
+    <Footer>
+      <View style={styles.footer}>
+        <View style={styles.price}>
+          <Text variant="small" colour="body">
+            Regenerate: {creditsText(costs.copy)}
+          </Text>
+          {balance !== undefined && <Text variant="caption">You have {balance}</Text>}
+        </View>
+        <Button
+          label="Copy all"
+          icon={Copy}
+          onPress={() => copyText(allCardsText(stacks))}
+          style={styles.copyAll}
+        />
+      </View>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: space.md },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  price: { maxWidth: '50%' },
+  copyAll: { flex: 1 },
+});

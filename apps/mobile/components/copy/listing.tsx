@@ -1,0 +1,81 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { countField, listingParts, listingRules, splitTags, type Marketplace } from '#contract';
+
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { colours, MIN_TOUCH, radii, space } from '@/theme';
+import { copyText } from '@/utils/device/clipboard';
+
+import { Counter } from './counter';
+
+/** A marketplace has a field for each part, so each part copies by itself. */
+export function Listing({ text, marketplace }: { text: string; marketplace: Marketplace }) {
+  const { title, bullets, tags } = listingParts(text);
+  const rules = listingRules[marketplace];
+  const tagCounter = rules.tags.total ? (
+    <Counter {...countField(tags, rules.tags.total)} />
+  ) : (
+    <Counter used={splitTags(tags, marketplace).length} limit={rules.tags.max} unit="tags" />
+  );
+
+  return (
+    <>
+      <Part name="Title" text={title} counter={<Counter {...countField(title, rules.title)} />} />
+      {marketplace === 'amazon' ? (
+        // Amazon alone has a field for each bullet.
+        bullets.map((bullet, index) => (
+          <Part
+            key={index}
+            name={`Bullet ${index + 1}`}
+            text={bullet}
+            counter={<Counter {...countField(bullet, rules.bullets)} />}
+          />
+        ))
+      ) : (
+        <Part name="Bullets" text={bullets.map((bullet) => `• ${bullet}`).join('\n')} />
+      )}
+      <Part name="Tags" text={tags} counter={tagCounter} />
+    </>
+  );
+}
+
+function Part({ name, text, counter }: { name: string; text: string; counter?: ReactNode }) {
+  if (!text) return null;
+  return (
+    <View style={styles.part}>
+      <View style={styles.head}>
+        <Text variant="label">{name}</Text>
+        <View style={styles.counter}>{counter}</View>
+        <Touchable
+          label={`Copy ${name.toLowerCase()}`}
+          onPress={() => copyText(text)}
+          style={styles.copy}
+        >
+          <Copy size={18} color={colours.link} />
+        </Touchable>
+      </View>
+      <Text selectable>{text}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: {
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+    borderRadius: radii.control,
+    backgroundColor: colours.deep,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: -space.xs },
+  counter: { flex: 1 },
+  copy: {
+    width: MIN_TOUCH,
+    height: MIN_TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -space.md,
+  },
+});

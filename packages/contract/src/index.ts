@@ -15,3 +15,4 @@ export * from './copy-voice';
 export * from './kinds';
 export * from './copy-prompts';
 export * from './api';
+export * from './copy-claims';

@@ -1,0 +1,80 @@
+import { cardRules, countField } from '#contract';
+
+import { present, withoutAccents, wordsIn } from '../grammar/words';
+import type { Narrator } from '../plan/narrator';
+
+const LONGEST_HASHTAG = 24;
+const BRIEF_KEYWORDS = 5;
+
+/** What buyers type to find the product, the closest matches first. */
+export function searchTerms(narrator: Narrator, { withNames = true } = {}): string[] {
+  const { subject, chance } = narrator;
+  const { facts, kind, family, traits, untranslated, noun } = subject;
+  const queryBy = (kept: string) => {
+    const others = ['colour', 'material', 'brand'].filter((slot) => slot !== kept);
+    return narrator.phrase(
+      '{query}',
+      'asWritten',
+      Object.fromEntries(others.map((slot) => [slot, undefined])),
+    );
+  };
+  const closest = untranslated
+    ? [untranslated]
+    : [queryBy('colour'), queryBy('material'), noun.text, withNames && queryBy('brand')];
+  const forUses = untranslated
+    ? []
+    : narrator.uses.map((use) => narrator.phrase('{noun} {titleUse}', 'asWritten', { use }));
+  const gift =
+    traits.gift && !facts.flawed && !untranslated && narrator.phrase('{giftQuery}', 'asWritten');
+  const terms = present([
+    ...closest,
+    ...chance.shuffle(kind.terms),
+    withNames && facts.name,
+    ...chance.shuffle([...family.terms, gift]),
+    ...forUses,
+    kind.uses.length === 0 &&
+      narrator.phrase('{buyQuery}', 'asWritten', { noun: untranslated ?? noun.text }),
+  ]);
+  return [...new Set(terms.map((term) => term.toLowerCase().replace(/,/g, '')))];
+}
+
+/** As many of the items, in order, as `fits` allows. */
+export function takeWhileFitting(items: string[], fits: (taken: string[]) => boolean): string[] {
+  return items.reduce<string[]>(
+    (taken, item) => (fits([...taken, item]) ? [...taken, item] : taken),
+    [],
+  );
+}
+
+export function* keywords(narrator: Narrator): Generator<string> {
+  const rules = cardRules.keywords;
+  const terms = searchTerms(narrator).filter((term) => !rules.banned?.test(term));
+  const fits = (taken: string[]) =>
+    countField(taken.join(', '), rules).used <= rules.limit &&
+    (!narrator.brief || taken.length <= BRIEF_KEYWORDS);
+  yield takeWhileFitting(terms, fits).join(', ');
+  yield takeWhileFitting(terms.slice(1), fits).join(', ');
+}
+
+/** The product's own tag, then the brand's, then those that its community follows. */
+export function hashtags(narrator: Narrator, count: number): string {
+  const { subject, chance } = narrator;
+  const { noun, untranslated, facts, shop, family, kind, lexicon } = subject;
+  const community = chance.shuffle(family.hashtags);
+  const names = [
+    untranslated ?? noun.text,
+    community[0],
+    facts.brand || shop,
+    chance.pick(kind.terms),
+    ...community.slice(1),
+  ];
+  const tags = present(names)
+    .map((name) =>
+      wordsIn(lexicon.grammar.hashtagsKeepAccents ? name : withoutAccents(name)).join(''),
+    )
+    .filter((tag) => /^\p{L}/u.test(tag) && tag.length <= LONGEST_HASHTAG);
+  return [...new Set(tags)]
+    .slice(0, count)
+    .map((tag) => `#${tag}`)
+    .join(' ');
+}

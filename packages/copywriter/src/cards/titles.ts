@@ -1,0 +1,123 @@
+import { cardRules, type FieldRules } from '#contract';
+
+import { fieldProblems } from '../check/fields';
+import { printedLabel } from '../facts/labels';
+import { present, wordsIn } from '../grammar/words';
+import { type Narrator, typed } from '../plan/narrator';
+import { sizeLabel } from './details';
+import { takeWhileFitting } from './search-terms';
+
+/** A size longer than this is a description, and stays out of titles. */
+const LONGEST_TITLE_SIZE = 20;
+
+type Part = 'use' | 'size' | 'material' | 'colour' | 'name' | 'brand';
+
+/** What a title gives up, in turn, to keep within its limit and its permitted characters. */
+const sacrifices: Part[][] = [
+  [],
+  ['use'],
+  ['use', 'size'],
+  ['use', 'material'],
+  ['use', 'size', 'material'],
+  ['use', 'size', 'material', 'colour'],
+  ['use', 'name'],
+  ['use', 'brand'],
+  ['use', 'size', 'material', 'name'],
+  ['use', 'size', 'material', 'brand'],
+  ['use', 'size', 'material', 'name', 'brand'],
+  ['use', 'size', 'material', 'name', 'brand', 'colour'],
+];
+
+/** "Size M" or "Size 39", but "350 ml" as it is. */
+function sizeInTitle({ subject: { facts, lexicon } }: Narrator): string | undefined {
+  if (facts.size.length > LONGEST_TITLE_SIZE) return undefined;
+  const bare = sizeLabel(facts.size) === 'size' && /^(\d?X*[SML]|[\d.,]+)$/i.test(facts.size);
+  return bare ? `${printedLabel('size', lexicon.wording)} ${facts.size}` : facts.size;
+}
+
+function productTitle(
+  narrator: Narrator,
+  without: Part[],
+  use: string | undefined,
+): string | undefined {
+  const { facts, untranslated, nameSaysKind, material } = narrator.subject;
+  const name = without.includes('name') ? '' : facts.name;
+  const inName = (text = '') => wordsIn(text).every((word) => wordsIn(name).includes(word));
+  const colourWords = present(
+    ['{colour}', '{colourName}'].map((slot) => narrator.phrase(slot, 'asWritten')),
+  );
+  const values = {
+    name: typed(
+      present([
+        name,
+        untranslated && narrator.phrase('{untranslated}', 'sentence', { untranslated }),
+      ]).join(' '),
+    ),
+    use: without.includes('use') ? undefined : use,
+    size: without.includes('size') ? undefined : typed(sizeInTitle(narrator)),
+    ...((without.includes('brand') || inName(facts.brand)) && { brand: undefined }),
+    ...((without.includes('material') || inName(material)) && {
+      material: undefined,
+      blend: undefined,
+    }),
+    ...((without.includes('colour') || colourWords.some(inName)) && {
+      colour: undefined,
+      colourName: undefined,
+    }),
+  };
+  const named = untranslated !== undefined || (name !== '' && nameSaysKind);
+  return narrator.phrase(named ? '{namedTitle}' : '{title}', 'title', values);
+}
+
+/** The fullest title that the field takes, followed by those of the endings that still fit. */
+export function fittedTitle(narrator: Narrator, rules: FieldRules, endings: string[]): string {
+  const { subject, chance, brief } = narrator;
+  const { lexicon, noun, untranslated, kind } = subject;
+  const fits = (title: string) =>
+    fieldProblems('The title', title, rules, lexicon.grammar).length === 0;
+  // The lexicon gives the use that buyers search for first.
+  const use = chance.pick([kind.uses[0], ...kind.uses]);
+  const options = sacrifices
+    .slice(brief ? chance.pick([0, 1, 2, 3, 4]) : 0)
+    .map((parts) => productTitle(narrator, parts, use));
+  const lastResorts = [
+    [...new Set(wordsIn(untranslated ?? noun.text))].join(' '),
+    lexicon.kinds.any.noun.text,
+  ];
+  const [head] = present([
+    ...options,
+    ...lastResorts.map((words) => narrator.phrase('{words}', 'title', { words })),
+  ]).filter(fits);
+  return (
+    head + takeWhileFitting(brief ? [] : endings, (taken) => fits(head + taken.join(''))).join('')
+  );
+}
+
+/** Endings such as ", Rucksack": what else buyers call it, names that add the most words first. */
+export function otherNames(
+  narrator: Narrator,
+  separator: string,
+  terms = narrator.subject.kind.terms,
+): string[] {
+  const known = wordsIn(narrator.subject.noun.text);
+  const repeats = (term: string) => wordsIn(term).filter((word) => known.includes(word)).length;
+  return narrator.chance
+    .shuffle(terms)
+    .filter(
+      (term) => repeats(term) < wordsIn(term).length && wordsIn(term).join('') !== known.join(''),
+    )
+    .sort((a, b) => Math.sign(repeats(a)) - Math.sign(repeats(b)))
+    .map((term) => separator + narrator.phrase('{term}', 'title', { term }));
+}
+
+export function* seoTitle(narrator: Narrator): Generator<string> {
+  const { chance, subject, brief } = narrator;
+  const { shop, facts, kind, family } = subject;
+  const signature = shop && shop !== facts.brand && !brief ? ` | ${shop}` : '';
+  const names = otherNames(narrator, ' – ', kind.terms.length > 0 ? kind.terms : family.terms);
+  const endings = chance.pick([[], names.slice(0, 1), names.slice(0, 1), names.slice(1, 2)]);
+  const title = fittedTitle(narrator, cardRules.seoTitle, endings);
+  yield title + signature;
+  yield fittedTitle(narrator, cardRules.seoTitle, []) + signature;
+  yield title;
+}

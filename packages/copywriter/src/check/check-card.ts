@@ -1,0 +1,153 @@
+import {
+  type Card,
+  cardRules,
+  type CopyRequest,
+  findLanguage,
+  listingParts,
+  listingRules,
+  type Marketplace,
+  splitTags,
+} from '#contract';
+
+import { asSentence, present, wholeWords, wordsIn } from '../grammar/words';
+import { type Subject, subjectOf } from '../plan/subject';
+import { unsupportedClaims, unsupportedNumbers } from './claims';
+import { fieldProblems, listProblems } from './fields';
+
+function flawsStated({ facts }: Subject): string[] {
+  return present([facts.condition, ...facts.flawNotes]);
+}
+
+function limitProblems({ type, text }: Card, marketplace: Marketplace, subject: Subject): string[] {
+  const { grammar } = subject.lexicon;
+  if (type !== 'marketplace') return fieldProblems('The text', text, cardRules[type], grammar);
+  const rules = listingRules[marketplace];
+  const { title, bullets, tags } = listingParts(text);
+  const barred = rules.barred?.exec(bullets.join('\n'))?.[0];
+  return present([
+    ...fieldProblems('The title', title, rules.title, grammar),
+    ...listProblems('bullet', bullets, rules.bullets, grammar),
+    ...listProblems('tag', splitTags(tags, marketplace), rules.tags, grammar),
+    barred &&
+      !flawsStated(subject).join().includes(barred) &&
+      `${rules.name} does not allow "${barred}".`,
+  ]);
+}
+
+/** Where a buyer decides, every word of every flaw must appear, in its order. */
+function flawProblems(
+  { type, text }: Card,
+  { facts, lexicon }: Subject,
+  flaws: string[],
+): string[] {
+  if ((type !== 'description' && type !== 'marketplace') || flaws.length === 0) return [];
+  // Amazon has some signs spelled out, and a long flaw may run over two bullets.
+  const spelledOut = new Set(wordsIn(`${Object.values(lexicon.wording.signs).join(' ')} eur gbp`));
+  const letters = (words: string) =>
+    wordsIn(words)
+      .filter((word) => !spelledOut.has(word))
+      .join('');
+  const written = letters(text);
+  return flaws
+    .filter((flaw) => !written.includes(letters(flaw)))
+    .map(
+      (flaw) =>
+        `The ${flaw === facts.condition ? 'condition' : 'flaw'} must be given word for word: "${flaw}".`,
+    );
+}
+
+const blemishes: [RegExp, string][] = [
+  [/\*\*|__|`|^#{1,6} |\]\(|^\s*\* |<\/?[a-z][^>]*>/im, 'markdown or HTML'],
+  [/\[[^\]\n]*\]|[{}]|lorem ipsum|\b(undefined|TBD|TODO|XXX)\b/, 'a placeholder'],
+  [/(…|\.\.\.|\p{L}-|,)$|\ufffd/u, 'text that is cut off'],
+];
+
+/** Only the writer's own words are judged: the seller's stay as typed, whatever they look like. */
+function ownWords(text: string, { facts, shop, untranslated, noun, kind }: Subject): string {
+  const typedNoun = kind.names.includes(noun.text) ? undefined : noun.text;
+  const { name, brand, material, size, condition, care, flawNotes, labelledNotes, proseNotes } =
+    facts;
+  const typed = present([
+    name,
+    brand,
+    material,
+    size,
+    condition,
+    care,
+    shop,
+    untranslated,
+    typedNoun,
+    ...flawNotes,
+    ...labelledNotes,
+    ...proseNotes,
+  ]);
+  const isMarkedUp = (words: string) => /[^\p{L}\p{N} ]/u.test(words) || words.length > 3;
+  return typed
+    .filter(isMarkedUp)
+    .sort((a, b) => b.length - a.length)
+    .reduce((rest, words) => rest.replace(asTyped(words), '\u2063'), text);
+}
+
+/** Matches the seller's words in any case, with or without their last full stop. */
+function asTyped(words: string): RegExp {
+  const escaped = words.replace(/(?<=[^.])\.$/, '').replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  return new RegExp(escaped, 'giu');
+}
+
+function wordingProblems(own: string, request: CopyRequest, subject: Subject): string[] {
+  const { lexicon, kind, noun } = subject;
+  const stated = [
+    ...Object.values(request.facts),
+    request.brand.name,
+    noun.text,
+    subject.untranslated,
+  ].join('\n');
+  const evidence = {
+    stated,
+    material: request.facts.material,
+    nouns: [...kind.names, ...kind.terms],
+  };
+  // Gold and silver as the names of colours claim no metal.
+  const metalLook = wholeWords(
+    `(gold|silver|silber)[ -]?(toned?|colou?r(ed)?|farb\\p{L}+|ton)|#(gold|silver)tone\\p{L}*`,
+    'g',
+  );
+  const claims = unsupportedClaims(own.replace(metalLook, ' '), evidence, lexicon.language);
+  const filler = wholeWords(lexicon.wording.filler).exec(own)?.[0];
+  const repeatable = own
+    .split(/(?<=[.!?])\s+|\n+/)
+    .filter((sentence) => wordsIn(sentence).length > 4)
+    .map(asSentence);
+  const typedAlike = (pattern: RegExp) =>
+    pattern.test(stated) || pattern.test(Object.values(request.facts).join());
+  return present([
+    ...claims.map((words) => `"${words}" is a claim that the seller's facts do not support.`),
+    ...unsupportedNumbers(own, stated).map(
+      (number) => `The number ${number} is not in the seller's facts.`,
+    ),
+    ...blemishes.map(
+      ([pattern, name]) =>
+        pattern.test(own.trim()) && !typedAlike(pattern) && `It contains ${name}.`,
+    ),
+    filler && `"${filler}" is filler.`,
+    new Set(repeatable).size < repeatable.length && 'It repeats a sentence.',
+  ]);
+}
+
+export function problemsOf(card: Card, request: CopyRequest, subject: Subject): string[] {
+  const limits = limitProblems(card, request.marketplace, subject);
+  if (limits.length > 0 && card.text.trim() === '') return limits;
+  return [
+    ...limits,
+    ...flawProblems(card, subject, flawsStated(subject)),
+    ...wordingProblems(ownWords(card.text, subject), request, subject),
+  ];
+}
+
+/**
+ * What keeps a card from being published, in words; empty when nothing does. Text in a language
+ * without a lexicon is held to the limits, the numbers, the flaws and the English claims.
+ */
+export function checkCard(card: Card, request: CopyRequest): string[] {
+  return problemsOf(card, request, subjectOf(request, findLanguage(request.language) ?? 'en'));
+}

@@ -1,0 +1,53 @@
+import { type Facts, greenClaim } from '#contract';
+
+import { present, wholeWords } from '../grammar/words';
+import { packs } from '../languages';
+import { readLabelled, tidyLines } from './labels';
+
+/** The seller's facts, sorted by how a card must treat them. */
+export interface SortedFacts extends Omit<Facts, 'notes'> {
+  /** Notes that tell of a flaw. Like the condition, they are never left out. */
+  flawNotes: string[];
+  /** Notes such as "Weight: 300 g", which belong in a list. */
+  labelledNotes: string[];
+  proseNotes: string[];
+  flawed: boolean;
+  /** The seller named the colour, which overrules the photo. */
+  namesColour: boolean;
+}
+
+const flawPatterns = Object.values(packs).map(({ wording }) => wholeWords(wording.flawWords));
+const tellsOfFlaw = (text: string) => flawPatterns.some((pattern) => pattern.test(text));
+
+function withoutGreenWords(text: string): string {
+  if (!greenClaim.test(text)) return text;
+  const rest = text.replace(new RegExp(greenClaim, 'gi'), '').replace(/ {2,}/g, ' ');
+  return rest.replace(/ ?([,;])( ?[,;])+/g, '$1').replace(/^[ ,;]+|[ ,;]+$/g, '');
+}
+
+/** A sentence cannot lose a word and stay sound, so all of it goes, unless it tells of a flaw. */
+function withoutGreenSentences(note: string): string {
+  const kept = note
+    .split(/(?<=[.!?;]) /)
+    .filter((part) => !greenClaim.test(part) || tellsOfFlaw(part));
+  return withoutGreenWords(kept.join(' '));
+}
+
+export function sortFacts(facts: Facts): SortedFacts {
+  const notes = present(tidyLines(facts.notes).map(withoutGreenSentences));
+  const flawNotes = notes.filter(tellsOfFlaw);
+  const others = notes.filter((note) => !flawNotes.includes(note));
+  return {
+    name: facts.name,
+    brand: facts.brand,
+    material: withoutGreenWords(facts.material),
+    size: withoutGreenWords(facts.size),
+    condition: withoutGreenWords(facts.condition),
+    care: withoutGreenSentences(facts.care),
+    flawNotes,
+    labelledNotes: others.filter((note) => readLabelled(note)),
+    proseNotes: others.filter((note) => !readLabelled(note)),
+    flawed: flawNotes.length > 0 || tellsOfFlaw(facts.condition),
+    namesColour: others.some((note) => readLabelled(note)?.name === 'colour'),
+  };
+}

@@ -1,0 +1,33 @@
+import type { Grammar } from './pack';
+
+export function wordsIn(text: string): string[] {
+  return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Matches a pattern only as whole words; `\b` knows no accents. */
+export function wholeWords(pattern: string, flags = ''): RegExp {
+  return new RegExp(`(?<![\\p{L}\\p{N}])(?:${pattern})(?![\\p{L}\\p{N}])`, `iu${flags}`);
+}
+
+export function withoutAccents(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '');
+}
+
+export function listOf(items: string[], { phrases }: Grammar): string {
+  const last = items[items.length - 1];
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} ${phrases.and} ${last}` : last;
+}
+
+export function asSentence(text: string): string {
+  return /[\p{L}\p{N})%]$/u.test(text) ? `${text}.` : text;
+}
+
+type Part = string | false | undefined;
+
+export function present(parts: Part[]): string[] {
+  return parts.filter((part): part is string => Boolean(part));
+}
+
+export const sentences = (...parts: Part[]) => present(parts).join(' ');
+export const lines = (...parts: Part[]) => present(parts).join('\n');
+export const paragraphs = (...parts: Part[]) => present(parts).join('\n\n');

@@ -1,0 +1,81 @@
+import {
+  type CopyRequest,
+  copyLanguages,
+  type Kind,
+  kinds,
+  knownMaterials,
+  matchKind,
+  plainColours,
+} from '#contract';
+
+import { lexiconOf } from '../grammar/lexicon';
+import { withoutAccents } from '../grammar/words';
+
+export interface Identity {
+  kind?: Kind;
+  /** The English name that the kind was found by. */
+  name: string;
+  /** Words that narrow the kind and that English text can keep, such as "floral". */
+  modifiers: string[];
+  /** The lexicon's row: the kind's id, or a general row. */
+  row: string;
+}
+
+const wordSet = (words: string) => new Set(words.split(' '));
+
+/** Words that make another product of any noun: a dog's coat is not a coat. */
+const changers = wordSet(
+  "dog dog's cat pet horse doll dolls doll's toy baby car miniature model fake artificial faux shaving safety",
+);
+
+/** Nouns whose sense hangs on the word before them: a sleeping bag, a napkin ring. */
+const openNouns = wordSet(
+  'bag pouch ring chain ball top cap belt tie pot pan glass glasses plate dish print pen table tablet mouse lens knife basket jar cup bowl book towel drill pumps flats studs hoops shades vest gloves chair stool tray controller keyboard record fruit soda throw pillow mirror speaker shoes boots robe gown blender hammer toy tumbler lamp',
+);
+
+const styleWords = wordSet(
+  "small large big little mini midi maxi long short slim wide tall round square oval classic casual formal plain striped floral printed patterned quilted woven knitted beaded layered chunky dainty oversized cropped fitted summer winter hanging decorative modern retro men's women's mens womens unisex dining serving cereal salad dinner",
+);
+
+/** Words that the facts must vouch for, and colours, which the reading gives on their own. */
+const unproven = new Set([
+  ...knownMaterials.flatMap((material) => material.split(/[ -]/)),
+  ...plainColours,
+  ...wordSet(
+    'wooden woollen golden gray navy pearl diamond gemstone fur satin lace handmade vintage antique genuine real natural waterproof vegan eco friendly sustainable',
+  ),
+]);
+
+const spelling = (name: string) => withoutAccents(name).toLowerCase().replace(/’/g, "'");
+
+/** A seller may correct the reading in their own language. */
+function kindNamedIn(language: string, product: string): Kind | undefined {
+  const offered = copyLanguages.find(({ code }) => code === language);
+  const entries = offered && lexiconOf(offered.code).kinds;
+  const wanted = spelling(product);
+  return kinds.find(({ id }) => entries?.[id].names.some((name) => spelling(name) === wanted));
+}
+
+/** Finds the kind whose sentences are true of the product, and none when that is in doubt. */
+export function identify(
+  { product, category }: CopyRequest['reading'],
+  language: string,
+): Identity {
+  const match = matchKind(product);
+  if (!match) {
+    const kind = kindNamedIn(language, product);
+    const general = category === 'clothing' || category === 'jewellery' ? `any ${category}` : 'any';
+    return { kind, name: product, modifiers: [], row: kind?.id ?? general };
+  }
+  const { kind, name } = match;
+  const modifiers = match.modifiers.filter((word) => !unproven.has(word));
+  const changed = modifiers.some(
+    (word) =>
+      changers.has(word) ||
+      !/^[a-z']+$/.test(word) ||
+      (openNouns.has(name) && !styleWords.has(word)),
+  );
+  return changed
+    ? { name: product, modifiers: [], row: 'any' }
+    : { kind, name, modifiers, row: kind.id };
+}

@@ -1,0 +1,120 @@
+import {
+  type CopyLanguage,
+  type CopyRequest,
+  knownMaterials,
+  type PlainColour,
+  readMaterials,
+} from '#contract';
+
+import { type SortedFacts, sortFacts } from '../facts/sort-facts';
+import {
+  type FamilyEntry,
+  type KindEntry,
+  type Lexicon,
+  lexiconOf,
+  type Noun,
+} from '../grammar/lexicon';
+import { fill } from '../grammar/template';
+import { listOf, wordsIn } from '../grammar/words';
+import { type Identity, identify } from './identify';
+import { type Traits, traitsOf } from './traits';
+
+/** All that is known of the product, in the language of the cards. */
+export interface Subject {
+  lexicon: Lexicon;
+  noun: Noun;
+  /** The product's name when the language has no word for it: cards then carry it as a heading. */
+  untranslated?: string;
+  kind: KindEntry;
+  family: FamilyEntry;
+  traits: Traits;
+  colours: PlainColour[];
+  facts: SortedFacts;
+  /** The material in words that can stand inside a sentence. */
+  material?: string;
+  /** The seller's name for the product already says what it is. */
+  nameSaysKind: boolean;
+  shop: string;
+}
+
+/** The language that photos are read in. */
+const READING_LANGUAGE = 'en';
+
+function nounFor(identity: Identity, entry: KindEntry, { language, grammar }: Lexicon): Noun {
+  if (language !== READING_LANGUAGE) return entry.noun;
+  if (identity.kind) {
+    const spellings = [identity.name, `${identity.name}s`];
+    const name = entry.names.find((known) => spellings.includes(wordsIn(known).join(' ')));
+    return { ...entry.noun, text: [...identity.modifiers, name ?? entry.noun.text].join(' ') };
+  }
+  const plural = /[^sui]s$/i.test(identity.name.replace(/ (of|with|for|in) .*/, ''));
+  const form = grammar.forms.findIndex((mark) => mark.endsWith('p') === plural);
+  const text = identity.name.replace(/^\p{Lu}(?=\p{Ll}+( \p{Ll}+)*$)/u, (letter) =>
+    letter.toLowerCase(),
+  );
+  return { text, form, plural, countable: false };
+}
+
+const materialWords = new Set(
+  wordsIn(
+    `${knownMaterials.join(' ')} full top grain solid pure brushed washed waxed glazed polished reclaimed vegetable tanned genuine real vegan filled k ct carat and`,
+  ),
+);
+
+function materialInWords(typed: string, lexicon: Lexicon, noun: Noun): string | undefined {
+  const { grammar, wording, language } = lexicon;
+  const parts = readMaterials(typed)?.map(({ share, material }) => {
+    const part = wording.materials[material];
+    return (
+      fill('{share}', { grammar, noun, values: { amount: share, part } }, 'asWritten')?.text ?? part
+    );
+  });
+  if (parts) return listOf(parts, grammar);
+  const words = typed.toLowerCase().match(/\p{L}+/gu) ?? [];
+  const ordinary = words.length > 0 && words.every((word) => materialWords.has(word));
+  if (language !== READING_LANGUAGE || !ordinary || !/^[\w %-]+$/.test(typed)) return undefined;
+  return typed.replace(/\b[A-Z][a-z]+/g, (word) => word.toLowerCase());
+}
+
+function coloursToName(
+  { reading }: CopyRequest,
+  traits: Traits,
+  facts: SortedFacts,
+): PlainColour[] {
+  if (traits.colourless || facts.namesColour) return [];
+  // "A gold-tone ring in 14k gold" would cast doubt on the seller's word.
+  const stated = wordsIn(facts.material);
+  const isStatedMetal = (colour: PlainColour) =>
+    ['gold', 'silver'].includes(colour) && stated.includes(colour);
+  const colours = [...new Set(reading.colours)];
+  return isStatedMetal(colours[0]) ? [] : colours.filter((colour) => !isStatedMetal(colour));
+}
+
+export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject {
+  const lexicon = lexiconOf(language);
+  const identity = identify(request.reading, language);
+  const kind = lexicon.kinds[identity.row];
+  const family =
+    identity.kind?.family ?? (identity.row === 'any jewellery' ? 'jewellery' : 'general');
+  const traits = traitsOf(family, identity.row);
+  const facts = sortFacts(request.facts);
+  const noun = nounFor(identity, kind, lexicon);
+  const nameWords = wordsIn(facts.name);
+  const inName = (name: string) =>
+    wordsIn(name).some(
+      (word) => !lexicon.grammar.smallWords.includes(word) && nameWords.includes(word),
+    );
+  return {
+    lexicon,
+    noun,
+    untranslated: identity.kind || language === READING_LANGUAGE ? undefined : identity.name,
+    kind,
+    family: lexicon.families[family],
+    traits,
+    colours: coloursToName(request, traits, facts),
+    facts,
+    material: materialInWords(facts.material, lexicon, noun),
+    nameSaysKind: [noun.text, ...kind.names].some(inName),
+    shop: request.brand.name,
+  };
+}

@@ -2,7 +2,9 @@ import {
   brandSchema,
   type Card,
   cardTypes,
+  claimsLeftOut,
   copyParamsSchema,
+  factsKeptAsTyped,
   findLanguage,
   languageNotOffered,
   Refusal,
@@ -36,6 +38,11 @@ export async function copy(photos: string[], options: CopyOptions): Promise<void
     throw new Refusal('language_not_offered', languageNotOffered(language));
   }
   const facts = parseFacts(options.facts ?? '');
+  const [leftOut, untranslated] = [claimsLeftOut(facts), factsKeptAsTyped(facts, language)];
+  if (leftOut.length > 0) console.error(`Left out, as the EU bans it: ${leftOut.join(', ')}`);
+  if (untranslated.length > 0 && !largerModel) {
+    console.error(`Printed as typed, not translated: ${untranslated.join(', ')}`);
+  }
   const brand = brandSchema.parse({ toneWords: options.tone?.split(/[,;\n]/) });
   const request = { facts, brand, language, marketplace, seed: options.seed };
 

@@ -3,6 +3,7 @@ const path = require('node:path');
 const lucideIcons = path.dirname(require.resolve('lucide-react-native/icons/check'));
 
 module.exports = {
+  preset: 'jest-expo',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/native-modules.ts'],
   moduleNameMapper: { '^lucide-react-native/icons/(.*)$': `${lucideIcons}/$1.js` },
   modulePathIgnorePatterns: ['<rootDir>/dist'],

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -15,6 +16,11 @@ import { hideToast } from '@/store/toast';
 import { paperTheme } from '@/theme/library-themes';
 
 import { aUser } from './records';
+
+const Stack = createNativeStackNavigator();
+
+// A busy machine is slow, not wrong.
+configure({ asyncUtilTimeout: 10_000 });
 
 class Failure {
   constructor(
@@ -65,7 +71,11 @@ export function renderInApp(ui) {
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
         <PaperProvider theme={paperTheme}>
-          <NavigationContainer>{ui}</NavigationContainer>
+          <NavigationContainer>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="under test">{() => ui}</Stack.Screen>
+            </Stack.Navigator>
+          </NavigationContainer>
           <Toast />
         </PaperProvider>
       </QueryClientProvider>

@@ -46,3 +46,9 @@ jest.mock('expo-image', () => ({
     clearDiskCache: jest.fn(async () => true),
   }),
 }));
+jest.mock('expo-image-manipulator', () => require('./photos').manipulator);
+jest.mock('expo-image-picker', () => ({
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  getPendingResultAsync: jest.fn(async () => null),
+}));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { factsSchema } from '#contract';
+import { factsSchema, factsToAskFor } from '#contract';
 
 const USER_ID = randomUUID();
 export const PROJECT_ID = randomUUID();
@@ -107,7 +107,7 @@ export function aProduct({ shape = {}, ...changes } = {}) {
       alternatives: [],
       labelText: [],
     },
-    factsToAskFor: ['material', 'size'],
+    factsToAskFor: factsToAskFor('tote bag'),
     ...changes,
   };
 }

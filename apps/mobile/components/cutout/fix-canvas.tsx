@@ -62,9 +62,9 @@ export function FixCanvas({
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
     .withTestId('tap-photo')
-    .onStart((touch) => {
+    .onEnd((touch, finished) => {
       const at = zoom.inPicture(touch);
-      if (!isOnPhoto(at)) return;
+      if (!finished || !isOnPhoto(at)) return;
       onEdit(brushing ? beginStroke(at, tool.keep, radius) : { type: 'tap', keep: tool.keep, at });
     });
   const brush = Gesture.Pan()

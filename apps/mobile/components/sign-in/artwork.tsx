@@ -38,13 +38,13 @@ const FADE_MS = 800;
 export function Artwork() {
   const [room, onLayout] = useSize();
   const print =
-    room && fitWithin({ width: 4, height: 5 }, { width: room.width * 0.6, height: room.height });
+    room && fitWithin({ width: 4, height: 5 }, { width: room.width * 0.56, height: room.height });
   const behind = (side: number) => ({
     transform: [
-      { translateX: side * (print?.width ?? 0) * 0.44 },
+      { translateX: side * (print?.width ?? 0) * 0.67 },
       { translateY: 12 },
       { rotate: `${side * 9}deg` },
-      { scale: 0.72 },
+      { scale: 0.66 },
     ],
   });
 
@@ -70,6 +70,6 @@ export function Artwork() {
 const styles = StyleSheet.create({
   room: { flex: 1, minHeight: 180 },
   fan: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
-  behind: { position: 'absolute', borderRadius: radii.dialog, overflow: 'hidden', opacity: 0.8 },
+  behind: { position: 'absolute', borderRadius: radii.dialog, overflow: 'hidden', opacity: 0.9 },
   front: { boxShadow: `0 0 48px ${tint(colours.selection, 0.35)}, 0 8px 24px ${colours.scrim}` },
 });

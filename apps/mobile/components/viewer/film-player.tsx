@@ -36,7 +36,7 @@ export function FilmPlayer({ film }: { film: Asset }) {
   }
   return (
     <Video
-      accessibilityLabel="Your film"
+      accessibilityLabel="Film player"
       source={{ uri: serverUrl(film.mediaUrl) }}
       resizeMode={ResizeMode.CONTAIN}
       shouldPlay={inFront && !stillness}

@@ -1,0 +1,105 @@
+import { plainColours, type Category, type PlainColour } from '#contract';
+import type { Answer } from '#models';
+
+import type { ColourShares, PixelColour } from './pixel-colours';
+
+const otherNames: Record<PlainColour, string> = {
+  black: 'jet',
+  white: 'ivory off-white',
+  grey: 'gray charcoal',
+  red: 'maroon burgundy crimson scarlet',
+  pink: 'magenta fuchsia rose peach',
+  orange: 'coral amber rust',
+  yellow: 'mustard',
+  green: 'olive lime mint',
+  blue: 'navy teal turquoise cyan aqua indigo',
+  purple: 'violet lavender lilac',
+  brown: 'bronze copper chestnut',
+  beige: 'tan khaki cream nude',
+  gold: 'golden',
+  silver: 'chrome',
+  clear: 'transparent',
+};
+
+export function plainColourOf(word: string): PlainColour | undefined {
+  return plainColours.find(
+    (colour) => colour === word || otherNames[colour].split(' ').includes(word),
+  );
+}
+
+/** What else each colour's pixels look like under shade, shine or a tinted light, and how surely. */
+const alsoSeenAs: Record<PlainColour, ColourShares> = {
+  black: { grey: 0.3 },
+  white: { grey: 0.4, beige: 0.3 },
+  grey: { white: 0.3, black: 0.3, blue: 0.15 },
+  red: { pink: 0.4, orange: 0.3, brown: 0.2 },
+  pink: { red: 0.4, purple: 0.3, beige: 0.2 },
+  orange: { brown: 0.3, red: 0.2, yellow: 0.3 },
+  yellow: { orange: 0.3, beige: 0.2 },
+  green: { yellow: 0.1, beige: 0.1 },
+  blue: { black: 0.15, purple: 0.3 },
+  purple: { pink: 0.3, blue: 0.3 },
+  brown: { orange: 0.5, beige: 0.3, red: 0.3, black: 0.15 },
+  beige: { brown: 0.4, white: 0.2, yellow: 0.3 },
+  gold: { yellow: 1, beige: 1, brown: 1, orange: 1 },
+  silver: { grey: 1, white: 1, black: 0.3 },
+  clear: { white: 1, grey: 1, black: 0.5, beige: 0.5 },
+};
+
+/** What a colour is worth when the model did not name it, so that the pixels can overrule it. */
+const UNNAMED = 0.05;
+/** Polished metal mirrors its surroundings, so the model calls a chain black, white or brown. */
+const METAL_IN_JEWELLERY = 0.5;
+/** A second colour goes into the text, so it must be plain to see. */
+const SECOND_SHARE = 0.25;
+
+function supportFor(colour: PlainColour, shares: ColourShares): number {
+  const looks: Partial<Record<PlainColour, number>> = { ...alsoSeenAs[colour], [colour]: 1 };
+  return entriesOf(shares).reduce((sum, [seen, share]) => sum + share * (looks[seen] ?? 0), 0);
+}
+
+function benefitOfDoubt(colour: PlainColour, category: Category): number {
+  if (colour === 'gold' || colour === 'silver')
+    return category === 'jewellery' ? METAL_IN_JEWELLERY : 0;
+  return colour === 'clear' ? 0 : UNNAMED;
+}
+
+function entriesOf(shares: ColourShares) {
+  return Object.entries(shares) as [PixelColour, number][];
+}
+
+/**
+ * The model knows that a shaded white shirt is white and that a chain is gold; the pixels know how
+ * much of each colour there is. The main colour needs both. The main one comes first.
+ */
+export function chooseColours(
+  answers: Answer[],
+  shares: ColourShares,
+  category: Category,
+): PlainColour[] {
+  const named = answers.map(({ text, probability }) => {
+    const colour = text
+      .toLowerCase()
+      .split(/[^a-z-]+/)
+      .map(plainColourOf)
+      .find(Boolean);
+    return { colour, probability };
+  });
+  const score = (colour: PlainColour) => {
+    const votes = named.filter((answer) => answer.colour === colour);
+    const floor = benefitOfDoubt(colour, category);
+    return (
+      votes.reduce((sum, { probability }) => sum + probability, floor) *
+      supportFor(colour, shares) ** 2
+    );
+  };
+  const main = plainColours.reduce((best, colour) => (score(colour) > score(best) ? colour : best));
+  if (score(main) === 0) return [];
+  const others = entriesOf(shares)
+    .filter(
+      ([colour, share]) => share >= SECOND_SHARE && colour !== main && !alsoSeenAs[main][colour],
+    )
+    .sort(([, a], [, b]) => b - a)
+    .map(([colour]) => colour);
+  return [main, ...others.slice(0, 2)];
+}

@@ -1,0 +1,20 @@
+import sharp from 'sharp';
+
+import { LOOK_SIDE, type Picture } from '#models';
+
+const MARGIN = 0.05;
+const GROUND = '#ffffff';
+
+/** The product alone on a white square, as in the shop pictures that models learn from. */
+export async function portraitOf(cutoutPng: Buffer, side = LOOK_SIDE): Promise<Picture> {
+  const margin = Math.round(side * MARGIN);
+  const inner = side - 2 * margin;
+  const data = await sharp(cutoutPng)
+    .flatten({ background: GROUND })
+    .resize(inner, inner, { fit: 'contain', background: GROUND })
+    .extend({ top: margin, right: margin, bottom: margin, left: margin, background: GROUND })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer();
+  return { data, width: side, height: side };
+}

@@ -1,0 +1,90 @@
+import { readFile } from 'node:fs/promises';
+
+import { Tokenizer } from '@huggingface/tokenizers';
+
+import { pictureTensor, type Picture } from '../onnx/picture';
+import { openWeights } from '../onnx/safetensors';
+import { createSession, loadOnce } from '../onnx/session';
+import { modelFile } from '../store/fetch-models';
+import { manifest } from '../store/manifest';
+import { decoderGraph, decoderShape } from './decoder';
+import { searchTogether } from './search';
+import { TokenTree } from './token-tree';
+import { PICTURE_TOKENS, visionGraph } from './vision';
+
+export interface Question {
+  text: string;
+  /** Words that the answer is made to begin with. They are not given back. */
+  start?: string;
+  /** How many of the likeliest answers to look for. */
+  beams: number;
+  maxTokens: number;
+  /** Text that ends an answer early. */
+  stop?: RegExp;
+}
+
+export interface Answer {
+  text: string;
+  probability: number;
+}
+
+/** Answers several questions at once, each with its likeliest answer first. */
+export type Ask = (questions: Question[]) => Promise<Answer[][]>;
+
+const END_OF_TURN = '<end_of_utterance>';
+const OPENING = `<|im_start|>User:<fake_token_around_image><global-img>${'<image>'.repeat(PICTURE_TOKENS)}<fake_token_around_image>`;
+
+async function readJson(file: string): Promise<object> {
+  return JSON.parse(await readFile(await modelFile(manifest.read, file), 'utf8')) as object;
+}
+
+const smolVlm = loadOnce(async () => {
+  const weights = await openWeights(manifest.read);
+  return {
+    tokenizer: new Tokenizer(
+      await readJson('tokenizer.json'),
+      await readJson('tokenizer_config.json'),
+    ),
+    shape: decoderShape(weights),
+    vision: await createSession(visionGraph(weights)),
+    decoder: await createSession(decoderGraph(weights)),
+  };
+});
+
+/** Loads the model ahead of the first picture. */
+export async function loadReader(): Promise<void> {
+  await smolVlm();
+}
+
+/** Shows SmolVLM a square picture, `LOOK_SIDE` wide. Questions about it then cost far less. */
+export async function lookAt(picture: Picture): Promise<Ask> {
+  const { tokenizer, shape, vision, decoder } = await smolVlm();
+  const encode = (text: string) => tokenizer.encode(text, { add_special_tokens: false }).ids;
+  const decode = (ids: number[]) =>
+    ids.length > 0
+      ? tokenizer.decode(ids, { skip_special_tokens: true, clean_up_tokenization_spaces: false })
+      : '';
+  const [endOfTurn] = encode(END_OF_TURN);
+
+  const { tokens } = await vision.run({ picture: pictureTensor(picture) });
+  const tree = new TokenTree(decoder, shape, tokens);
+  const opening = tree.grow(encode(OPENING));
+
+  return async (questions) => {
+    const starts = questions.map(({ text, start, beams, maxTokens, stop }) => ({
+      node: tree.grow(
+        encode(`${text}${END_OF_TURN}\nAssistant:${start ? ` ${start}` : ''}`),
+        opening,
+      ),
+      limits: {
+        beams,
+        maxTokens,
+        ends: (id: number) => id === endOfTurn || !!stop?.test(decode([id])),
+      },
+    }));
+    const found = await searchTogether(tree, starts);
+    return found.map((paths) =>
+      paths.map(({ ids, probability }) => ({ text: decode(ids).trim(), probability })),
+    );
+  };
+}

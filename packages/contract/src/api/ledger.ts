@@ -34,6 +34,10 @@ export type CreditsPage = z.infer<typeof creditsPageSchema>;
 
 export const receiptRequestSchema = z.object({
   store: z.enum(['appStore', 'play', 'local'], 'The store must be appStore or play.'),
-  receipt: z.string().min(1, 'The receipt is empty.').max(20_000, 'The receipt is too long.'),
+  receipt: z
+    .string()
+    .trim()
+    .max(20_000, 'The receipt is too long.')
+    .regex(/^[\s!-~]+$/, 'That is not a receipt.'),
 });
 export type ReceiptRequest = z.infer<typeof receiptRequestSchema>;

@@ -1,0 +1,51 @@
+import { and, eq, lt } from 'drizzle-orm';
+
+import { cardsOfOutput, cardTypes, copyParamsSchema } from '#contract';
+
+import { copyResults, jobs, type JobRow } from '../db/schema';
+import type { Output } from '../jobs/settle';
+import { getProduct } from '../products/products';
+import { factsOf, getProject } from '../projects/projects';
+import type { Services } from '../services';
+import { findCards } from './cards';
+
+const VERSIONS_AVOIDED = 12;
+
+export async function writeCards(services: Services, job: JobRow): Promise<Output> {
+  const { database, engine, settings } = services;
+  const { userId, projectId, brand } = job;
+  const { language, marketplace, outputs, regenerate, steer } = copyParamsSchema.parse(job.params);
+  const chosen = regenerate ? [regenerate] : outputs.flatMap((output) => cardsOfOutput[output]);
+
+  const earlierJobs = and(
+    eq(jobs.projectId, projectId),
+    eq(jobs.tool, 'copy'),
+    lt(jobs.position, job.position),
+  );
+  const versions = regenerate
+    ? await findCards(
+        database,
+        userId,
+        and(
+          eq(copyResults.projectId, projectId),
+          eq(copyResults.type, regenerate),
+          eq(copyResults.language, language),
+        ),
+        VERSIONS_AVOIDED,
+      )
+    : [];
+  const request = {
+    reading: (await getProduct(services, job)).reading,
+    facts: factsOf(await getProject(database, userId, projectId)),
+    brand,
+    types: cardTypes.filter((type) => chosen.includes(type)),
+    language,
+    marketplace,
+    steer,
+    // A project's first cards are the command's, and each later job reads differently.
+    seed: await database.orm.$count(jobs, earlierJobs),
+    avoid: versions.map(({ text }) => text).reverse(),
+  };
+  const cards = await engine.text.writeCards(request, settings.largerModel);
+  return { cards: cards.map(({ type, text }) => ({ type, text, language, marketplace })) };
+}

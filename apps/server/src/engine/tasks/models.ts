@@ -1,0 +1,60 @@
+import sharp from 'sharp';
+
+import type { CutoutEdit, Preview } from '#contract';
+import { readLabel, type LargerModel } from '#copywriter';
+import * as imaging from '#imaging';
+import { chooseStance, thumbnail, type Cutout, type StoredPhoto } from '#imaging';
+
+import { productFiles, type Files } from '../../storage/files';
+import { recognise } from '../recognise';
+
+const CUTOUT_THUMBNAIL_SIDE = 1024;
+const WARM_UP_SIDE = 600;
+
+async function filesOf({ png }: Cutout, editState: Buffer): Promise<Files> {
+  return {
+    [productFiles.cutout]: png,
+    [productFiles.thumbnail]: await thumbnail(png, CUTOUT_THUMBNAIL_SIDE),
+    [productFiles.editState]: editState,
+  };
+}
+
+export async function findProduct(photo: StoredPhoto, largerModel?: LargerModel) {
+  const { cutout, editState, reading, stance } = await recognise(photo, largerModel);
+  return { files: await filesOf(cutout, editState), shape: cutout.shape, reading, stance };
+}
+
+/** Runs every model once on a drawn ball, so that the first seller does not wait for them. */
+export async function warmUp(): Promise<void> {
+  const size = { width: WARM_UP_SIDE, height: WARM_UP_SIDE };
+  const ball = '<svg viewBox="0 0 4 4"><circle cx="2" cy="2" r="1" fill="#c33"/></svg>';
+  const jpeg = await sharp(Buffer.from(ball), { density: 10_800 })
+    .resize(size)
+    .flatten({ background: '#ddd' })
+    .jpeg()
+    .toBuffer();
+  await findProduct({ ...size, jpeg, alpha: null });
+}
+
+export async function previewCutout(
+  photo: StoredPhoto,
+  editState: Buffer,
+  edits: CutoutEdit[],
+): Promise<Preview> {
+  const png = await imaging.previewEdits(photo, editState, edits);
+  const { width, height } = await sharp(png).metadata();
+  return { image: `data:image/png;base64,${png.toString('base64')}`, width, height };
+}
+
+export async function editCutout(
+  photo: StoredPhoto,
+  editState: Buffer,
+  edits: CutoutEdit[],
+  product: string,
+) {
+  const cutout = await imaging.applyEdits(photo, editState, edits);
+  const stance = await chooseStance(cutout, product);
+  return { files: await filesOf(cutout, editState), shape: cutout.shape, stance };
+}
+
+export const readLabelText = readLabel;

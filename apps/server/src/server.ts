@@ -1,0 +1,129 @@
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+
+import { Refusal } from '#contract';
+
+import { newToken } from './accounts/tokens';
+import { buildApp } from './app';
+import { openDatabase } from './db/open';
+import { startEngine, type Engine } from './engine/engine';
+import { createLog } from './log';
+import { publishAccess } from './operations/grant';
+import { cannotUse } from './refusals';
+import { assembleServices, type Resources, type Services } from './services';
+import type { Settings } from './settings';
+import { diskStore } from './storage/disk';
+import { memoryStore } from './storage/memory';
+import type { MediaStore } from './storage/store';
+import { startWork } from './worker';
+
+export interface Running {
+  /** Settles once the models are loaded, and rejects if they cannot be. */
+  ready: Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface RunningServer extends Running {
+  url: string;
+  port: number;
+}
+
+const DRAIN_MS = 8000;
+
+async function openStore({ standIn, s3, dataFolder }: Settings): Promise<MediaStore> {
+  if (standIn) return memoryStore();
+  if (!s3) return diskStore(join(dataFolder, 'media')).catch(cannotUse('the data folder'));
+  // The SDK takes a quarter of a second to load.
+  const { s3Store } = await import('./storage/s3');
+  return s3Store(s3).catch(cannotUse(`S3_BUCKET ${s3.bucket}`));
+}
+
+async function warmUp({ models, studio, text, canMakeFilms }: Engine): Promise<void> {
+  await Promise.all([models.warmUp(), studio.warmUp(), text.warmUp(), canMakeFilms()]);
+}
+
+/** The engine starts first, so that the models load while the database opens. */
+async function open(settings: Settings, overrides: Partial<Resources>) {
+  const log = overrides.log ?? createLog(settings.logLevel);
+  const engine =
+    overrides.engine ?? startEngine({ largerModel: settings.largerModel !== undefined });
+  const ready = warmUp(engine);
+  ready.catch(() => {});
+  let database = overrides.database;
+  const close = async () => {
+    engine.close();
+    await database?.close();
+  };
+  const closeAndThrow = async (error: unknown): Promise<never> => {
+    await close();
+    throw error;
+  };
+  try {
+    database ??= await openDatabase(settings, log);
+    const store = overrides.store ?? (await openStore(settings));
+    const now = overrides.now ?? (() => new Date());
+    const services = await assembleServices({ settings, log, engine, database, store, now });
+    return { services, ready, close, closeAndThrow };
+  } catch (error) {
+    return closeAndThrow(error);
+  }
+}
+
+async function listen(services: Services, isWarm: () => boolean) {
+  const { settings } = services;
+  const { host, port: wanted, standIn, databaseUrl } = settings;
+  const operator = standIn || databaseUrl ? undefined : { token: newToken() };
+  const app = await buildApp(services, { isWarm, operator });
+  await app.listen({ host, port: wanted }).catch(cannotUse(`port ${wanted} on ${host}`));
+  const { address, family, port } = app.server.address() as AddressInfo;
+  const isEverywhere = address === '0.0.0.0' || address === '::';
+  const name = family === 'IPv6' ? `[${address}]` : address;
+  const url = `http://${isEverywhere ? '127.0.0.1' : name}:${port}`;
+  if (operator) await publishAccess(settings, operator, url);
+
+  async function drain(): Promise<void> {
+    // A kept-alive connection that answers its last request would otherwise stay open.
+    const idle = setInterval(() => app.server.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+    await app.close().finally(() => [idle, deadline].forEach(clearTimeout));
+  }
+  return { url, port, drain };
+}
+
+/** The API, the web app and a worker. */
+export async function startServer(
+  settings: Settings,
+  overrides: Partial<Resources> = {},
+): Promise<RunningServer> {
+  const { services, ready, close, closeAndThrow } = await open(settings, overrides);
+  let isWarm = false;
+  ready.then(() => (isWarm = true)).catch(() => {});
+  const { url, port, drain } = await listen(services, () => isWarm).catch(closeAndThrow);
+  const worker = await startWork(services);
+  let closing: Promise<void> | undefined;
+  return {
+    url,
+    port,
+    ready,
+    close: () => (closing ??= Promise.all([drain(), worker.stop()]).then(close)),
+  };
+}
+
+/** One more worker for a server on PostgreSQL. */
+export async function startWorker(
+  settings: Settings,
+  overrides: Partial<Resources> = {},
+): Promise<Running> {
+  if (!settings.databaseUrl) {
+    throw new Refusal(
+      'wrong_setting',
+      'DATABASE_URL is needed: only one process can use the embedded database.',
+    );
+  }
+  const { services, ready, close, closeAndThrow } = await open(settings, overrides);
+  // A worker whose models do not load must not take jobs from those whose models do.
+  await ready.catch(closeAndThrow);
+  const worker = await startWork(services);
+  let closing: Promise<void> | undefined;
+  return { ready, close: () => (closing ??= worker.stop().then(close)) };
+}

@@ -37,9 +37,10 @@ function lopsidedness({ footing }: CutoutShape): number {
   return gaps.reduce((sum, gap) => sum + gap, 0) / gaps.length;
 }
 
-/** The share of the outline's lower edge that lies along the ground, as a sole does. */
-function soleShare({ footing }: CutoutShape): number {
-  return footing.filter((foot) => foot > 0.8).length / footing.length;
+/** One shoe from the side is long, or, if it is a boot, has a sole along all of its bottom edge. */
+function isSideOn(shape: CutoutShape): boolean {
+  const highestSole = Math.min(...shape.footing.slice(3, -3));
+  return aspect(shape) > 1.35 ? highestSole > 0.62 : highestSole > 0.85;
 }
 
 const whole = (shape: CutoutShape) => shape.cutEdges.length === 0;
@@ -64,8 +65,8 @@ const rules: Record<Exclude<FitStyle, 'held'>, StyleRule> = {
   shoes: {
     mode: 'worn',
     outcome: 'The model wears them.',
-    bestPhoto: 'one shoe from the side, at floor level',
-    suits: (shape) => whole(shape) && aspect(shape) > 0.7 && soleShare(shape) > 0.7,
+    bestPhoto: 'one flat shoe or boot from the side, at floor level',
+    suits: (shape) => whole(shape) && isSideOn(shape),
   },
   necklace: {
     mode: 'worn',
@@ -120,8 +121,8 @@ function styleOf(category: Category, product: string | null): FitStyle {
   return (kind.wear && styleOfWear[kind.wear]) ?? 'held';
 }
 
-/** Beyond this a product is furniture, and a figure that lifts it shows it smaller than life. */
-export const MAX_HELD_CM = 60;
+/** Anything larger would hide the figure, so it is shown smaller than life. */
+export const MAX_HELD_CM = 40;
 
 function holding(stance: Stance, bestPhoto: string, reason = ''): Fit {
   const scale = stance.sizeCm > MAX_HELD_CM ? ', smaller than life' : '';

@@ -81,15 +81,12 @@ export interface Cast {
   scene: CampaignSceneId;
 }
 
-function pick<T>(choices: readonly [T, ...T[]], turn: number): T {
-  return choices[turn % choices.length] ?? choices[0];
-}
-
 /** The figure and scene of every pose in a campaign. */
 export function castFor(params: Partial<Cast> & { seed: number }): Cast {
+  const turn = Math.floor(params.seed / modelLooks.length);
   return {
-    look: params.look ?? pick(modelLooks, params.seed).id,
-    scene: params.scene ?? pick(campaignScenes, Math.floor(params.seed / modelLooks.length)).id,
+    look: params.look ?? modelLooks[params.seed % modelLooks.length].id,
+    scene: params.scene ?? campaignScenes[turn % campaignScenes.length].id,
   };
 }
 
@@ -98,5 +95,5 @@ export function suggestScene(brand: Brand | null | undefined): CampaignSceneId |
   const notes = brand ? wishesOf(brand) : [];
   const mentions = campaignScenes.map(({ words }) => words.filter((w) => notes.includes(w)).length);
   const most = Math.max(...mentions);
-  return most > 0 ? campaignScenes[mentions.indexOf(most)]?.id : undefined;
+  return most > 0 ? campaignScenes[mentions.indexOf(most)].id : undefined;
 }

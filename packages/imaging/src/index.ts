@@ -5,3 +5,4 @@ export * from './film';
 export { takeIn, thumbnail } from './intake/take-in';
 export { cutOut, cutOutFile } from './cutout/cut-out';
 export * from './staging';
+export { poseLayers, renderPose, type CampaignScene } from './campaign/campaign';

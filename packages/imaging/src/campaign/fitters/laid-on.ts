@@ -1,0 +1,47 @@
+import type { Matrix } from 'transformation-matrix';
+
+import { extentOf, ramp, type Point } from '../geometry';
+import { masked, type Field } from '../patch';
+import type { Product } from '../product';
+import type { Shadow } from '../shadow';
+import type { Fitting, Stage } from '../stage';
+
+/** One copy of the product: from its outline to the plate, and the point that it is held by. */
+export interface Place {
+  onPlate: Matrix;
+  pivot: Point;
+}
+
+const OF_FINGERS: Shadow = { across: 0.003, down: 0.004, softness: 0.005, strength: 0.45 };
+
+/**
+ * The product, only scaled and turned, in front of the figure. With `inFront`, that share of the
+ * plate's front mask (fingers, a forearm) passes in front of it in turn.
+ */
+export function laidOn(
+  product: Product,
+  places: Place[],
+  shadows: Shadow[],
+  inFront?: (stage: Stage) => Field,
+): Fitting {
+  return {
+    extent: extentOf(product.outline, ...places.map(({ onPlate }) => onPlate)),
+    async dress(stage) {
+      const [figure, masks, ...copies] = await Promise.all([
+        stage.figure(),
+        inFront && stage.masks(),
+        ...places.map(({ onPlate, pivot }) => stage.draw(product, stage.adjusted(onPlate, pivot))),
+      ]);
+      const keep = inFront?.(stage);
+      const hands =
+        keep && masks
+          ? [masked(figure, (x, y) => ramp(0.3, 0.6, masks.front(x, y)) * keep(x, y))]
+          : [];
+      for (const copy of copies) {
+        stage.cast(copy, figure, ...shadows);
+        for (const hand of hands) stage.cast(hand, copy, OF_FINGERS);
+      }
+      return [figure, ...copies, ...hands];
+    },
+  };
+}

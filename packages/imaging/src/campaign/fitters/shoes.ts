@@ -1,0 +1,56 @@
+import { clamp } from '../../pixels/plane';
+import { bearing, distance, extentOf, pin, type Point } from '../geometry';
+import { masked } from '../patch';
+import type { Product } from '../product';
+import type { Fitter } from '../stage';
+
+const STEEPEST_SOLE = 0.35;
+const ON_ANKLE = { across: 0, down: -0.002, softness: 0.006, strength: 0.55 };
+
+/** A shoe's heel is its taller end. */
+export function pointsRight({ columns }: Product): boolean {
+  const heights = columns.map((column) => (column ? column.end - column.start : 0));
+  const third = Math.ceil(heights.length / 3);
+  const total = (part: number[]) => part.reduce((sum, height) => sum + height, 0);
+  return total(heights.slice(0, third)) >= total(heights.slice(-third));
+}
+
+/** The two ends of the line that the shoe stands on, which runs from its heel to its ball. */
+function soleOf(product: Product): { heel: Point; toe: Point } {
+  const { columns, outline } = product;
+  const fromHeel = (share: number) => (pointsRight(product) ? share : 1 - share) * outline.width;
+  const lowest = (from: number, to: number) => {
+    const [first, last] = [fromHeel(from), fromHeel(to)].sort((a, b) => a - b);
+    const ends = columns.slice(first, last + 1).map((column) => column?.end ?? 0);
+    return { x: (first + last) / 2, y: Math.max(...ends) };
+  };
+  const [back, ball] = [lowest(0.1, 0.2), lowest(0.65, 0.75)];
+  const slope = clamp((ball.y - back.y) / (ball.x - back.x), -STEEPEST_SOLE, STEEPEST_SOLE);
+  const at = (x: number) => ({ x, y: ball.y + (x - ball.x) * slope });
+  return { heel: at(fromHeel(0)), toe: at(fromHeel(1)) };
+}
+
+/** The one photographed shoe goes on both feet, unmirrored, so that its lettering stays true. */
+export const shoes: Fitter = (product, plate) => {
+  const sole = soleOf(product);
+  const feet = (['L', 'R'] as const).map((side) => {
+    const [heel, toe] = [plate.at(`heel${side}`), plate.at(`toe${side}`)];
+    const size = distance(heel, toe) / distance(sole.heel, sole.toe);
+    const turn = bearing(heel, toe) - bearing(sole.heel, sole.toe);
+    return { heel, onPlate: pin(sole.heel, heel, size, turn) };
+  });
+  return {
+    extent: extentOf(product.outline, ...feet.map(({ onPlate }) => onPlate)),
+    async dress(stage) {
+      const [figure, masks, far, near] = await Promise.all([
+        stage.figure(),
+        stage.masks(),
+        ...feet.map(({ heel, onPlate }) => stage.draw(product, stage.adjusted(onPlate, heel))),
+      ]);
+      for (const shoe of [far, near]) stage.cast(shoe, figure, ON_ANKLE);
+      const nearLeg = masked(figure, masks.front);
+      stage.cast(near, far, { across: 0.012, down: 0, softness: 0.012, strength: 0.35 });
+      return [figure, far, nearLeg, near];
+    },
+  };
+};

@@ -45,7 +45,11 @@ const MARKETPLACE_FILL = 0.85;
 const SHARP_ENLARGEMENT = 2;
 /** A cut side goes this far out of the frame, so that its soft edge goes with it. */
 const BLEED = 0.012;
-const WIDE_BASELINE = 0.84;
+const CLOSE_CROP_FILL = 0.87;
+/** In plate heights: a deep base comes forward, but not off the front of a plinth. */
+const MOST_FORWARD = 0.04;
+/** Columns whose lowest point is within this share of the long side are part of the base. */
+const BASE_BAND = 0.15;
 
 /** The most of a square frame that a product takes. */
 const rooms: Record<CameraAngle, Size> = {
@@ -54,8 +58,10 @@ const rooms: Record<CameraAngle, Size> = {
   flatLay: { width: 0.74, height: 0.74 },
 };
 
-/** Seen from above, a product's lowest point is its front, nearer than its middle. */
-const FRONT_OFFSET: Record<CameraAngle, number> = { eyeLevel: 0, above: 0.04, flatLay: 0 };
+/** Seen from above there is ground everywhere, so the frame places the product, not the plate. */
+const FROM_ABOVE = { middle: 0.56, lowest: 0.86 };
+/** The share of a plate's spare height that a wide frame leaves above it. */
+const HEADROOM: Record<CameraAngle, number> = { eyeLevel: 0.657, above: 0.38, flatLay: 0.5 };
 
 /** The one layout behind both the app's live preview and the finished picture. */
 export function layoutStudio(
@@ -68,8 +74,9 @@ export function layoutStudio(
   const placement = look.placement ?? untouchedPlacement;
   const onWhite = findBackdrop(look).id === WHITE_BACKDROP;
   const crop = cropOfPlate(frame, angle);
+  const isCutOff = shape.cutEdges.length > 0;
   // Turning a product that the photo cut off would swing the cut into view.
-  const rotation = shape.cutEdges.length > 0 ? 0 : placement.rotation;
+  const rotation = isCutOff ? 0 : placement.rotation;
   const turned = turnedSize(shape, rotation);
 
   const room = onWhite
@@ -79,15 +86,23 @@ export function layoutStudio(
     (room.width * frame.width) / turned.width,
     (room.height * frame.height) / turned.height,
   );
-  const scale = Math.max(fit * placement.scale, scaleToBleed(shape, frame));
+  const stands = !onWhite && angle !== 'flatLay';
+  const baseline =
+    frame.height *
+    (angle === 'above' ? FROM_ABOVE.lowest : (PLATE_BASELINE - crop.y) / crop.height);
+  const { least, filling } = closeCropScales(shape, frame, stands ? baseline : undefined);
+  const scale = Math.max((isCutOff ? filling : fit) * placement.scale, least);
   const width = shape.width * scale;
   const height = shape.height * scale;
 
-  const baseline = (PLATE_BASELINE - crop.y) / crop.height + FRONT_OFFSET[angle];
-  const centreY =
-    onWhite || angle === 'flatLay'
-      ? frame.height / 2
-      : baseline * frame.height - dropBelowCentre(shape, rotation) * scale;
+  const onBaseline = baseline - dropBelowCentre(shape, rotation) * scale;
+  const plateSide = frame.height / crop.height;
+  const forward = Math.min(MOST_FORWARD * plateSide, depthOfBase(shape) * scale);
+  const centreY = {
+    eyeLevel: onBaseline + forward,
+    above: Math.min(onBaseline, FROM_ABOVE.middle * frame.height),
+    flatLay: frame.height / 2,
+  }[stands ? angle : 'flatLay'];
   const wanted = {
     x: frame.width * (0.5 + placement.x) - width / 2,
     y: centreY + frame.height * placement.y - height / 2,
@@ -102,8 +117,7 @@ function cropOfPlate(frame: Size, angle: CameraAngle): Box {
   const longSide = Math.max(frame.width, frame.height);
   const width = frame.width / longSide;
   const height = frame.height / longSide;
-  const y = angle === 'flatLay' ? (1 - height) / 2 : PLATE_BASELINE - WIDE_BASELINE * height;
-  return { x: (1 - width) / 2, y: Math.max(0, y), width, height };
+  return { x: (1 - width) / 2, y: (1 - height) * HEADROOM[angle], width, height };
 }
 
 /** Small things take less of the frame, yet even a ring stays the subject. */
@@ -124,6 +138,15 @@ export function turnedSize({ width, height }: Size, degrees: number): Size {
   return { width: width * cos + height * sin, height: width * sin + height * cos };
 }
 
+/** How far the middle of the product's base lies above its front edge, in pixels of the cut-out. */
+function depthOfBase({ footing, width, height }: CutoutShape): number {
+  const rises = footing
+    .map((lowest) => (1 - lowest) * height)
+    .filter((rise) => rise < Math.min(height, BASE_BAND * Math.max(width, height)))
+    .sort((a, b) => a - b);
+  return rises.at(Math.floor(0.7 * rises.length)) ?? 0;
+}
+
 /** How far the turned product reaches below its centre, in pixels of the cut-out. */
 function dropBelowCentre(shape: CutoutShape, degrees: number): number {
   const footingIsLowest = degrees !== 0 && Math.abs(degrees) <= 45 && shape.footing.some(Boolean);
@@ -136,13 +159,22 @@ function dropBelowCentre(shape: CutoutShape, degrees: number): number {
   return Math.max(...drops);
 }
 
-/** A product cut on two opposite sides must span the frame. */
-function scaleToBleed({ cutEdges, width, height }: CutoutShape, frame: Size): number {
-  const span = 1 + 2 * BLEED;
-  return Math.max(
-    cutEdges.includes('left') && cutEdges.includes('right') ? (span * frame.width) / width : 0,
-    cutEdges.includes('top') && cutEdges.includes('bottom') ? (span * frame.height) / height : 0,
+/**
+ * A product that hangs off one side of the frame grows until it fills the frame like a close crop.
+ * One that is cut on two opposite sides must span it. `ground` is the row that it stands on, if any.
+ */
+function closeCropScales({ cutEdges, width, height }: CutoutShape, frame: Size, ground?: number) {
+  const across = cutEdges.filter((edge) => edge === 'left' || edge === 'right').length;
+  const down = cutEdges.length - across;
+  const spanning = Math.max(
+    across === 2 ? frame.width / width : 0,
+    down === 2 ? frame.height / height : 0,
   );
+  const standsOn = cutEdges.includes('bottom') ? undefined : ground;
+  const headroom = cutEdges.includes('top') ? 1 + 2 * BLEED : CLOSE_CROP_FILL;
+  const tallest = standsOn ? standsOn * headroom : frame.height * CLOSE_CROP_FILL;
+  const filling = Math.min((CLOSE_CROP_FILL * frame.width) / width, tallest / height);
+  return { least: (1 + 2 * BLEED) * spanning, filling };
 }
 
 function bleedOff(box: Box, { cutEdges }: CutoutShape, frame: Size): Box {

@@ -5,8 +5,8 @@ import type { GridView } from './camera';
 import { soften } from './soften';
 
 /** The body is cut into about this many patches each way. */
-const PATCHES = 14;
-const RECEIVERS = 112;
+const PATCHES = 12;
+const RECEIVERS = 80;
 /** Higher than this, a place is taken to be on a wall that faces the camera. */
 const WALL_FROM = 0.03;
 

@@ -16,7 +16,7 @@ export interface Body {
 const ROUNDNESS = 0.75;
 const MAX_HALF_DEPTH = 0.1;
 /** Seen from above, part of what looks like height is length, so the body leans back. */
-const LEAN_PER_PITCH = 0.6;
+const LEAN_PER_PITCH = 1.1;
 /** A thing laid down is about this thick, unless its outline is thinner. */
 const LYING_THICKNESS_CM = 1.8;
 const LYING_SHARE = { min: 0.02, max: 0.075 };
@@ -79,9 +79,9 @@ export function standingBody(
   const lean = LEAN_PER_PITCH * Math.max(0, view.pitch - 0.2);
   const turn = clamp(line.slope / Math.sin(view.pitch), -1.2, 1.2);
   const facing = unit([turn, 1, -Math.tan(lean)]);
-  const depthOfPlane = (through: Vector, column: number, row: number) =>
-    dot(along(through, view.position, -1), facing) / dot(view.ray(column, row), facing);
-  const cell = view.cellAngle * depthOfPlane(foot, line.column, line.row);
+  const toFoot = dot(along(foot, view.position, -1), facing);
+  const footDepth = toFoot / dot(view.ray(line.column, line.row), facing);
+  const cell = view.cellAngle * footDepth;
   const halfDepth = (cells: number) => Math.min(MAX_HALF_DEPTH, ROUNDNESS * cells * cell);
 
   let [weight, atFoot] = [0, 0];
@@ -90,17 +90,19 @@ export function standingBody(
     weight += touch[x];
     atFoot += touch[x] * half.data[row * half.width + x];
   }
-  const middle = along(foot, facing, halfDepth(atFoot / weight));
+  const toMiddle = toFoot + halfDepth(atFoot / weight);
 
   const [front, back] = [emptyPlane(cover), emptyPlane(cover)];
   for (let y = bounds.top; y < bounds.top + bounds.height; y++) {
     const ground = view.groundDepth(y + 0.5, foot[2]);
+    const rowSlant = dot(view.ray(0.5, y + 0.5), facing);
     for (let x = bounds.left, at = y * half.width + x; x < bounds.left + bounds.width; x++, at++) {
       if (half.data[at] === 0) continue;
-      const [depth, reach] = [depthOfPlane(middle, x + 0.5, y + 0.5), halfDepth(half.data[at])];
+      const depth = toMiddle / (rowSlant + x * view.cellAngle * facing[0]);
+      const reach = halfDepth(half.data[at]);
       back.data[at] = Math.min(depth + reach, ground);
       front.data[at] = Math.min(depth - reach, back.data[at]);
     }
   }
-  return { bounds, front, back, depth: cell / view.cellAngle };
+  return { bounds, front, back, depth: footDepth };
 }

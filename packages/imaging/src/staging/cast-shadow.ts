@@ -10,13 +10,14 @@ export interface Sunlight {
 }
 
 /** The product as the sun sees it takes this many texels, and a margin for blur. */
-const MAP_CORE = 200;
-const MAP_MARGIN = 44;
+const MAP_CORE = 150;
+const MAP_MARGIN = 36;
 const MAP_SIDE = MAP_CORE + 2 * MAP_MARGIN;
 /** Each level is twice as blurred as the one before. */
 const BLUR_LEVELS = 5;
 /** The body is only a guess, so even a pin-sharp sun throws a shadow that softens this fast. */
 const LEAST_SPREAD = 0.03;
+const THIN = 0.008;
 
 /** How much of the sun the product hides from each cell of the set, from 0 to 1. */
 export function castShadow(body: Body, view: GridView, depth: Plane, light: Sunlight): Plane {
@@ -33,7 +34,8 @@ export function castShadow(body: Body, view: GridView, depth: Plane, light: Sunl
     const ray = view.ray(0.5, y + 0.5);
     const [rowAcross, rowUp, rowTowards] = [across, up, towards].map(({ axis }) => dot(ray, axis));
     for (let x = 0; x < depth.width; x++, at++) {
-      const [far, right] = [depth.data[at], x * view.cellAngle];
+      const far = depth.data[at];
+      const right = x * view.cellAngle;
       const u = across.start + far * (rowAcross + right * across.axis[0]);
       const v = up.start + far * (rowUp + right * up.axis[0]);
       if (!(u >= 0 && v >= 0 && u < MAP_SIDE - 1 && v < MAP_SIDE - 1)) continue;
@@ -43,7 +45,8 @@ export function castShadow(body: Body, view: GridView, depth: Plane, light: Sunl
       const sharper = sample(levels[Math.floor(level)], u, v);
       const softer = sample(levels[Math.floor(level) + 1], u, v);
       // Whatever stands between the sun and the product keeps its light.
-      shadow.data[at] = (sharper + (softer - sharper) * (level % 1)) * clamp(3 + gap / 0.05);
+      shadow.data[at] =
+        clamp(sharper + (softer - sharper) * (level - Math.floor(level))) * clamp(3 + gap / 0.05);
     }
   }
   return shadow;
@@ -67,7 +70,9 @@ function drawSunMap(body: Body, view: GridView, sun: Vector) {
   const sideways = unit(cross(sun, [0, 1, 0.01]));
   const axes = [sideways, cross(sun, sideways)];
   const spans = axes.map((axis) => spanOf(body, view, axis));
-  const texel = Math.max(...spans.map(({ low, high }) => high - low), 0.01) / MAP_CORE;
+  const widest = Math.max(...spans.map(({ low, high }) => high - low));
+  // Texels finer than the rays are apart would leave holes in the shadow.
+  const texel = Math.max(widest / MAP_CORE, 2 * view.cellAngle * body.depth);
   const [across, up] = axes.map(([x, y, z], index): Measure => ({
     start: MAP_MARGIN - spans[index].low / texel,
     axis: [x / texel, y / texel, z / texel],
@@ -76,7 +81,9 @@ function drawSunMap(body: Body, view: GridView, sun: Vector) {
   const [hits, lowest] = [emptyPlane(size), emptyPlane(size)];
 
   forEachRay(body, view, (ray, front, back) => {
-    const [alongU, alongV, alongSun] = [dot(ray, across.axis), dot(ray, up.axis), dot(ray, sun)];
+    const alongU = dot(ray, across.axis);
+    const alongV = dot(ray, up.axis);
+    const alongSun = dot(ray, sun);
     const steps = Math.ceil((back - front) / texel / 1.5) + 1;
     for (let step = 0; step <= steps; step++) {
       const far = front + ((back - front) * step) / steps;
@@ -91,7 +98,7 @@ function drawSunMap(body: Body, view: GridView, sun: Vector) {
   return { across, up, towards, texel, cover: closeGaps(hits), height: spreadOut(lowest, hits) };
 }
 
-/** Rays land further apart than texels when the product is small in the frame. */
+/** Steps along a ray can skip a texel. */
 function closeGaps(hits: Plane): Plane {
   const cover = boxBlur(hits, 1);
   for (let at = 0; at < cover.data.length; at++) cover.data[at] = Math.min(1, 1.3 * cover.data[at]);
@@ -100,8 +107,8 @@ function closeGaps(hits: Plane): Plane {
 
 /** Carries heights out past the outline, where the penumbra needs them. */
 function spreadOut(lowest: Plane, hits: Plane): Float32Array {
-  const [near, nearHits] = [soften(lowest, 3).data, soften(hits, 3).data];
-  const [far, farHits] = [soften(lowest, 22).data, soften(hits, 22).data];
+  const [near, nearHits] = [boxBlur(lowest, 3).data, boxBlur(hits, 3).data];
+  const [far, farHits] = [boxBlur(lowest, MAP_MARGIN).data, boxBlur(hits, MAP_MARGIN).data];
   return near.map((sum, at) => (sum + 0.02 * far[at]) / (nearHits[at] + 0.02 * farHits[at] + 1e-9));
 }
 
@@ -122,7 +129,10 @@ function forEachRay(
 ) {
   for (let y = bounds.top; y < bounds.top + bounds.height; y++) {
     for (let x = bounds.left, at = y * front.width + x; x < bounds.left + bounds.width; x++, at++) {
-      if (front.data[at] > 0) visit(view.ray(x + 0.5, y + 0.5), front.data[at], back.data[at]);
+      const thickness = back.data[at] - front.data[at];
+      // One ray in four is enough inside the body, but would make a chain's shadow dotted.
+      if (front.data[at] === 0 || ((x | y) & 1 && thickness > THIN)) continue;
+      visit(view.ray(x + 0.5, y + 0.5), front.data[at], back.data[at]);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { clamp, emptyPlane, type Plane } from '../pixels/plane';
 import { resample } from '../pixels/resample';
 import type { Footing } from './footing';
-import { soften } from './soften';
+import { softenBand } from './soften';
 
 /** Lengths here are shares of `size`, the product's longer side in cells. */
 const FOOT_HEIGHT = 0.05;
@@ -13,14 +13,15 @@ export function standingContact(
   size: number,
   pitch: number,
 ): Plane {
-  const { underside, touch } = footing;
+  const { underside, ground, touch } = footing;
   const foot = emptyPlane(cover);
   const height = FOOT_HEIGHT * size;
   for (let x = 0; x < cover.width; x++) {
-    const last = Math.min(Math.ceil(underside[x]), cover.height);
-    for (let y = Math.max(0, Math.floor(underside[x] - height)); y < last; y++) {
+    // Whatever reaches below the ground line trails on the ground in front.
+    for (let y = Math.max(0, Math.floor(ground[x] - 2 * height)); y < cover.height; y++) {
       const at = y * cover.width + x;
-      foot.data[at] = cover.data[at] * touch[x] * Math.sqrt(clamp(1 - (underside[x] - y) / height));
+      const resting = touch[x] * Math.sqrt(clamp(1 - (underside[x] - y) / height));
+      foot.data[at] = cover.data[at] * (y > ground[x] ? 1 : resting);
     }
   }
   // The steeper the view, the more of the ground under the product's edge shows.
@@ -28,7 +29,8 @@ export function standingContact(
   const tight = smudge(foot, (0.002 + 0.004 * steep) * size, 0, (0.001 + 0.007 * steep) * size);
   const wide = smudge(foot, (0.006 + 0.02 * steep) * size, 0, (0.002 + 0.02 * steep) * size);
   for (let at = 0; at < foot.data.length; at++) {
-    foot.data[at] = 1 - Math.exp(-2.4 * tight.data[at] - 1.1 * wide.data[at]);
+    const density = 2.4 * tight.data[at] + 1.1 * wide.data[at];
+    foot.data[at] = density > 0 ? 1 - Math.exp(-density) : 0;
   }
   return foot;
 }
@@ -46,5 +48,5 @@ export function lyingContact(cover: Plane, size: number): { contact: Plane; ambi
 
 function smudge(plane: Plane, sigma: number, right: number, down: number): Plane {
   const { width, height } = plane;
-  return resample(soften(plane, sigma), plane, { left: -right, top: -down, width, height });
+  return resample(softenBand(plane, sigma), plane, { left: -right, top: -down, width, height });
 }

@@ -7,9 +7,11 @@ import {
   type Size,
 } from '#contract';
 
+import { readRaster } from '../pixels/raster';
 import type { Raster } from '../types';
-import { applyGrade, blend, lumaOf, rgbOf, type Grade, type Rgb } from './grade';
-import { readPicture, readWalls, type Plate } from './plate';
+import { blend, dividedBy, lumaOf, rgbOf, type Rgb } from './colour';
+import { addGrain, dye, graded } from './grade';
+import { openPicture, readWalls, type Plate } from './plate';
 
 /** The grey value of a sunlit pale wall, which takes a dye's own colour. */
 const PALE_WALL = 215;
@@ -19,6 +21,11 @@ const tintStrengths = {
   brand: { wall: 0.62, cast: 0.08, surface: 0 },
   reference: { wall: 0.9, cast: 0.3, surface: 0.65 },
 };
+
+/** A colour that the seller picked is kept, unless they also gave a reference image. */
+export function surfaceColour({ swatch }: Backdrop, { tint = swatch, tintFrom }: Mood): Rgb {
+  return blend(rgbOf(swatch), rgbOf(tint), tintStrengths[tintFrom ?? 'brand'].surface);
+}
 
 /** The set as the seller asked for it, before the product is put in. */
 export async function paintEmptySet(
@@ -31,35 +38,26 @@ export async function paintEmptySet(
   if (backdrop.id === WHITE_BACKDROP) {
     return { ...size, channels: 3, data: new Uint8Array(size.width * size.height * 3).fill(255) };
   }
-  const [picture, grade] = await Promise.all([
-    readPicture(plate, crop, size),
-    backdrop.group === 'colour'
-      ? sweepGrade(backdrop, plate, mood)
-      : setGrade(plate, mood, crop, size),
-  ]);
-  applyGrade(picture, grade);
+  const picture = await (backdrop.group === 'colour'
+    ? paintSweep(surfaceColour(backdrop, mood), plate, crop, size)
+    : paintSet(mood, plate, crop, size));
+  addGrain(picture);
   return picture;
 }
 
-/** A colour that the seller picked is kept exactly, unless they also gave a reference image. */
-function sweepGrade({ swatch }: Backdrop, { middleColour }: Plate, mood: Mood): Grade {
-  const { surface } = tintStrengths[mood.tintFrom ?? 'brand'];
-  const colour = blend(rgbOf(swatch), rgbOf(mood.tint ?? swatch), surface);
-  return {
-    mood: mood.tintFrom === 'reference' ? mood : neutralMood,
-    dye: { perGrey: dividedBy(colour, lumaOf(middleColour)) },
-  };
+function paintSweep(colour: Rgb, plate: Plate, crop: Box, size: Size): Promise<Raster> {
+  const gains = dividedBy(colour, lumaOf(plate.middleColour));
+  return readRaster(graded(openPicture(plate, crop, size), neutralMood, gains));
 }
 
-async function setGrade(plate: Plate, mood: Mood, crop: Box, size: Size): Promise<Grade> {
-  if (!mood.tint) return { mood };
-  const tint = rgbOf(mood.tint);
+async function paintSet(mood: Mood, plate: Plate, crop: Box, size: Size): Promise<Raster> {
+  const tint = rgbOf(mood.tint ?? '#ffffff');
   const strength = tintStrengths[mood.tintFrom ?? 'brand'];
   const light = blend([255, 255, 255], tint, strength.cast);
-  const cast = dividedBy(light, lumaOf(light));
-  if (!plate.hasWalls) return { mood, cast };
-  const perGrey = dividedBy(blend(WALL_PRIMER, tint, strength.wall), PALE_WALL);
-  return { mood, cast, dye: { perGrey, where: await readWalls(plate, crop, size) } };
+  const [picture, walls] = await Promise.all([
+    readRaster(graded(openPicture(plate, crop, size), mood, dividedBy(light, lumaOf(light)))),
+    mood.tint && plate.hasWalls ? readWalls(plate, crop, size) : null,
+  ]);
+  if (walls) dye(picture, walls, dividedBy(blend(WALL_PRIMER, tint, strength.wall), PALE_WALL));
+  return picture;
 }
-
-const dividedBy = (colour: Rgb, value: number) => colour.map((part) => part / value) as Rgb;

@@ -1,4 +1,5 @@
 import type { Box, Plane } from '../pixels/plane';
+import { radians } from './camera';
 
 /** How a standing product meets the ground, column by column of the grid. */
 export interface Footing {
@@ -14,29 +15,42 @@ export interface Footing {
 
 export const SOLID = 0.4;
 
+/** A strap or chain is thinner than this, and trails no further than that. Shares of the size. */
+const TRAILING = { thickness: 0.05, reach: 0.15 };
+/** Photos taken "at eye level" still look down a little more than the set's camera does. */
+const LEAST_PITCH = radians(14);
+
 export function findFooting(cover: Plane, bounds: Box, pitch: number): Footing {
-  const underside = undersideOf(cover, bounds);
+  const size = Math.max(bounds.width, bounds.height);
+  const outline = undersideOf(cover, bounds, 1);
+  const bulk = undersideOf(cover, bounds, Math.ceil(TRAILING.thickness * size));
+  // A bag rests on its own base, though its chain may lie lower in the picture.
+  const restsOnBulk = Math.max(...bulk) > Math.max(0, Math.max(...outline) - TRAILING.reach * size);
+  const underside = restsOnBulk ? bulk : outline;
   const ground = lowerHull(underside);
   // Ground can only recede so steeply from this height; an outline that rises faster is in the air.
-  const steepest = Math.tan(1.2 * pitch);
+  const steepest = Math.tan(1.2 * Math.max(pitch, LEAST_PITCH));
   for (let x = 1; x < ground.length; x++) ground[x] = Math.max(ground[x], ground[x - 1] - steepest);
   for (let x = ground.length - 2; x >= 0; x--) {
     ground[x] = Math.max(ground[x], ground[x + 1] - steepest);
   }
-  const slack = (0.01 + 0.06 * Math.sin(pitch) ** 2) * Math.max(bounds.width, bounds.height);
+  const slack = (0.01 + 0.06 * Math.sin(pitch) ** 2) * size;
   const touch = underside.map((row, x) =>
     row ? Math.exp(-(((ground[x] - row) / slack) ** 2)) : 0,
   );
   return { underside, ground, touch, line: fitLine(underside, touch) };
 }
 
-function undersideOf({ data, width }: Plane, bounds: Box): Float32Array {
+/** Where each column's lowest run of at least `thickness` cells ends. */
+function undersideOf({ data, width }: Plane, bounds: Box, thickness: number): Float32Array {
   const underside = new Float32Array(width);
   for (let x = bounds.left; x < bounds.left + bounds.width; x++) {
-    let y = bounds.top + bounds.height - 1;
-    while (y >= bounds.top && data[y * width + x] <= SOLID) y--;
-    // The edge's partial cover places it within its cell, which keeps a curved sole smooth.
-    if (y >= bounds.top) underside[x] = y + data[y * width + x] + (data[(y + 1) * width + x] ?? 0);
+    for (let y = bounds.top, run = 0; y < bounds.top + bounds.height; y++) {
+      const at = y * width + x;
+      run = data[at] > SOLID ? run + 1 : 0;
+      // The edge's partial cover places it within its cell, which keeps a curved sole smooth.
+      if (run >= thickness) underside[x] = y + data[at] + (data[at + width] ?? 0);
+    }
   }
   return underside;
 }

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import type { Backdrop, Box, CameraAngle, Mood, Size } from '#contract';
 
@@ -10,6 +10,7 @@ import { readRaster } from '../pixels/raster';
 import { resample } from '../pixels/resample';
 import type { Raster } from '../types';
 import type { PlateCamera, Vector } from './camera';
+import type { Rgb } from './colour';
 
 /** What tools/plates writes beside each picture. */
 export interface PlateFacts {
@@ -19,7 +20,7 @@ export interface PlateFacts {
   /** In radians. */
   sunWidth: number;
   roughness: number;
-  middleColour: [number, number, number];
+  middleColour: Rgb;
   hasProps: boolean;
   hasWalls: boolean;
 }
@@ -47,7 +48,7 @@ export async function openPlate(
 }
 
 /** Scaling before cropping lets the WebP decoder do the shrinking. */
-function readCrop(path: string, crop: Box, size: Size) {
+function openCrop(path: string, crop: Box, size: Size) {
   const side = Math.max(size.width, size.height);
   const place = { left: Math.round(crop.x * side), top: Math.round(crop.y * side), ...size };
   return sharp(path)
@@ -55,18 +56,18 @@ function readCrop(path: string, crop: Box, size: Size) {
     .extract(growBox(place, 0, { width: side, height: side }));
 }
 
-export function readPicture({ stem }: Plate, crop: Box, size: Size): Promise<Raster> {
-  return readRaster(readCrop(`${stem}.webp`, crop, size));
+export function openPicture({ stem }: Plate, crop: Box, size: Size): Sharp {
+  return openCrop(`${stem}.webp`, crop, size);
 }
 
 /** 255 where a brand's colour may paint. */
 export function readWalls({ stem }: Plate, crop: Box, size: Size): Promise<Buffer> {
-  return readCrop(`${stem}.walls.webp`, crop, size).extractChannel(1).raw().toBuffer();
+  return openCrop(`${stem}.walls.webp`, crop, size).extractChannel(1).raw().toBuffer();
 }
 
 /** For each colour, the share of the light that is left where the sun is blocked, out of 255. */
 export function readShade({ stem }: Plate, crop: Box, grid: Size): Promise<Raster> {
-  return readRaster(readCrop(`${stem}.shade.webp`, crop, grid));
+  return readRaster(openCrop(`${stem}.shade.webp`, crop, grid));
 }
 
 /** In metres along the lens axis. */

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { neutralMood, type Mood } from '#contract';
 
 import { clamp } from '../pixels/plane';
-import { lumaOf, type Rgb } from './grade';
+import { lumaOf, type Rgb } from './colour';
 
 const SIDE = 48;
 const HUES = 12;

@@ -1,6 +1,6 @@
 import { clamp, emptyPlane, type Plane } from '../pixels/plane';
 import type { Footing } from './footing';
-import { soften } from './soften';
+import { softenBand } from './soften';
 import type { Miniature } from './sprite';
 
 /** A surface this rough mirrors nothing. */
@@ -22,7 +22,7 @@ export function mirror(
 
   const flip = ({ data }: Plane, gain: number) => {
     const flipped = emptyPlane(product.cover);
-    for (let y = Math.max(0, Math.floor(Math.min(...ground))); y < height; y++) {
+    for (let y = Math.max(0, Math.floor(Math.max(...ground) - size / 2)); y < height; y++) {
       for (let x = 0; x < width; x++) {
         const below = y + 0.5 - ground[x];
         const source = ground[x] - Math.abs(below) - 0.5;
@@ -32,7 +32,7 @@ export function mirror(
         if (value > 0) flipped.data[y * width + x] = value * gain * Math.exp(-below / fade);
       }
     }
-    return soften(flipped, size * (0.002 + 0.03 * roughness));
+    return softenBand(flipped, size * (0.002 + 0.03 * roughness));
   };
   return {
     cover: flip(product.cover, strength),

@@ -55,19 +55,21 @@ export interface Miniature {
 export function miniatureOf(sprite: Sprite, frame: Size, grid: Size, cell: number): Miniature {
   const [cover, red, green, blue] = [0, 1, 2, 3].map(() => emptyPlane(grid));
   const { fromX, toX, fromY, toY } = overlap(sprite, frame);
-  const { data } = sprite;
+  const { data, width, left, top } = sprite;
   const share = 1 / (255 * cell * cell);
   for (let y = fromY; y < toY; y++) {
-    const row = Math.floor(y / cell) * grid.width;
-    let from = ((y - sprite.top) * sprite.width + fromX - sprite.left) * 4;
-    for (let x = fromX; x < toX; x++, from += 4) {
-      if (data[from + 3] === 0) continue;
-      const to = row + Math.floor(x / cell);
-      const alpha = data[from + 3] * share;
-      cover.data[to] += alpha;
-      red.data[to] += alpha * data[from];
-      green.data[to] += alpha * data[from + 1];
-      blue.data[to] += alpha * data[from + 2];
+    let to = Math.floor(y / cell) * grid.width + Math.floor(fromX / cell);
+    let from = ((y - top) * width + fromX - left) * 4;
+    for (let x = fromX; x < toX; to++) {
+      const end = Math.min(toX, x - (x % cell) + cell);
+      const first = from;
+      let alpha = 0;
+      for (; x < end; x++, from += 4) alpha += data[from + 3];
+      // One pixel's colour will do for a blurred reflection.
+      cover.data[to] += alpha * share;
+      red.data[to] += alpha * share * data[first];
+      green.data[to] += alpha * share * data[first + 1];
+      blue.data[to] += alpha * share * data[first + 2];
     }
   }
   return { cover, colours: [red, green, blue] };
@@ -82,10 +84,11 @@ export function pasteSprite(sprite: Sprite, picture: Raster): void {
     let to = (y * picture.width + fromX) * 3;
     for (let x = fromX; x < toX; x++, from += 4, to += 3) {
       if (over[from + 3] === 0) continue;
-      const alpha = over[from + 3] / 255;
-      under[to] += (over[from] - under[to]) * alpha + 0.5;
-      under[to + 1] += (over[from + 1] - under[to + 1]) * alpha + 0.5;
-      under[to + 2] += (over[from + 2] - under[to + 2]) * alpha + 0.5;
+      const alpha = over[from + 3];
+      const rest = 255 - alpha;
+      under[to] = ((over[from] * alpha + under[to] * rest + 127) / 255) | 0;
+      under[to + 1] = ((over[from + 1] * alpha + under[to + 1] * rest + 127) / 255) | 0;
+      under[to + 2] = ((over[from + 2] * alpha + under[to + 2] * rest + 127) / 255) | 0;
     }
   }
 }

@@ -19,7 +19,8 @@ import { encodeStill } from '../provenance';
 import type { Cutout, Layers, Still } from '../types';
 import { applyShading } from './apply-shading';
 import { GridView } from './camera';
-import { paintEmptySet } from './empty-set';
+import type { Rgb } from './colour';
+import { paintEmptySet, surfaceColour } from './empty-set';
 import { openPlate, readDepth, readShade, type Plate } from './plate';
 import { shadeSet, type Surroundings } from './shading';
 import { soften } from './soften';
@@ -35,6 +36,8 @@ export interface StudioScene {
 
 /** Shadows are soft, so they are worked out on a grid of about this many cells and scaled up. */
 const SHADOW_GRID = 512;
+/** Dropping what is fainter leaves most of the frame untouched, which is quicker. */
+const FAINTEST_SHADOW = 0.025;
 
 /** The finished picture, at full size or with a `longSide` for a preview. */
 export async function renderStudio(scene: StudioScene, longSide = Infinity): Promise<Still> {
@@ -72,29 +75,42 @@ async function stage({ cutout, stance, look, mood }: StudioScene, frame: Size) {
   const cell = Math.max(2, Math.round(Math.max(frame.width, frame.height) / SHADOW_GRID));
   const grid = { width: Math.ceil(frame.width / cell), height: Math.ceil(frame.height / cell) };
 
-  const [picture, sprite, set] = await Promise.all([
+  const shadeProduct = async () => {
+    const surface =
+      backdrop.group === 'colour' ? surfaceColour(backdrop, mood) : plate.middleColour;
+    const [sprite, set] = await Promise.all([
+      drawSprite(cutout, layout),
+      onWhite
+        ? whiteSurroundings(plate, layout, grid)
+        : readSurroundings(plate, layout, grid, surface),
+    ]);
+    const pose = { lying: layout.angle === 'flatLay', sizeCm: stance.sizeCm };
+    const shading = shadeSet(miniatureOf(sprite, frame, grid, cell), set, pose);
+    return { sprite, shading, depth: set.depth };
+  };
+  // libvips decodes and grades the plate while this thread works out the shadows.
+  const [{ sprite, shading, depth }, picture] = await Promise.all([
+    shadeProduct(),
     paintEmptySet(backdrop, plate, mood, layout.crop, frame),
-    drawSprite(cutout, layout),
-    onWhite ? whiteSurroundings(plate, layout, grid) : readSurroundings(plate, layout, grid),
   ]);
-  const pose = { lying: layout.angle === 'flatLay', sizeCm: stance.sizeCm };
-  const shading = shadeSet(miniatureOf(sprite, frame, grid, cell), set, pose);
   if (shading && onWhite) keepBordersWhite(shading);
   if (shading) applyShading(picture, shading, cell);
   const productDepth = shading?.depth ?? Math.hypot(...plate.camera.position);
-  return { picture, sprite, depth: set.depth, productDepth };
+  return { picture, sprite, depth, productDepth };
 }
 
 async function readSurroundings(
   plate: Plate,
   { crop }: StudioLayout,
   grid: Size,
+  surface: Rgb,
 ): Promise<Surroundings> {
   const [depth, shade] = await Promise.all([
     readDepth(plate, crop, grid),
     readShade(plate, crop, grid),
   ]);
-  return { ...plate, view: new GridView(plate.camera, crop, grid), depth, shade };
+  const view = new GridView(plate.camera, crop, grid);
+  return { ...plate, view, depth, shade, surface, burnOut: FAINTEST_SHADOW };
 }
 
 /** Smoothed, because a film would tear the set where its depth jumps. */

@@ -8,7 +8,8 @@ import type { Shading, Surroundings } from './shading';
 /** A broad light from high up keeps the shadow close to the product, well inside the frame. */
 const SOFT_BOX = { sun: unit([-0.22, -0.12, 1]), sunWidth: 0.55 };
 const LYING_SOFT_BOX = { sun: unit([-0.35, 0.5, 1]), sunWidth: 0.7 };
-const LIGHT_LEFT_IN_SHADE = 165;
+const BURN_OUT = 0.16;
+const LIGHT_LEFT_IN_SHADE = 180;
 /** Shadows end this far inside the frame, which is more than a JPEG block. */
 const CLEAN_BORDER = { from: 0.018, to: 0.075 };
 
@@ -30,6 +31,8 @@ export function whiteSurroundings(plate: Plate, layout: StudioLayout, grid: Size
     depth: planeOf(grid, (at) => Math.min(FURTHEST, rowDepths[Math.floor(at / grid.width)])),
     shade: { ...grid, channels: 3, data: shade },
     roughness: 1,
+    surface: [255, 255, 255],
+    burnOut: BURN_OUT,
   };
 }
 

@@ -1,20 +1,18 @@
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 
 import { Refusal } from '#contract';
 
 import { newToken } from './accounts/tokens';
 import { buildApp } from './app';
+import type { Database } from './db/database';
 import { openDatabase } from './db/open';
 import { startEngine, type Engine } from './engine/engine';
 import { createLog } from './log';
 import { publishAccess } from './operations/grant';
 import { cannotUse } from './refusals';
-import { assembleServices, type Resources, type Services } from './services';
+import { assembleServices, type Services } from './services';
 import type { Settings } from './settings';
-import { diskStore } from './storage/disk';
-import { memoryStore } from './storage/memory';
-import type { MediaStore } from './storage/store';
+import { openServerStore, openWorkerStore } from './storage/open';
 import { startWork } from './worker';
 
 export interface Running {
@@ -28,28 +26,25 @@ export interface RunningServer extends Running {
   port: number;
 }
 
-const DRAIN_MS = 8000;
-
-async function openStore({ standIn, s3, dataFolder }: Settings): Promise<MediaStore> {
-  if (standIn) return memoryStore();
-  if (!s3) return diskStore(join(dataFolder, 'media')).catch(cannotUse('the data folder'));
-  // The SDK takes a quarter of a second to load.
-  const { s3Store } = await import('./storage/s3');
-  return s3Store(s3).catch(cannotUse(`S3_BUCKET ${s3.bucket}`));
+/** Tests of crashes and load bring an engine that has no models. */
+interface Overrides {
+  engine?: Engine;
 }
+
+const DRAIN_MS = 8000;
 
 async function warmUp({ models, studio, text, canMakeFilms }: Engine): Promise<void> {
   await Promise.all([models.warmUp(), studio.warmUp(), text.warmUp(), canMakeFilms()]);
 }
 
 /** The engine starts first, so that the models load while the database opens. */
-async function open(settings: Settings, overrides: Partial<Resources>) {
-  const log = overrides.log ?? createLog(settings.logLevel);
+async function open(settings: Settings, overrides: Overrides, openStore = openServerStore) {
+  const log = createLog(settings.logLevel);
   const engine =
     overrides.engine ?? startEngine({ largerModel: settings.largerModel !== undefined });
   const ready = warmUp(engine);
   ready.catch(() => {});
-  let database = overrides.database;
+  let database: Database | undefined;
   const close = async () => {
     engine.close();
     await database?.close();
@@ -59,9 +54,9 @@ async function open(settings: Settings, overrides: Partial<Resources>) {
     throw error;
   };
   try {
-    database ??= await openDatabase(settings, log);
-    const store = overrides.store ?? (await openStore(settings));
-    const now = overrides.now ?? (() => new Date());
+    database = await openDatabase(settings, log);
+    const store = await openStore(settings, database);
+    const now = () => new Date();
     const services = await assembleServices({ settings, log, engine, database, store, now });
     return { services, ready, close, closeAndThrow };
   } catch (error) {
@@ -93,7 +88,7 @@ async function listen(services: Services, isWarm: () => boolean) {
 /** The API, the web app and a worker. */
 export async function startServer(
   settings: Settings,
-  overrides: Partial<Resources> = {},
+  overrides: Overrides = {},
 ): Promise<RunningServer> {
   const { services, ready, close, closeAndThrow } = await open(settings, overrides);
   let isWarm = false;
@@ -110,17 +105,18 @@ export async function startServer(
 }
 
 /** One more worker for a server on PostgreSQL. */
-export async function startWorker(
-  settings: Settings,
-  overrides: Partial<Resources> = {},
-): Promise<Running> {
+export async function startWorker(settings: Settings, overrides: Overrides = {}): Promise<Running> {
   if (!settings.databaseUrl) {
     throw new Refusal(
       'wrong_setting',
       'DATABASE_URL is needed: only one process can use the embedded database.',
     );
   }
-  const { services, ready, close, closeAndThrow } = await open(settings, overrides);
+  const { services, ready, close, closeAndThrow } = await open(
+    settings,
+    overrides,
+    openWorkerStore,
+  );
   // A worker whose models do not load must not take jobs from those whose models do.
   await ready.catch(closeAndThrow);
   const worker = await startWork(services);

@@ -47,32 +47,28 @@ async function keep(
       const projectId = 'projectId' in into ? into.projectId : randomUUID();
       if ('projectId' in into) await touchProject(services, tx, userId, projectId);
       else
-        await tx.orm
-          .insert(projects)
-          .values({
-            id: projectId,
-            userId,
-            name: into.name,
-            sourceAssetId: id,
-            createdAt,
-            updatedAt: createdAt,
-          });
+        await tx.orm.insert(projects).values({
+          id: projectId,
+          userId,
+          name: into.name,
+          sourceAssetId: id,
+          createdAt,
+          updatedAt: createdAt,
+        });
 
       const hasAlpha = assetFiles.alpha in files;
-      await tx.orm
-        .insert(assets)
-        .values({
-          ...particulars,
-          id,
-          userId,
-          projectId,
-          folder,
-          width,
-          height,
-          hasAlpha,
-          idempotencyKey,
-          createdAt,
-        });
+      await tx.orm.insert(assets).values({
+        ...particulars,
+        id,
+        userId,
+        projectId,
+        folder,
+        width,
+        height,
+        hasAlpha,
+        idempotencyKey,
+        createdAt,
+      });
       if (photoId === id) await scheduleProduct(services, tx, userId, id);
       await claim(tx);
       return id;

@@ -252,8 +252,11 @@ export const leases = pgTable('leases', {
   renewedAt: moment().notNull(),
 });
 
-/** Kept here so that every process, and a restored backup, signs addresses alike. */
-export const secrets = pgTable('secrets', { name: text().primaryKey(), value: text().notNull() });
+/** What every process must agree on: the key that signs addresses, and where the media is. */
+export const sharedValues = pgTable('shared_values', {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});
 
 export type UserRow = typeof users.$inferSelect;
 export type ProjectRow = typeof projects.$inferSelect;

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import fastifyStatic from '@fastify/static';
@@ -24,7 +25,8 @@ export async function serveWebApp(api: Api): Promise<void> {
 
   api.setNotFoundHandler((request, reply) => {
     const isPageLoad = request.method === 'GET' && request.headers.accept?.includes('text/html');
-    if (isPageLoad && !request.url.startsWith('/shared/')) return reply.sendFile('index.html');
-    throw new Refusal('not_found', 'There is nothing at that address.');
+    if (!isPageLoad) throw new Refusal('not_found', 'There is nothing at that address.');
+    if (existsSync(`${WEB_EXPORT}/index.html`)) return reply.sendFile('index.html');
+    throw new Refusal('not_found', 'The web app has not been built. Run `npm start`.');
   });
 }

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 
 import { newToken, sameToken } from '../accounts/tokens';
 import type { Database } from '../db/database';
-import { secrets } from '../db/schema';
+import { sharedValues } from '../db/schema';
 
 /** An address stays the same for one period, so that caches work, and lasts through the next. */
 export const LINK_PERIOD_SECONDS = 3600;
@@ -24,8 +24,11 @@ export interface MediaLinks {
 }
 
 export async function openMediaLinks({ orm }: Database, now: () => Date): Promise<MediaLinks> {
-  await orm.insert(secrets).values({ name: SECRET_NAME, value: newToken() }).onConflictDoNothing();
-  const [secret] = await orm.select().from(secrets).where(eq(secrets.name, SECRET_NAME));
+  await orm
+    .insert(sharedValues)
+    .values({ name: SECRET_NAME, value: newToken() })
+    .onConflictDoNothing();
+  const [secret] = await orm.select().from(sharedValues).where(eq(sharedValues.name, SECRET_NAME));
   const seconds = () => now().getTime() / 1000;
   const sign = ({ folder, file, expires, name = '' }: MediaLink) =>
     createHmac('sha256', secret.value)

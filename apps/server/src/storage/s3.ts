@@ -1,9 +1,21 @@
 import type { Readable } from 'node:stream';
 
-import { NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+import { NotFound, paginateListObjectsV2, S3, S3ServiceException } from '@aws-sdk/client-s3';
 
 import type { Settings } from '../settings';
 import type { MediaStore } from './store';
+
+/** A reply to HEAD has no body, so the SDK can only call its error unknown. */
+function explain(error: unknown): never {
+  if (error instanceof NotFound) throw new Error('there is no such bucket');
+  if (!(error instanceof S3ServiceException)) throw error;
+  const status = error.$metadata.httpStatusCode;
+  throw new Error(
+    status === 403
+      ? 'the store refuses S3_ACCESS_KEY_ID or its secret'
+      : `the store answered ${status}; check S3_REGION`,
+  );
+}
 
 export async function s3Store(settings: NonNullable<Settings['s3']>): Promise<MediaStore> {
   const { bucket: Bucket, endpoint, region, credentials } = settings;
@@ -23,7 +35,7 @@ export async function s3Store(settings: NonNullable<Settings['s3']>): Promise<Me
       httpsAgent: { maxSockets: Infinity },
     },
   });
-  await client.headBucket({ Bucket });
+  await client.headBucket({ Bucket }).catch(explain);
 
   async function keysUnder(Prefix?: string): Promise<string[]> {
     const keys: string[] = [];

@@ -127,15 +127,15 @@ CREATE TABLE "redeemed_receipts" (
 	"hash" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "secrets" (
-	"name" text PRIMARY KEY NOT NULL,
-	"value" text NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"position" bigserial NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shared_values" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (

@@ -4,6 +4,8 @@ import type { ProductState, ReadyProduct } from '#contract';
 
 import { getProduct } from '@/api/cutouts';
 import { queryClient } from '@/api/query-client';
+import { cutoutKey } from '@/utils/assets';
+import { forgetPictures } from '@/utils/device/picture-cache';
 
 import { pollAgain } from './polling';
 
@@ -22,4 +24,11 @@ export function useProduct(assetId: string | undefined) {
 
 export function rememberProduct(assetId: string, product: ReadyProduct): void {
   queryClient.setQueryData(productKey(assetId), product);
+}
+
+export function forgetProduct(assetId: string): void {
+  const queryKey = productKey(assetId);
+  const product = queryClient.getQueryData<ProductState>(queryKey);
+  if (product?.state === 'ready') void forgetPictures([cutoutKey(product)]);
+  queryClient.removeQueries({ queryKey });
 }

@@ -8,6 +8,7 @@ import { forgetAssetPictures } from '@/utils/asset-pictures';
 
 import { byCursor } from './paging';
 import { refreshCredits } from './use-credits';
+import { forgetProduct } from './use-product';
 
 const listKey = ['projects'];
 export const projectKey = (id: string) => ['project', id];
@@ -73,6 +74,7 @@ export function useDeleteProject(
       onDeleted();
       dropFromList(id);
       queryClient.removeQueries({ queryKey: projectKey(id) });
+      forgetProduct(sourceAsset.id);
       void forgetAssetPictures([sourceAsset, ...assets]);
       void refreshProject(id);
       // Its unfinished jobs are refunded.

@@ -8,11 +8,9 @@ import { PlayfairDisplay_400Regular } from '@expo-google-fonts/playfair-display/
 import { PlayfairDisplay_700Bold } from '@expo-google-fonts/playfair-display/700Bold';
 import { Sacramento_400Regular } from '@expo-google-fonts/sacramento/400Regular';
 
-/** The brand fonts load at start too, so that an ad card can be made offline. */
-export const fontFiles = {
-  Arimo_400Regular,
-  Arimo_700Bold,
-  Sacramento_400Regular,
+export const interfaceFonts = { Arimo_400Regular, Arimo_700Bold, Sacramento_400Regular };
+
+export const otherBrandFonts = {
   Montserrat_400Regular,
   Montserrat_700Bold,
   Oswald_400Regular,

@@ -1,4 +1,4 @@
-import { stillKinds, type Asset, type AssetKind } from '#contract';
+import { stillKinds, type Asset, type AssetKind, type ReadyProduct } from '#contract';
 
 export type PictureSize = 'thumbnail' | 'full';
 
@@ -17,6 +17,10 @@ export function stillsOf(assets: readonly Asset[], { cards = true } = {}): Asset
 /** Signed addresses change by the hour, so pictures are cached under their asset's id. */
 export function pictureKey(assetId: string, size: PictureSize): string {
   return `${assetId}.${size}`;
+}
+
+export function cutoutKey({ photoAssetId, revision }: ReadyProduct): string {
+  return `${photoAssetId}.cutout.${revision}`;
 }
 
 export function describeAsset({ kind, aspectRatio }: Asset): string {

@@ -1,5 +1,7 @@
 import type { ReadyProduct } from '#contract';
 
+import { cutoutKey } from '@/utils/assets';
+
 import { CachedImage, type CachedImageProps } from './cached-image';
 
 interface CutoutImageProps extends Pick<CachedImageProps, 'fit' | 'style' | 'label'> {
@@ -7,6 +9,12 @@ interface CutoutImageProps extends Pick<CachedImageProps, 'fit' | 'style' | 'lab
 }
 
 export function CutoutImage({ product, fit = 'contain', ...image }: CutoutImageProps) {
-  const cacheKey = `${product.photoAssetId}.cutout.${product.revision}`;
-  return <CachedImage url={product.cutoutThumbnailUrl} cacheKey={cacheKey} fit={fit} {...image} />;
+  return (
+    <CachedImage
+      url={product.cutoutThumbnailUrl}
+      cacheKey={cutoutKey(product)}
+      fit={fit}
+      {...image}
+    />
+  );
 }

@@ -35,7 +35,7 @@ export function CropStep({ onBack, onDone, ...cropper }: CropStepProps) {
       <Cropper {...cropper} />
       <View style={styles.below}>
         <Text variant="small" centred>
-          Drag the corners in, leaving a little room around the product.
+          Drag the corners. Leave a little room all round.
         </Text>
         <Segmented
           label="Crop shape"

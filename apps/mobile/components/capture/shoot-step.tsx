@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Footer } from '@/components/layout/footer';
@@ -25,12 +25,15 @@ const GALLERY = 'Choose from gallery';
 
 export function ShootStep({ onPhoto }: { onPhoto: (photo: Photo) => void }) {
   const camera = useCamera();
+  const [reading, setReading] = useState(false);
   const { mutate: open, ...opening } = useMutation({
     mutationFn: async (source: Promise<LocalFile | null>) => {
       const file = await source;
+      setReading(file !== null);
       return file && openPhoto(file);
     },
     onSuccess: (photo) => photo && onPhoto(photo),
+    onError: () => setReading(false),
   });
   useEffect(() => open(interruptedPick()), [open]);
 
@@ -64,7 +67,7 @@ export function ShootStep({ onPhoto }: { onPhoto: (photo: Photo) => void }) {
     <StepFrame step={1} title="New" script="product" scroll={false} footer={footer}>
       <View style={styles.finder}>
         {!galleryOnly && camera.view}
-        <CameraState camera={camera} />
+        {reading ? <LoadingState label="Opening the photo…" /> : <CameraState camera={camera} />}
       </View>
       <Text variant="small" centred style={styles.advice}>
         Show the whole product, in soft light.

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Project } from '#contract';
 
 import { CachedImage } from '@/components/assets/cached-image';
 import { Footer } from '@/components/layout/footer';
 import { Screen } from '@/components/layout/screen';
+import { ScreenList } from '@/components/layout/screen-list';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { PageTitle } from '@/components/ui/page-title';
@@ -15,8 +16,7 @@ import { EmptyState, QueryState } from '@/components/ui/states';
 import { loadMore } from '@/hooks/paging';
 import { refreshCredits } from '@/hooks/use-credits';
 import { useProjectList } from '@/hooks/use-projects';
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { colours, radii, space } from '@/theme';
+import { colours, radii } from '@/theme';
 import { pictureKey } from '@/utils/assets';
 import { relativeDate } from '@/utils/format';
 import { projectPath } from '@/utils/navigation';
@@ -25,9 +25,7 @@ import { BalanceChip } from './balance-chip';
 
 export function HomeScreen() {
   const projects = useProjectList();
-  const refreshControl = usePullToRefresh(() =>
-    Promise.all([projects.refetch(), refreshCredits()]),
-  );
+
   const footer = (
     <Footer>
       <Button label="New product" icon={Plus} onPress={() => router.push('/capture')} />
@@ -47,13 +45,13 @@ export function HomeScreen() {
 
   return (
     <Screen leading="menu" right={<BalanceChip />} footer={footer} scroll={false}>
-      <FlatList
+      <ScreenList
         data={projects.data}
         renderItem={({ item }) => <ProjectRow project={item} />}
         ListHeaderComponent={<PageTitle capitals="Your" script="products" />}
         ListEmptyComponent={empty}
         onEndReached={() => loadMore(projects)}
-        refreshControl={refreshControl}
+        onRefresh={() => Promise.all([projects.refetch(), refreshCredits()])}
         contentContainerStyle={styles.list}
       />
     </Screen>
@@ -79,6 +77,6 @@ function ProjectRow({ project }: { project: Project }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: 10, padding: space.gutter, paddingTop: space.md },
+  list: { gap: 10 },
   cover: { width: 76, height: 76, borderRadius: radii.control, backgroundColor: colours.raised },
 });

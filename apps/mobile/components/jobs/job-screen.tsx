@@ -62,7 +62,7 @@ function Progress({ job }: { job: JobDetail }) {
           {failed ? `We couldn't make your ${name}` : underWay}
         </Text>
         <Text colour="label" centred>
-          {failed ? job.errorMessage : 'You can leave this screen. It will be in your gallery.'}
+          {failed ? job.errorMessage : 'You can leave; it will be in your project.'}
         </Text>
       </View>
       {failed && <Notice tone="success" message={refundSentence(job.cost)} />}

@@ -16,10 +16,11 @@ import { queryClient } from '@/api/query-client';
 import { JobAnnouncer } from '@/components/jobs/job-announcer';
 import { Toast } from '@/components/ui/toast';
 import { useSession } from '@/store/session';
-import { fontFiles } from '@/theme/font-files';
+import { interfaceFonts, otherBrandFonts } from '@/theme/font-files';
 import { navigationTheme, paperTheme } from '@/theme/library-themes';
 
 import { SignedInExtras } from './signed-in-extras';
+import { stackOptions } from './tool-navigator';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -49,7 +50,9 @@ export function AppRoot() {
 
 function SignInGate() {
   const signedIn = useSession((session) => session.token !== null);
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [fontsLoaded, fontError] = useFonts(interfaceFonts);
+  // Not waited for, yet loaded now, so that an ad card can be made offline.
+  useFonts(otherBrandFonts);
   const ready = !useIsRestoring() && (fontsLoaded || fontError !== null);
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -58,7 +61,7 @@ function SignInGate() {
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={signedIn}>
           <Stack.Screen name="(menu)" />
           <Stack.Screen name="(tools)" />

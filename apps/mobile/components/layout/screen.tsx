@@ -1,6 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { colours, MAX_CONTENT_WIDTH, space } from '@/theme';
 
 import { Haze } from './haze';
 import { Header, type HeaderProps } from './header';
+import { ScrollListener } from './screen-list';
 
 interface ScreenProps extends HeaderProps {
   /** Stays under the header while the rest scrolls. */
@@ -30,6 +31,8 @@ export function Screen(props: ScreenProps) {
   const refreshControl = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const [scrolled, setScrolled] = useState(false);
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) =>
+    setScrolled(nativeEvent.contentOffset.y > space.sm);
   const homeBar = footer ? 0 : insets.bottom;
 
   return (
@@ -51,7 +54,7 @@ export function Screen(props: ScreenProps) {
             extraKeyboardSpace={-insets.bottom}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.md)}
+            onScroll={onScroll}
             style={styles.body}
             contentContainerStyle={[styles.content, { paddingBottom: homeBar + space.section }]}
           >
@@ -59,7 +62,9 @@ export function Screen(props: ScreenProps) {
             <View style={styles.sections}>{children}</View>
           </KeyboardAwareScrollView>
         ) : (
-          <View style={[styles.body, { paddingBottom: homeBar }]}>{children}</View>
+          <View style={[styles.body, { paddingBottom: homeBar }]}>
+            <ScrollListener value={onScroll}>{children}</ScrollListener>
+          </View>
         )}
         {footer && (
           <KeyboardStickyView

@@ -2,11 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProjectDetail } from '#contract';
 
 import { Screen } from '@/components/layout/screen';
+import { ScreenList } from '@/components/layout/screen-list';
 import { IconButton } from '@/components/ui/icon-button';
 import { Section } from '@/components/ui/section';
 import { QueryState } from '@/components/ui/states';
@@ -14,13 +15,14 @@ import { Text } from '@/components/ui/text';
 import { useProjectAssets } from '@/hooks/use-assets';
 import { useOnline } from '@/hooks/use-online';
 import { refreshProject, useProject } from '@/hooks/use-projects';
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { space } from '@/theme';
 
 import { GALLERY_COLUMNS, GalleryTile, jobsWorthATile, TILE_GAP } from './gallery-tile';
 import { ProductCard } from './product-card';
 import { DeleteProjectDialog, RenameDialog } from './project-dialogs';
 import { ToolGrid } from './tool-grid';
+
+const LONG_NAME = 24;
 
 export function ProjectScreen() {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
@@ -54,7 +56,6 @@ export function ProjectScreen() {
 
 function Overview({ project, onRename }: { project: ProjectDetail; onRename: () => void }) {
   const { assets, loadOlder } = useProjectAssets(project);
-  const refreshControl = usePullToRefresh(() => refreshProject(project.id));
   const online = useOnline();
   const tiles = [...jobsWorthATile(project.jobs), ...assets];
 
@@ -62,7 +63,11 @@ function Overview({ project, onRename }: { project: ProjectDetail; onRename: () 
     <View style={styles.head}>
       <View style={styles.product}>
         <View style={styles.nameRow}>
-          <Text variant="heading" role="heading" style={styles.name}>
+          <Text
+            variant={project.name.length > LONG_NAME ? 'title' : 'heading'}
+            role="heading"
+            style={styles.name}
+          >
             {project.name}
           </Text>
           <IconButton icon={Pencil} label="Rename project" disabled={!online} onPress={onRename} />
@@ -79,21 +84,19 @@ function Overview({ project, onRename }: { project: ProjectDetail; onRename: () 
     </View>
   );
   return (
-    <FlatList
+    <ScreenList
       data={tiles}
       numColumns={GALLERY_COLUMNS}
       renderItem={({ item }) => <GalleryTile item={item} />}
       ListHeaderComponent={head}
       onEndReached={loadOlder}
-      refreshControl={refreshControl}
+      onRefresh={() => refreshProject(project.id)}
       columnWrapperStyle={styles.row}
-      contentContainerStyle={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.section },
   row: { marginHorizontal: -TILE_GAP / 2 },
   head: { gap: space.section, paddingBottom: space.sm },
   product: { gap: space.md },

@@ -66,12 +66,7 @@ export function BackdropPicker(props: BackdropPickerProps) {
       {group === 'colour' ? (
         <Swatches {...props} onChange={choose} />
       ) : (
-        <ScrollView
-          key={group}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.shelf}
-        >
+        <ScrollView key={group} horizontal style={styles.shelf}>
           <View role="radiogroup" aria-label="Backdrop" style={styles.cards}>
             {inGroup(group).map(({ id, name: label }) => (
               <View key={id} style={styles.card}>
@@ -124,6 +119,11 @@ function Swatches({ choice, brandColours, onChange }: BackdropPickerProps) {
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, rowGap: space.xs },
   shelf: { marginHorizontal: -space.gutter },
-  cards: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gutter },
+  cards: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.xs,
+  },
   card: { width: 100 },
 });

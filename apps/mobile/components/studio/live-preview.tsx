@@ -30,7 +30,8 @@ interface LivePreviewProps {
   onPlace: (placement: Placement) => void;
 }
 
-const SHARE_OF_SCREEN = 0.39;
+/** The preview takes half of what the header, the footer and the status bar leave. */
+const SCREEN_FURNITURE = 180;
 const FADE_MS = 250;
 
 const percent = (fraction: number) => `${fraction * 100}%` as const;
@@ -38,7 +39,7 @@ const percent = (fraction: number) => `${fraction * 100}%` as const;
 /** Laid out on the device at once; the server's render, with shadows, fades in after a pause. */
 export function LivePreview({ product, params, layout, mood, onPlace }: LivePreviewProps) {
   const [stage, onLayout] = useSize();
-  const height = clamp(useWindowDimensions().height * SHARE_OF_SCREEN, 160, 440);
+  const height = clamp((useWindowDimensions().height - SCREEN_FURNITURE) / 2, 160, 440);
   const rendered = useRenderedPreview(product, params, mood);
   const { frame, crop, product: box } = layout;
 

@@ -6,6 +6,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   costs,
@@ -29,6 +30,7 @@ import { Segmented } from '@/components/ui/segmented';
 import { useAccount } from '@/hooks/use-account';
 import { useBrand } from '@/hooks/use-brand';
 import { useStartJob } from '@/hooks/use-jobs';
+import { space } from '@/theme';
 import { projectPath } from '@/utils/navigation';
 
 import { BackdropPicker } from './backdrop-picker';
@@ -50,8 +52,7 @@ const angles = [
   { value: 'flatLay', label: 'Flat lay' },
 ] as const;
 
-const SOFT_WARNING =
-  'The product has few pixels for this size and may look soft. Make it smaller, or use a closer photo.';
+const SOFT_WARNING = 'Few pixels: it may look soft at this size.';
 
 export const studioTitle = { title: 'Studio', script: 'setup' };
 
@@ -121,20 +122,22 @@ export function StudioSetup({
         />
       }
     >
-      <DoubtNotice projectId={project.id} product={product} />
-      {offer && (
-        <Notice
-          icon={History}
-          message={`Your last look: ${describeLook(offer)}`}
-          action={{ label: 'Use it', onPress: () => takeOffer(offer) }}
+      <View style={styles.opening}>
+        <DoubtNotice projectId={project.id} product={product} />
+        {offer && (
+          <Notice
+            icon={History}
+            message={`Your last look: ${describeLook(offer)}`}
+            action={{ label: 'Use it', onPress: () => takeOffer(offer) }}
+          />
+        )}
+        <Segmented
+          label="Aspect ratio"
+          options={ratios}
+          value={look.aspectRatio}
+          onChange={(aspectRatio) => choose({ aspectRatio })}
         />
-      )}
-      <Segmented
-        label="Aspect ratio"
-        options={ratios}
-        value={look.aspectRatio}
-        onChange={(aspectRatio) => choose({ aspectRatio })}
-      />
+      </View>
       <BackdropPicker
         choice={look}
         brandColours={brand?.colours ?? []}
@@ -142,10 +145,7 @@ export function StudioSetup({
         mood={mood}
         onChange={choose}
       />
-      <Section
-        title="Camera angle"
-        hint="Chosen from your photo. Change it if the product seems to float."
-      >
+      <Section title="Camera angle" hint="Change it if the product seems to float.">
         <Segmented
           label="Camera angle"
           options={angles}
@@ -167,3 +167,5 @@ export function StudioSetup({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ opening: { gap: space.md, marginTop: -space.sm } });

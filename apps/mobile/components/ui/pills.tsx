@@ -20,11 +20,13 @@ interface PillProps {
 }
 
 export function Pill({ icon: Icon, dot, style, ...pill }: PillProps) {
+  const isChoice = pill.role === 'radio' || pill.role === 'checkbox';
+  const restingInk = isChoice ? 'label' : 'body';
   return (
     <Touchable {...pill} style={[styles.pill, pill.selected && styles.selected, style]}>
       {!!dot && <View style={[styles.dot, { backgroundColor: dot }]} />}
-      {Icon && <Icon size={16} color={pill.selected ? colours.accent : colours.label} />}
-      <Text variant="label" colour={pill.selected ? 'title' : 'label'} style={styles.label}>
+      {Icon && <Icon size={16} color={pill.selected ? colours.accent : colours[restingInk]} />}
+      <Text variant="label" colour={pill.selected ? 'title' : restingInk} style={styles.label}>
         {pill.label}
       </Text>
     </Touchable>

@@ -4,7 +4,7 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Asset, AssetKind } from '#contract';
 
@@ -29,12 +29,7 @@ const steps: Step[] = [
 /** The tools that can start from this picture. */
 export function NextSteps({ asset }: { asset: Asset }) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.pills}
-    >
+    <View style={styles.pills}>
       {steps
         .filter(({ from }) => from.includes(asset.kind))
         .map(({ label, icon, page }) => (
@@ -42,14 +37,21 @@ export function NextSteps({ asset }: { asset: Asset }) {
             key={label}
             label={label}
             icon={icon}
+            style={styles.pill}
             onPress={() => router.push(projectPath(asset.projectId, page, asset.id))}
           />
         ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  pills: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.gutter },
+  pill: { paddingHorizontal: space.md },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+  },
 });

@@ -14,7 +14,7 @@ import { useDeleteAsset } from '@/hooks/use-assets';
 import { useFileExport } from '@/hooks/use-file-export';
 import { useOnline } from '@/hooks/use-online';
 import { showToast } from '@/store/toast';
-import { space } from '@/theme';
+import { radii, space } from '@/theme';
 import { assetKindNames, pictureKey } from '@/utils/assets';
 import { goBack } from '@/utils/navigation';
 
@@ -62,5 +62,5 @@ export function ViewerFooter({ asset }: { asset: Asset }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  wide: { flexGrow: 1 },
+  wide: { flexGrow: 1, minHeight: 52, borderRadius: radii.pill },
 });

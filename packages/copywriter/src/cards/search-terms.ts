@@ -11,7 +11,9 @@ export function searchTerms(narrator: Narrator, { withNames = true } = {}): stri
   const { subject, chance } = narrator;
   const { facts, kind, family, traits, untranslated, noun } = subject;
   const queryBy = (kept: string) => {
-    const others = ['colour', 'material', 'brand'].filter((slot) => slot !== kept);
+    const others = ['colour', 'colourName', 'material', 'brand'].filter(
+      (slot) => !slot.startsWith(kept),
+    );
     return narrator.phrase(
       '{query}',
       'asWritten',

@@ -107,12 +107,7 @@ function wordingProblems(own: string, request: CopyRequest, subject: Subject): s
     material: request.facts.material,
     nouns: [...kind.names, ...kind.terms],
   };
-  // Gold and silver as the names of colours claim no metal.
-  const metalLook = wholeWords(
-    `(gold|silver|silber)[ -]?(toned?|colou?r(ed)?|farb\\p{L}+|ton)|#(gold|silver)tone\\p{L}*`,
-    'g',
-  );
-  const claims = unsupportedClaims(own.replace(metalLook, ' '), evidence, lexicon.language);
+  const claims = unsupportedClaims(own, evidence, lexicon.language);
   const filler = wholeWords(lexicon.wording.filler).exec(own)?.[0];
   const repeatable = own
     .split(/(?<=[.!?])\s+|\n+/)

@@ -1,7 +1,7 @@
 import { type CopyLanguage, greenClaim, knownMaterials, readMaterials } from '#contract';
 
 import { claimNames } from '../grammar/pack';
-import { wholeWords, withoutAccents } from '../grammar/words';
+import { present, wholeWords, withoutAccents } from '../grammar/words';
 import { packs } from '../languages';
 
 interface ClaimPattern {
@@ -48,7 +48,8 @@ function patternsFor(languages: CopyLanguage[]): ClaimPattern[] {
 /** Each claim that a text makes, with the words that make it. */
 function claimsIn(text: string, languages: CopyLanguage[]): Map<string, string> {
   const found = new Map<string, string>();
-  let rest = text;
+  const metalLooks = present(languages.map((language) => packs[language].wording.metalLook));
+  let rest = text.replace(wholeWords(metalLooks.join('|'), 'g'), ' ');
   for (const { claim, inText, inHashtag } of patternsFor(languages)) {
     for (const pattern of inHashtag ? [inText, inHashtag] : [inText]) {
       rest = rest.replace(pattern, (words) => {

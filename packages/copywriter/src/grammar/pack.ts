@@ -26,7 +26,7 @@ export interface Grammar {
     object: string;
     /** Has no value for a noun that cannot be counted, or once the product has been mentioned. */
     a: string;
-    /** From {first}, {second} (adjectives) and {firstName}, {secondName}. */
+    /** Has a value in place of {colour}: from {first}, {second} or {firstName}, {secondName}. */
     twoColours: string;
     /** The product as buyers type it into a search box. */
     query: string;
@@ -133,6 +133,8 @@ export interface Wording {
   materials: Record<KnownMaterial, string>;
   /** Patterns for what only the seller can know. A material's pattern is its name, unless given. */
   claims: Record<ClaimName, string> & Partial<Record<KnownMaterial, string>>;
+  /** A pattern for gold and silver as names of colours, which claim no metal. */
+  metalLook?: string;
   /** A pattern for the words that mark a note as a flaw. */
   flawWords: string;
   /** A pattern for empty sales talk. */

@@ -95,7 +95,6 @@ export class Narrator {
       return { colour: first?.[0] };
     }
     return {
-      colour: '{twoColours}',
       first: first[0],
       firstName: first[1],
       second: second[0],

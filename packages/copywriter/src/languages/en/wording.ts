@@ -13,7 +13,7 @@ export const grammar: Grammar = {
     object: '[it|them]',
     is: '[is|are]',
     a: '[a |]{described}',
-    described: '<{colour} ><{material} >{noun}< in {blend}>< from {brand}>',
+    described: '<{colour} ><{twoColours} ><{material} >{noun}< in {blend}>< from {brand}>',
     twoColours: '{first} and {second}',
     query: '<{brand} ><{colour} ><{material} >{noun}',
     title: '<{brand} ><{name} ><{colour} ><{material} >{noun}< {titleUse}><, {blend}><, {size}>',
@@ -191,6 +191,7 @@ export const wording: Wording = {
     scarcity: 'limited edition|limited stock|one of a kind|selling fast|only a few left',
     warranty: 'warranty|guaranteed?|money[ -]back',
   },
+  metalLook: '(?:gold|silver)[ -]?(?:tone\\p{L}*|colou?r(?:ed)?)',
   flawWords:
     'flaws?|defects?|damaged?|scratch(?:es|ed)?(?![ -](?:resistant|proof))|scuff(?:s|ed)?|stain(?:s|ed)?(?![ -]resistant)|chip(?:s|ped)?|crack(?:s|ed)?|dent(?:s|ed)?|holes?|tears?|torn|rips?|ripped|marks?|faded|fading|missing|broken|worn|repaired|pilling|bobbling|snags?|frayed|tarnish(?:ed)?|rust|discolou?r\\w+|peeling|signs of (?:wear|use)|some wear|second[ -]hand|pre-?(?:owned|loved)|used|not work\\w*',
   filler:

@@ -26,7 +26,11 @@ export default defineConfig(
     files: ['apps/mobile/**'],
     extends: [expo],
     // The type checker and the bundler both resolve every import, platform twins included.
-    rules: { 'import/no-unresolved': 'off', '@typescript-eslint/no-explicit-any': 'error' },
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  {
+    files: ['apps/mobile/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   { ignores: ['apps/mobile/**'], extends: [typescript.configs.recommended] },
   mayNotImport('apps/mobile', ['#imaging', '#copywriter', '#models']),

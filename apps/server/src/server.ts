@@ -16,7 +16,7 @@ import { openServerStore, openWorkerStore } from './storage/open';
 import { startWork } from './worker';
 
 export interface Running {
-  /** Settles once the models are loaded, and rejects if they cannot be. */
+  /** Settles once the models are loaded. If they cannot be, it closes and rejects. */
   ready: Promise<void>;
   close(): Promise<void>;
 }
@@ -57,7 +57,9 @@ async function open(settings: Settings, overrides: Overrides, openStore = openSe
     database = await openDatabase(settings, log);
     const store = await openStore(settings, database);
     const now = () => new Date();
-    const services = await assembleServices({ settings, log, engine, database, store, now });
+    const services = await assembleServices({ settings, log, engine, database, store, now }).catch(
+      cannotUse('the database'),
+    );
     return { services, ready, close, closeAndThrow };
   } catch (error) {
     return closeAndThrow(error);
@@ -96,12 +98,14 @@ export async function startServer(
   const { url, port, drain } = await listen(services, () => isWarm).catch(closeAndThrow);
   const worker = await startWork(services);
   let closing: Promise<void> | undefined;
-  return {
-    url,
-    port,
-    ready,
-    close: () => (closing ??= Promise.all([drain(), worker.stop()]).then(close)),
-  };
+  const stop = () => (closing ??= Promise.all([drain(), worker.stop()]).then(close));
+
+  const readyOrStopped = ready.catch(async (error: unknown) => {
+    const wasStopped = closing !== undefined;
+    await stop();
+    if (!wasStopped) throw error;
+  });
+  return { url, port, ready: readyOrStopped, close: stop };
 }
 
 /** One more worker for a server on PostgreSQL. */

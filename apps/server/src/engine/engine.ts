@@ -82,7 +82,7 @@ export function startEngine({ largerModel }: { largerModel: boolean }): Engine {
     // Two turns: the lane's one job, and a catalogue that a seller is waiting for.
     long: host<typeof long>(
       'long',
-      { concurrency: 2, niceness: 10, idleSeconds: 60 },
+      { concurrency: 2, niceness: 5, idleSeconds: 60 },
       {
         makePicture: { seconds: 180 },
         makeProVideo: { seconds: 540 },

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { costs, Refusal, serverInfoSchema } from '#contract';
 
 import type { Api } from '../http/api';
+import { perAddress } from '../http/limits';
 import type { Services } from '../services';
 
 export function statusRoutes(api: Api, services: Services, isWarm: () => boolean): void {
@@ -26,6 +27,7 @@ export function statusRoutes(api: Api, services: Services, isWarm: () => boolean
   api.get(
     '/info',
     {
+      config: perAddress(240),
       schema: {
         summary: 'What this server can do, and at what cost',
         response: { 200: serverInfoSchema },

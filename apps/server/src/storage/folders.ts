@@ -65,6 +65,8 @@ export async function storeFiles<T>(
 async function discard(services: Services, folders: string[], claimed: boolean): Promise<void> {
   const { orm } = services.database;
   const due = { dueAt: DUE_NOW };
+  // This frees a full disk before the database writes to it, and outlasts a sweep that came early.
+  if (!claimed) await removeFolders(services, folders);
   // A commit can succeed and its answer be lost, so after a claim only the list can be trusted.
   const marking = claimed
     ? orm.update(litter).set(due).where(inArray(litter.folder, folders))
@@ -80,12 +82,12 @@ async function discard(services: Services, folders: string[], claimed: boolean):
  * Removes a batch of folders that are due, and says whether more may be. It never throws: what it
  * could not remove stays listed for the next sweep.
  */
-export async function sweepLitter({
-  database: { orm },
-  store,
-  now,
-  log,
-}: Services): Promise<boolean> {
+export async function sweepLitter(services: Services): Promise<boolean> {
+  const {
+    database: { orm },
+    now,
+    log,
+  } = services;
   try {
     const due = orm.select({ folder: litter.folder }).from(litter).where(lte(litter.dueAt, now()));
     // Marked first, so that a very slow writer cannot claim a folder that is being removed.
@@ -95,14 +97,24 @@ export async function sweepLitter({
       .where(inArray(litter.folder, due.limit(SWEEP_BATCH).for('update', { skipLocked: true })))
       .returning();
     if (rows.length === 0) return false;
-    const folders = rows.map(({ folder }) => folder);
-    for (const folder of folders) await store.remove(folder);
-    await orm.delete(litter).where(inArray(litter.folder, folders));
-    return rows.length === SWEEP_BATCH;
+    const removed = await removeFolders(
+      services,
+      rows.map(({ folder }) => folder),
+    );
+    await orm.delete(litter).where(inArray(litter.folder, removed));
+    return removed.length === SWEEP_BATCH;
   } catch (err) {
-    log.error({ err }, 'Could not remove deleted files');
+    log.error({ err }, 'Could not sweep deleted files');
     return false;
   }
+}
+
+/** Gives those that are gone. One that cannot be removed does not keep the others. */
+async function removeFolders({ store, log }: Services, folders: string[]): Promise<string[]> {
+  const results = await Promise.allSettled(folders.map((folder) => store.remove(folder)));
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) log.error({ err: failure.reason }, 'Could not remove deleted files');
+  return folders.filter((_, index) => results[index].status === 'fulfilled');
 }
 
 export async function isLitter({ database }: Services, folder: string): Promise<boolean> {

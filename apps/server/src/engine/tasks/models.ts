@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import type { CutoutEdit, Preview } from '#contract';
 import { readLabel, type LargerModel } from '#copywriter';
 import * as imaging from '#imaging';
-import { chooseStance, thumbnail, type Cutout, type StoredPhoto } from '#imaging';
+import { chooseStance, cutOut, thumbnail, type Cutout, type StoredPhoto } from '#imaging';
+import { loadReader } from '#models';
 
 import { productFiles, type Files } from '../../storage/files';
 import { recognise } from '../recognise';
@@ -24,7 +25,7 @@ export async function findProduct(photo: StoredPhoto, largerModel?: LargerModel)
   return { files: await filesOf(cutout, editState), shape: cutout.shape, reading, stance };
 }
 
-/** Runs every model once on a drawn ball, so that the first seller does not wait for them. */
+/** Loads the models, by cutting out a drawn ball, so that the first seller does not wait. */
 export async function warmUp(): Promise<void> {
   const size = { width: WARM_UP_SIDE, height: WARM_UP_SIDE };
   const ball = '<svg viewBox="0 0 4 4"><circle cx="2" cy="2" r="1" fill="#c33"/></svg>';
@@ -33,7 +34,8 @@ export async function warmUp(): Promise<void> {
     .flatten({ background: '#ddd' })
     .jpeg()
     .toBuffer();
-  await findProduct({ ...size, jpeg, alpha: null });
+  await cutOut({ ...size, jpeg, alpha: null });
+  await loadReader();
 }
 
 export async function previewCutout(

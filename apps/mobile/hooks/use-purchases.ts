@@ -63,19 +63,19 @@ export function useBuyPack(billing: Billing) {
 
 const RETRY_REFUSED_MS = 60_000;
 
-/** Runs at launch, and again whenever the app or the network comes back. */
+/** Runs at launch, after each purchase, and whenever the app or the network comes back. */
 export function usePurchaseReplay(): void {
   const billing = useBilling();
   const hasSeenPacks = useShopping((shopping) => shopping.hasSeenPacks);
   const buying = useIsMutating({ mutationKey: buyKey }) > 0;
 
   const replay = async (from: Billing) => {
-    const { redeemed, failures } = await redeemPending(from);
+    const { redeemed, refused } = await redeemPending(from);
     if (redeemed > 0) {
       await refreshCredits();
       showToast('Your purchased credits have arrived');
     }
-    return failures.length;
+    return refused;
   };
   useQuery({
     queryKey: replayKey,

@@ -15,8 +15,6 @@ export async function redeem(billing: Billing, receipt: Receipt): Promise<void> 
 export async function redeemPending(billing: Billing) {
   const receipts = await billing.pending();
   const outcomes = await Promise.allSettled(receipts.map((receipt) => redeem(billing, receipt)));
-  const failures = outcomes.flatMap((outcome) =>
-    outcome.status === 'rejected' ? [outcome.reason as unknown] : [],
-  );
-  return { redeemed: receipts.length - failures.length, failures };
+  const redeemed = outcomes.filter(({ status }) => status === 'fulfilled').length;
+  return { redeemed, refused: receipts.length - redeemed };
 }

@@ -16,3 +16,4 @@ export * from './kinds';
 export * from './copy-prompts';
 export * from './api';
 export * from './copy-claims';
+export * from './font-scripts';

@@ -72,11 +72,7 @@ export function AdStyle({ design, brand, onChange }: ControlsProps & { brand: Br
         </Section>
       ))}
       <Section title="Font">
-        <FontPicker
-          sample={design.cta.trim() || 'Aa'}
-          value={layout.fontFamily}
-          onChange={(fontFamily) => change({ fontFamily })}
-        />
+        <FontPicker value={layout.fontFamily} onChange={(fontFamily) => change({ fontFamily })} />
       </Section>
       <Section title="Place" hint="Or drag and pinch the card.">
         {sliders.map(({ name, ...slider }) => (

@@ -2,17 +2,17 @@ import { colorKit } from 'reanimated-color-picker';
 
 import {
   adCardDraftSchema,
+  missingScript,
   stillSizes,
   type AdCardDraft,
   type AdLayout,
   type Brand,
+  type JobTool,
   type Size,
 } from '#contract';
 
 import { fieldErrors } from '@/utils/field-errors';
 import { fitWithin } from '@/utils/geometry';
-
-import { missingScript } from './missing-script';
 
 export type AdDesign = Omit<AdCardDraft, 'assetId'>;
 
@@ -21,7 +21,8 @@ export const cardWidths = { min: 0.3, max: 1 };
 
 const PAPER = '#ffffff';
 const INK = '#16161a';
-const houseColours = [PAPER, INK, '#f3e9dc', '#d9412b', '#f2b705', '#1f6f54', '#1d4ed8'];
+const RED = '#cf3a24';
+const houseColours = [PAPER, INK, '#f3e9dc', RED, '#f2b705', '#1f6f54'];
 
 /** Below this a button would not stand out from its card. */
 const LEAST_ACCENT_CONTRAST = 1.4;
@@ -40,18 +41,19 @@ export function visibleAccent({ cardColour, accentColour }: AdLayout): string {
   return standsOut ? accentColour : inkOn(cardColour);
 }
 
-export function startingDesign(productName: string, brand: Brand): AdDesign {
+/** A Studio picture has room above the product; in others the top may hold a face. */
+export function startingDesign(productName: string, brand: Brand, madeBy?: JobTool): AdDesign {
   return {
     headline: productName,
     badge: '',
     cta: 'Shop now',
     layout: {
       x: 0,
-      y: 1,
+      y: madeBy === 'studio' ? 0 : 1,
       width: 0.56,
       fontFamily: brand.fontFamily,
       cardColour: brand.colours[1] ?? PAPER,
-      accentColour: brand.colours[0] ?? '#d9412b',
+      accentColour: brand.colours[0] ?? RED,
     },
   };
 }

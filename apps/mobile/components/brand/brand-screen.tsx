@@ -115,11 +115,7 @@ function BrandFields({ form, onChange }: { form: BrandForm; onChange: (form: Bra
         onChangeText={(visualNotes) => change({ visualNotes })}
       />
       <Section title="Font" hint="For ad cards and catalogues.">
-        <FontPicker
-          sample={form.name.trim() || 'New in'}
-          value={form.fontFamily}
-          onChange={(fontFamily) => change({ fontFamily })}
-        />
+        <FontPicker value={form.fontFamily} onChange={(fontFamily) => change({ fontFamily })} />
       </Section>
     </>
   );

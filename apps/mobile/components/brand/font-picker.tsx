@@ -8,12 +8,11 @@ import { Text } from '@/components/ui/text';
 import { brandFontFiles, space } from '@/theme';
 
 interface FontPickerProps {
-  sample: string;
   value: BrandFont;
   onChange: (font: BrandFont) => void;
 }
 
-export function FontPicker({ sample, value, onChange }: FontPickerProps) {
+export function FontPicker({ value, onChange }: FontPickerProps) {
   return (
     <Columns count={2}>
       {brandFonts.map((font) => (
@@ -32,7 +31,7 @@ export function FontPicker({ sample, value, onChange }: FontPickerProps) {
               allowFontScaling={false}
               style={{ fontFamily: brandFontFiles[font].bold, lineHeight: 32 }}
             >
-              {sample}
+              Aa 30%
             </Text>
           </View>
         </OptionCard>

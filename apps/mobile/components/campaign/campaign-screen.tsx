@@ -129,11 +129,6 @@ function CampaignSetup({ projectId, product }: CampaignSetupProps) {
           onChange={(chosen) => change({ scene: chosen })}
         />
       </Section>
-      <PlacementControls
-        canTurn
-        placement={placement}
-        onChange={(placed) => change({ placement: placed })}
-      />
       <Section
         title="Poses"
         hint={`${creditsText(costs.campaignPose)} each, with the same model and scene.`}
@@ -155,6 +150,11 @@ function CampaignSetup({ projectId, product }: CampaignSetupProps) {
           onChange={(wanted) => change({ film: wanted })}
         />
       )}
+      <PlacementControls
+        canTurn
+        placement={placement}
+        onChange={(placed) => change({ placement: placed })}
+      />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { catalogueLimits, catalogueRequestSchema, type Catalogue } from '#contract';
 
@@ -16,6 +17,7 @@ import { Section } from '@/components/ui/section';
 import { EmptyState, QueryState } from '@/components/ui/states';
 import { Tabs } from '@/components/ui/tabs';
 import { useAllStills, useCreateCatalogue } from '@/hooks/use-catalogues';
+import { space } from '@/theme';
 import { fieldErrors } from '@/utils/field-errors';
 import { counted } from '@/utils/words';
 
@@ -27,7 +29,7 @@ const header = { title: 'Brand', script: 'catalogue' };
 
 const tabs = [
   { value: 'choose', label: 'New' },
-  { value: 'made', label: 'Made' },
+  { value: 'made', label: 'Created' },
 ] as const;
 
 const blank = { title: '', ids: [] as string[], coverId: '', submitted: false };
@@ -62,19 +64,10 @@ export function CatalogueScreen() {
         },
       });
     };
-    const footer = (
-      <CostFooter
-        cost={0}
-        label="Create PDF"
-        icon={BookOpen}
-        note={titleError}
-        busy={creating.isPending}
-        error={creating.error}
-        onPress={create}
-      />
-    );
-    return (
-      <Screen key={step} {...header} onBack={() => setStep('choose')} footer={footer}>
+    // Pinned, so that its error is seen from the end of a long list.
+    const titleField = (
+      <View style={styles.title}>
+        {' '}
         <Field
           label="Title"
           placeholder="e.g. Spring collection"
@@ -83,6 +76,26 @@ export function CatalogueScreen() {
           error={titleError}
           onChangeText={(title) => change({ title })}
         />
+      </View>
+    );
+    const footer = (
+      <CostFooter
+        cost={0}
+        label="Create PDF"
+        icon={BookOpen}
+        busy={creating.isPending}
+        error={creating.error}
+        onPress={create}
+      />
+    );
+    return (
+      <Screen
+        key={step}
+        {...header}
+        onBack={() => setStep('choose')}
+        pinned={titleField}
+        footer={footer}
+      >
         <Section title="Order and cover" hint="Set in your brand's font and colours.">
           <PageOrder
             pictures={pictures}
@@ -160,3 +173,7 @@ function PictureChoice({ ids, onChange }: { ids: string[]; onChange: (ids: strin
     </QueryState>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
+});

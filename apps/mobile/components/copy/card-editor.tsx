@@ -20,7 +20,7 @@ interface CardEditorProps {
 }
 
 const LISTING_HINT = 'The first line is the title and the last holds the tags.';
-const LONG_TEXT = 140;
+const LONG_TEXT = 80;
 
 export function CardEditor({ projectId, result, draft }: CardEditorProps) {
   const edit = useEditCard(projectId, result.id);
@@ -68,6 +68,6 @@ export function CardEditor({ projectId, result, draft }: CardEditorProps) {
 
 const styles = StyleSheet.create({
   editor: { gap: space.md },
-  tall: { height: 240 },
+  tall: { height: 220 },
   button: { flexGrow: 1 },
 });

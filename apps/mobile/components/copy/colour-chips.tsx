@@ -53,7 +53,7 @@ export function ColourChips({ chosen, onChange }: ColourChipsProps) {
           }}
         />
       ))}
-      {!all && <Pill label="Other colour" icon={Plus} onPress={() => setAll(true)} />}
+      {!all && <Pill label="Add" icon={Plus} onPress={() => setAll(true)} />}
     </PillRow>
   );
 }

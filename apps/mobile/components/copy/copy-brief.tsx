@@ -38,7 +38,7 @@ export function CopyBrief({ project, assetId, product }: CopyBriefProps) {
             {capitalised(reading.product)}
             {reading.colours.length > 0 && `, ${listed(reading.colours)}`}
           </Text>
-          <Text variant="small">Not right? Tap to correct it.</Text>
+          <Text variant="small">Not right? Correct it below.</Text>
         </View>
       </Card>
       <View style={styles.chips}>

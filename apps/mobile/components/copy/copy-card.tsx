@@ -11,7 +11,6 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ErrorNotice } from '@/components/ui/notice';
-import { Pill, PillRow } from '@/components/ui/pills';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -158,17 +157,19 @@ function CardActions({ name, text, working, onRegenerate }: CardActionsProps) {
       </View>
       {steering && (
         <>
-          <Text variant="caption">Rewrite it for {creditsText(costs.copy)}, but…</Text>
-          <PillRow>
+          <Text variant="small">Rewrite it for {creditsText(costs.copy)}, and make it:</Text>
+          <View style={styles.actions}>
             {steers.map((steer) => (
-              <Pill
+              <Button
                 key={steer}
+                kind="secondary"
                 label={capitalised(steer)}
                 disabled={working || !online}
                 onPress={() => onRegenerate(steer)}
+                style={styles.action}
               />
             ))}
-          </PillRow>
+          </View>
         </>
       )}
     </>
@@ -186,6 +187,6 @@ const styles = StyleSheet.create({
     marginVertical: -15,
     marginRight: -space.md,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   action: { flexGrow: 1, paddingHorizontal: 10 },
 });

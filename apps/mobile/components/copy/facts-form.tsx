@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  claimsLeftOut,
   factLimits,
   factsSchema,
   factsToAskFor,
@@ -15,6 +16,7 @@ import {
 
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
+import { Notice } from '@/components/ui/notice';
 import { Pill, PillRow } from '@/components/ui/pills';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -22,6 +24,7 @@ import { useFacts, useLabelText, useSaveFacts } from '@/hooks/use-copy';
 import { jot } from '@/store/copy-desk';
 import { space } from '@/theme';
 import { fieldErrors } from '@/utils/field-errors';
+import { listed } from '@/utils/words';
 
 export const factNames: Record<FactName, string> = {
   name: 'Product name',
@@ -48,6 +51,7 @@ export function FactsForm({ project, product }: FactsFormProps) {
   const [everything, setEverything] = useState(false);
   const [opened, setOpened] = useState<FactName[]>([]);
   const errors = fieldErrors(factsSchema.safeParse(facts).error);
+  const leftOut = claimsLeftOut(facts).map((claim) => `"${claim}"`);
 
   const prompts = factsToAskFor(product.reading.product);
   const others = (Object.keys(factNames) as FactName[]).filter(
@@ -84,6 +88,12 @@ export function FactsForm({ project, product }: FactsFormProps) {
             onBlur={() => save.mutate()}
           />
         ))}
+        {leftOut.length > 0 && (
+          <Notice
+            tone="warning"
+            message={`${listed(leftOut)} will be left out: EU law bans general green claims. Say what is specific, such as "recycled polyester".`}
+          />
+        )}
         {/* Last, since it arrives late and would push a field from under the finger. */}
         <LabelOffer
           product={product}

@@ -6,7 +6,7 @@ import { readingSchema, type Reading, type ReadingCorrection } from '#contract';
 
 import { Dialog } from '@/components/ui/dialog';
 import { Field } from '@/components/ui/field';
-import { Pill, PillGroup, PillRow } from '@/components/ui/pills';
+import { Pill, PillRow } from '@/components/ui/pills';
 import { Text } from '@/components/ui/text';
 import { categoryOptions } from '@/constants/categories';
 import { space } from '@/theme';
@@ -25,6 +25,7 @@ export function ReadingChips({ reading, onCorrect }: ReadingChipsProps) {
   // Kept as first seen, so that chips do not change places under the finger.
   const [guesses] = useState([reading.product, ...reading.alternatives].slice(0, SHOWN_GUESSES));
   const [naming, setNaming] = useState(false);
+  const [recategorising, setRecategorising] = useState(false);
 
   return (
     <>
@@ -49,13 +50,22 @@ export function ReadingChips({ reading, onCorrect }: ReadingChipsProps) {
       </View>
       <View style={styles.group}>
         <Text variant="label">Category</Text>
-        <PillGroup
-          scroll
-          label="Category"
-          options={categoryOptions}
-          value={reading.category}
-          onChange={(chosen) => onCorrect({ category: chosen })}
-        />
+        <PillRow>
+          {categoryOptions
+            .filter(({ value }) => recategorising || value === reading.category)
+            .map(({ value, label }) => (
+              <Pill
+                key={value}
+                role="radio"
+                label={label}
+                selected={value === reading.category}
+                onPress={() => onCorrect({ category: value })}
+              />
+            ))}
+          {!recategorising && (
+            <Pill label="Change category" icon={Pencil} onPress={() => setRecategorising(true)} />
+          )}
+        </PillRow>
       </View>
       {naming && (
         <NamingDialog

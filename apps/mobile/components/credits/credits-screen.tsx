@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { costs } from '#contract';
 
@@ -9,18 +9,18 @@ import { Section } from '@/components/ui/section';
 import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useCredits } from '@/hooks/use-credits';
-import { glow, space } from '@/theme';
+import { colours, glow, space } from '@/theme';
 import { creditsText } from '@/utils/format';
 
 import { HistoryRow } from './history-row';
 import { PackShop } from './pack-shop';
 
 const prices = [
-  `Studio image ${costs.studio}`,
-  `Copy ${costs.copy}`,
-  `Campaign pose ${costs.campaignPose}`,
-  `Film ${costs.proVideo}`,
-].map((price) => price.replaceAll(' ', '\u00a0'));
+  { name: 'Studio', cost: costs.studio },
+  { name: 'Copy', cost: costs.copy },
+  { name: 'Pose', cost: costs.campaignPose },
+  { name: 'Film', cost: costs.proVideo },
+];
 
 export function CreditsScreen() {
   const credits = useCredits();
@@ -35,11 +35,21 @@ export function CreditsScreen() {
               <Text variant="display" style={glow}>
                 {creditsText(balance)}
               </Text>
-              <Text variant="small" centred>
-                {prices.join(' · ')}
-              </Text>
+              <View style={styles.prices}>
+                {prices.map(({ name, cost }) => (
+                  <View
+                    key={name}
+                    accessible
+                    aria-label={`${name}: ${creditsText(cost)}`}
+                    style={styles.price}
+                  >
+                    <Text variant="strong">{cost}</Text>
+                    <Text variant="caption">{name}</Text>
+                  </View>
+                ))}
+              </View>
               <Text variant="caption" centred>
-                Ad cards and catalogues are free. A job that fails is refunded.
+                Ads and catalogues are free. Failed jobs are refunded.
               </Text>
             </Card>
             <Section title="Packs">
@@ -59,5 +69,14 @@ export function CreditsScreen() {
 }
 
 const styles = StyleSheet.create({
-  balance: { alignItems: 'center', gap: space.sm, paddingVertical: space.section },
+  balance: { alignItems: 'center', gap: space.sm, paddingTop: space.section },
+  prices: {
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    marginTop: space.sm,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.line,
+  },
+  price: { flex: 1, alignItems: 'center' },
 });

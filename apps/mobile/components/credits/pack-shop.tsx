@@ -1,8 +1,6 @@
 import Coins from 'lucide-react-native/icons/coins';
 import { useState } from 'react';
 
-import { costs } from '#contract';
-
 import { RecoveryCodeMaker } from '@/components/settings/recovery-code-maker';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -83,24 +81,28 @@ function Packs({ billing, onGranted }: PackShopProps & { billing: Billing }) {
       {purchase.data === 'awaitingPayment' && (
         <Notice message="The store is waiting for payment or approval. Your credits arrive after that." />
       )}
-      <QueryState query={packs}>
-        {(offered) =>
-          offered.length === 0 ? (
-            <Notice tone="warning" message="The store has no packs to offer. Try again later." />
-          ) : (
-            offered.map((pack) => (
-              <ListRow
-                key={pack.id}
-                title={creditsText(pack.credits)}
-                subtitle={`${pack.price} · ${Math.floor(pack.credits / costs.studio)} studio images`}
-                leading={<IconWell icon={Coins} size={42} />}
-                disabled={!online}
-                onPress={() => choose(pack)}
-              />
-            ))
-          )
-        }
-      </QueryState>
+      {packs.isPaused && !packs.data ? (
+        <Text variant="small">Packs can be bought once you are back online.</Text>
+      ) : (
+        <QueryState query={packs}>
+          {(offered) =>
+            offered.length === 0 ? (
+              <Notice tone="warning" message="The store has no packs to offer. Try again later." />
+            ) : (
+              offered.map((pack) => (
+                <ListRow
+                  key={pack.id}
+                  title={creditsText(pack.credits)}
+                  subtitle={pack.price}
+                  leading={<IconWell icon={Coins} size={42} />}
+                  disabled={!online}
+                  onPress={() => choose(pack)}
+                />
+              ))
+            )
+          }
+        </QueryState>
+      )}
     </>
   );
 }

@@ -43,8 +43,8 @@ export function SettingsScreen() {
     <Screen title="Your" script="settings" leading="menu">
       <Section title="Account">
         <ListRow
-          title={`Seller since ${dayjs(user.createdAt).format('D MMMM YYYY')}`}
-          subtitle={`Account ID ${user.id}`}
+          title={`Joined ${dayjs(user.createdAt).format('D MMM YYYY')}`}
+          subtitle={`ID ${user.id}`}
           leading={<IconWell icon={UserRound} size={WELL} />}
           trailing={
             <IconButton icon={Copy} label="Copy account ID" onPress={() => copyText(user.id)} />

@@ -1,4 +1,4 @@
-import { brandFonts, type BrandFont } from '#contract';
+import { brandFonts, type BrandFont } from './brand';
 
 const fontsWithScript: [name: string, letters: RegExp, fonts: readonly BrandFont[]][] = [
   ['Latin', /\p{Script=Latin}/u, brandFonts],

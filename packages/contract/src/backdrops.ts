@@ -11,6 +11,8 @@ export interface Backdrop {
   swatch: string;
   /** Words in a brand's visual notes that ask for this backdrop. */
   cues: string[];
+  /** How wide the plate looks, in a set with things whose size everyone knows. */
+  spanCm?: number;
 }
 
 function colour(id: string, name: string, swatch: string): Backdrop {
@@ -44,7 +46,7 @@ export const backdrops: readonly Backdrop[] = [
   set('concept', 'linen', 'Linen', '#ddd2c0', 'fabric soft natural cosy cozy boho'),
   set('concept', 'concrete', 'Concrete', '#b0aeaa', 'industrial brutalist modern streetwear'),
   set('concept', 'slate', 'Slate', '#2e3134', 'dark moody black dramatic noir'),
-  set('location', 'cafe', 'Café', '#8a6a4c', 'coffee bistro parisian vintage'),
+  { ...set('location', 'cafe', 'Café', '#8a6a4c', 'coffee bistro parisian vintage'), spanCm: 52 },
   set('location', 'garden', 'Garden', '#7f9a54', 'botanical plants organic outdoor nature'),
   set('location', 'coast', 'Coast', '#8fc0cf', 'beach sea ocean coastal summer mediterranean'),
   set('location', 'loft', 'Loft', '#d8cdbd', 'home interior apartment homely lifestyle'),

@@ -108,6 +108,11 @@ describe('layoutStudio', () => {
     expect(ring / bag).toBeCloseTo(0.7);
   });
 
+  it('keeps a doughnut in scale with the cup in the café', () => {
+    const widthOn = (backdrop: string) => lay(shapeOf(900, 900), { backdrop }, 9).product.width;
+    expect(widthOn('cafe')).toBeLessThan(0.7 * widthOn('marble'));
+  });
+
   it('warns when the product must be more than doubled', () => {
     expect(lay(shapeOf(300, 400)).tooFewPixels).toBe(true);
     expect(lay(shapeOf(900, 1200)).tooFewPixels).toBe(false);

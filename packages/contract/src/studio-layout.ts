@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { backdropIdSchema, findBackdrop, WHITE_BACKDROP } from './backdrops';
+import { backdropIdSchema, findBackdrop, WHITE_BACKDROP, type Backdrop } from './backdrops';
 import { hexColourSchema } from './brand';
 import {
   aspectRatioSchema,
@@ -42,12 +42,13 @@ export interface StudioLayout {
 export const PLATE_BASELINE = 0.76;
 
 const MARKETPLACE_FILL = 0.85;
+const LARGER_THAN_LIFE = { most: 2, leastShare: 0.34 };
 const SHARP_ENLARGEMENT = 2;
 /** A cut side goes this far out of the frame, so that its soft edge goes with it. */
 const BLEED = 0.012;
 const CLOSE_CROP_FILL = 0.87;
 /** In plate heights: a deep base comes forward, but not off the front of a plinth. */
-const MOST_FORWARD = 0.04;
+const MOST_FORWARD = 0.05;
 /** Columns whose lowest point is within this share of the long side are part of the base. */
 const BASE_BAND = 0.15;
 
@@ -72,8 +73,10 @@ export function layoutStudio(
 ): StudioLayout {
   const angle = look.angle ?? stance.angle;
   const placement = look.placement ?? untouchedPlacement;
-  const onWhite = findBackdrop(look).id === WHITE_BACKDROP;
+  const backdrop = findBackdrop(look);
+  const onWhite = backdrop.id === WHITE_BACKDROP;
   const crop = cropOfPlate(frame, angle);
+  const plateSide = frame.height / crop.height;
   const isCutOff = shape.cutEdges.length > 0;
   // Turning a product that the photo cut off would swing the cut into view.
   const rotation = isCutOff ? 0 : placement.rotation;
@@ -85,6 +88,7 @@ export function layoutStudio(
   const fit = Math.min(
     (room.width * frame.width) / turned.width,
     (room.height * frame.height) / turned.height,
+    (believableShare(backdrop, stance) * plateSide) / Math.max(shape.width, shape.height),
   );
   const stands = !onWhite && angle !== 'flatLay';
   const baseline =
@@ -96,7 +100,6 @@ export function layoutStudio(
   const height = shape.height * scale;
 
   const onBaseline = baseline - dropBelowCentre(shape, rotation) * scale;
-  const plateSide = frame.height / crop.height;
   const forward = Math.min(MOST_FORWARD * plateSide, depthOfBase(shape) * scale);
   const centreY = {
     eyeLevel: onBaseline + forward,
@@ -129,6 +132,12 @@ function roomInSet(angle: CameraAngle, crop: Box, { sizeCm }: Stance): Size {
     width: share(rooms[angle].width, crop.width),
     height: share(rooms[angle].height, crop.height),
   };
+}
+
+/** The most of the plate that a product can take before it looks like a giant of its kind. */
+function believableShare({ spanCm }: Backdrop, { sizeCm }: Stance): number {
+  if (!spanCm) return Infinity;
+  return Math.max(LARGER_THAN_LIFE.leastShare, (LARGER_THAN_LIFE.most * sizeCm) / spanCm);
 }
 
 /** The upright box around a turned one. */

@@ -17,9 +17,8 @@ const ROUNDNESS = 0.75;
 const MAX_HALF_DEPTH = 0.1;
 /** Seen from above, part of what looks like height is length, so the body leans back. */
 const LEAN_PER_PITCH = 1.1;
-/** A thing laid down is about this thick, unless its outline is thinner. */
-const LYING_THICKNESS_CM = 1.8;
-const LYING_SHARE = { min: 0.02, max: 0.075 };
+/** Small things laid down are chunky for their length; large ones are mostly cloth. */
+const lyingThicknessShare = (sizeCm: number) => clamp(3.6 / sizeCm ** 1.2, 0.02, 0.16);
 
 /**
  * Half the thickness, in cells, of the outline blown up like a balloon: a strip becomes a cylinder.
@@ -56,7 +55,7 @@ function inflate(cover: Plane, bounds: Box, touch?: Float32Array): Plane {
 export function lyingBody(cover: Plane, bounds: Box, view: GridView, sizeCm: number): Body {
   const depth = view.groundDepth(0);
   const cell = view.cellAngle * depth;
-  const share = clamp(LYING_THICKNESS_CM / sizeCm, LYING_SHARE.min, LYING_SHARE.max);
+  const share = lyingThicknessShare(sizeCm);
   const thickest = share * Math.max(bounds.width, bounds.height);
   const [front, back] = [inflate(cover, bounds), emptyPlane(cover)];
   for (let at = 0; at < front.data.length; at++) {

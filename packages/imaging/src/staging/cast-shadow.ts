@@ -49,7 +49,8 @@ export function castShadow(body: Body, view: GridView, depth: Plane, light: Sunl
         clamp(sharper + (softer - sharper) * (level - Math.floor(level))) * clamp(3 + gap / 0.05);
     }
   }
-  return shadow;
+  // Where a shadow falls off an edge, the depth map would show its steps.
+  return boxBlur(shadow, 1);
 }
 
 function sample(map: Float32Array, u: number, v: number): number {

@@ -5,6 +5,8 @@ import { softenBand } from './soften';
 
 /** Lengths here are shares of `size`, the product's longer side in cells. */
 const FOOT_HEIGHT = 0.05;
+/** Little light gets into a low gap, such as the one under the arch of a shoe. */
+const GAP_SHADE = 0.45;
 
 /** The dark line where a standing product meets the ground, from 0 (none) to 1. */
 export function standingContact(
@@ -17,11 +19,13 @@ export function standingContact(
   const foot = emptyPlane(cover);
   const height = FOOT_HEIGHT * size;
   for (let x = 0; x < cover.width; x++) {
+    const gapShade = GAP_SHADE * clamp(1 - (ground[x] - underside[x]) / height) ** 2;
     // Whatever reaches below the ground line trails on the ground in front.
     for (let y = Math.max(0, Math.floor(ground[x] - 2 * height)); y < cover.height; y++) {
       const at = y * cover.width + x;
       const resting = touch[x] * Math.sqrt(clamp(1 - (underside[x] - y) / height));
-      foot.data[at] = cover.data[at] * (y > ground[x] ? 1 : resting);
+      const inGap = y >= underside[x] - 1 ? clamp(ground[x] - y) * gapShade : 0;
+      foot.data[at] = Math.max(inGap, cover.data[at] * (y > ground[x] ? 1 : resting));
     }
   }
   // The steeper the view, the more of the ground under the product's edge shows.

@@ -16,17 +16,18 @@ export interface Footing {
 export const SOLID = 0.4;
 
 /** A strap or chain is thinner than this, and trails no further than that. Shares of the size. */
-const TRAILING = { thickness: 0.05, reach: 0.15 };
+const TRAILING = { thickness: 0.09, reach: 0.15 };
+const SPUR = { halfWidth: 0.06, leg: 0.025 };
 /** Photos taken "at eye level" still look down a little more than the set's camera does. */
 const LEAST_PITCH = radians(14);
 
 export function findFooting(cover: Plane, bounds: Box, pitch: number): Footing {
   const size = Math.max(bounds.width, bounds.height);
   const outline = undersideOf(cover, bounds, 1);
-  const bulk = undersideOf(cover, bounds, Math.ceil(TRAILING.thickness * size));
+  const bulk = undersideOf(cover, bounds, Math.min(TRAILING.thickness * size, bounds.height / 3));
   // A bag rests on its own base, though its chain may lie lower in the picture.
   const restsOnBulk = Math.max(...bulk) > Math.max(0, Math.max(...outline) - TRAILING.reach * size);
-  const underside = restsOnBulk ? bulk : outline;
+  const underside = withoutSpurs(restsOnBulk ? bulk : outline, bounds, size);
   const ground = lowerHull(underside);
   // Ground can only recede so steeply from this height; an outline that rises faster is in the air.
   const steepest = Math.tan(1.2 * Math.max(pitch, LEAST_PITCH));
@@ -53,6 +54,21 @@ function undersideOf({ data, width }: Plane, bounds: Box, thickness: number): Fl
     }
   }
   return underside;
+}
+
+/** Narrow things below the base are legs if there is one on each side, and otherwise just hang. */
+function withoutSpurs(underside: Float32Array, bounds: Box, size: number): Float32Array {
+  const reach = Math.ceil(SPUR.halfWidth * size);
+  const slide = (rows: Float32Array, pick: (...rows: number[]) => number) =>
+    rows.map((_, x) => pick(...rows.subarray(Math.max(0, x - reach), x + reach + 1)));
+  const smooth = slide(slide(underside, Math.min), Math.max);
+  const spurs = underside.map((row, x) => (row - smooth[x]) / size);
+  const middle = Math.round(bounds.left + bounds.width / 2);
+  const longest = [spurs.subarray(0, middle), spurs.subarray(middle)].map((half) =>
+    Math.max(0, ...half),
+  );
+  const hasLegs = Math.min(...longest) > SPUR.leg || Math.max(...longest) > TRAILING.reach;
+  return hasLegs ? underside : smooth;
 }
 
 /** A string pulled tight under the outline. */

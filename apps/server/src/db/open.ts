@@ -1,7 +1,7 @@
-import { mkdir } from 'node:fs/promises';
+import { mkdir, open, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import lockfile from 'proper-lockfile';
+import { tryLock } from 'fs-native-extensions';
 
 import { Refusal } from '#contract';
 
@@ -12,42 +12,34 @@ import type { Database } from './database';
 import { openInMemory, openOnDisk } from './embedded';
 import { openPostgres } from './postgres';
 
-/** A killed server's lock goes stale after this long, and the next start waits for that. */
-const STALE_LOCK_MS = 6000;
-const RETRY_MS = 250;
+export const FOLDER_IN_USE = 'folder_in_use';
 
-const lockOf = (folder: string) => ({
-  lockfilePath: join(folder, 'lock'),
-  stale: STALE_LOCK_MS,
-  realpath: false,
-});
-
-export function isFolderInUse(folder: string): Promise<boolean> {
-  return lockfile.check(folder, lockOf(folder));
+/**
+ * The system's own lock, held until the file is closed: a killed server frees it at once, and a
+ * suspended one keeps it, neither of which a lock that goes stale with time would do.
+ */
+async function lockFolder(folder: string): Promise<FileHandle> {
+  const file = await mkdir(folder, { recursive: true, mode: 0o700 })
+    .then(() => open(join(folder, 'server.lock'), 'a'))
+    .catch(cannotUse('the data folder'));
+  if (tryLock(file.fd)) return file;
+  await file.close();
+  throw new Refusal(FOLDER_IN_USE, `Another server is using the data folder ${folder}.`);
 }
 
 async function openLocked(folder: string): Promise<Database> {
-  await mkdir(folder, { recursive: true, mode: 0o700 }).catch(cannotUse('the data folder'));
-  const retries = { retries: (STALE_LOCK_MS + 2000) / RETRY_MS, minTimeout: RETRY_MS, factor: 1 };
-  const unlock = await lockfile
-    .lock(folder, { ...lockOf(folder), update: 1000, retries })
-    .catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== 'ELOCKED') cannotUse('the data folder')(error);
-      throw new Refusal('folder_in_use', `Another server is using the data folder ${folder}.`);
-    });
+  const lock = await lockFolder(folder);
   try {
     const database = await openOnDisk(join(folder, 'database'));
-    return { ...database, close: () => database.close().finally(unlock) };
+    return { ...database, close: () => database.close().finally(() => lock.close()) };
   } catch (error) {
-    await unlock();
+    await lock.close();
     throw error;
   }
 }
 
-export function openDatabase(
-  { standIn, databaseUrl, dataFolder }: Settings,
-  log: Log,
-): Promise<Database> {
+export function openDatabase(settings: Settings, log: Log): Promise<Database> {
+  const { standIn, databaseUrl, dataFolder } = settings;
   if (standIn) return openInMemory();
   if (databaseUrl) return openPostgres(databaseUrl, log).catch(cannotUse('DATABASE_URL'));
   return openLocked(dataFolder);

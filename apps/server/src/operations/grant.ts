@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -10,7 +11,7 @@ import { sameToken } from '../accounts/tokens';
 import { withAccount } from '../accounts/with-account';
 import { postEntry } from '../credits/ledger';
 import type { Database } from '../db/database';
-import { isFolderInUse, openDatabase } from '../db/open';
+import { FOLDER_IN_USE, openDatabase } from '../db/open';
 import type { Api } from '../http/api';
 import { createLog } from '../log';
 import { signedOut, unlessSignedOut } from '../refusals';
@@ -86,9 +87,14 @@ export async function grantCredits(
 ): Promise<number> {
   const { data: request, error } = grantSchema.safeParse({ userId: userId.trim(), credits });
   if (error) throw new Refusal('invalid_request', error.issues[0].message);
-  if (!settings.databaseUrl && (await isFolderInUse(settings.dataFolder))) {
+  if (!settings.databaseUrl && !existsSync(settings.dataFolder)) {
+    throw new Refusal('wrong_setting', `There is no data folder ${settings.dataFolder}.`);
+  }
+  try {
+    const database = await openDatabase(settings, createLog(settings.logLevel));
+    return await grant(database, request).finally(() => database.close());
+  } catch (cause) {
+    if (!(cause instanceof Refusal && cause.code === FOLDER_IN_USE)) throw cause;
     return grantThroughServer(settings, request);
   }
-  const database = await openDatabase(settings, createLog(settings.logLevel));
-  return grant(database, request).finally(() => database.close());
 }

@@ -2,8 +2,15 @@ import sharp from 'sharp';
 
 import type { CutoutEdit, Preview } from '#contract';
 import { readLabel, type LargerModel } from '#copywriter';
-import * as imaging from '#imaging';
-import { chooseStance, cutOut, thumbnail, type Cutout, type StoredPhoto } from '#imaging';
+import {
+  applyEdits,
+  chooseStance,
+  cutOut,
+  previewEdits,
+  thumbnail,
+  type Cutout,
+  type StoredPhoto,
+} from '#imaging';
 import { loadReader } from '#models';
 
 import { productFiles, type Files } from '../../storage/files';
@@ -43,7 +50,7 @@ export async function previewCutout(
   editState: Buffer,
   edits: CutoutEdit[],
 ): Promise<Preview> {
-  const png = await imaging.previewEdits(photo, editState, edits);
+  const png = await previewEdits(photo, editState, edits);
   const { width, height } = await sharp(png).metadata();
   return { image: `data:image/png;base64,${png.toString('base64')}`, width, height };
 }
@@ -54,7 +61,7 @@ export async function editCutout(
   edits: CutoutEdit[],
   product: string,
 ) {
-  const cutout = await imaging.applyEdits(photo, editState, edits);
+  const cutout = await applyEdits(photo, editState, edits);
   const stance = await chooseStance(cutout, product);
   return { files: await filesOf(cutout, editState), shape: cutout.shape, stance };
 }

@@ -1,55 +1,54 @@
-import { boundsOf, fitWithin, growBox, maskAbove, scaleBox, wholeOf } from '../pixels/plane';
-import { openRaster } from '../pixels/raster';
-import { resample } from '../pixels/resample';
 import { takeIn } from '../intake/take-in';
-import type { StoredPhoto } from '../types';
-import { findProduct } from './find';
-import { CUTOUT_SIDE, finish, noProduct } from './finish';
+import { fitWithin } from '../pixels/plane';
+import { openRaster } from '../pixels/raster';
+import type { Cutout, Raster, StoredPhoto } from '../types';
+import { packState, type EditState } from './editing/state';
+import { CUTOUT_SIDE, finish } from './finish';
 import { lift } from './matting/lift';
-import { matte } from './matting/matte';
-import { trace, withoutSpecks } from './trace';
-import { embed, readPart, readWhole, stretch } from './view';
+import { matte, MATTE_SIDE } from './matting/matte';
+import { frameOfOwnAlpha, hasOwnAlpha, liftOwn, readAlpha } from './own-alpha';
+import { locate } from './tracing/locate';
+import { readPart, stretch } from './view';
 
-const T = (globalThis as any).T ?? {};
-
-export async function analyse(photo: StoredPhoto, longSide: number) {
-  const found = await findProduct(await readWhole(photo, 1024));
-  const rough = boundsOf(withoutSpecks(maskAbove(found.chance, 0.5), 0.15));
-  if (!rough) throw noProduct();
-  const tight = scaleBox(rough, found.chance, photo);
-  const box = growBox(tight, 0.08 * Math.max(tight.width, tight.height), photo);
-  const sharper = await readPart(photo, box, longSide);
-  const embedding = await embed(sharper);
-  const grid = { width: embedding.columns * 4, height: embedding.rows * 4 };
-  const view = scaleBox(box, photo, found.chance);
-  const traced = await trace(
-    embedding,
-    resample(found.chance, grid, view),
-    resample(found.salience, grid, view),
-  );
-  if (!traced) throw noProduct();
-  const picture = await stretch(sharper, fitWithin(sharper, T.work ?? 800));
-  return { box, traced, pixels: lift(sharper, { picture, alpha: matte(picture, traced.logits) }) };
+interface Separated extends EditState {
+  /** The frame with its ground made transparent. */
+  pixels: Raster;
+  doubtful: boolean;
 }
 
-export async function cutOut(photo: StoredPhoto) {
-  return {
-    cutout: await finish(await analyse(photo, CUTOUT_SIDE), photo, false),
-    editState: Buffer.alloc(0),
-  };
+async function separate(photo: StoredPhoto, longSide: number): Promise<Separated> {
+  if (hasOwnAlpha(photo)) {
+    const frame = await frameOfOwnAlpha(photo);
+    const pixels = await liftOwn(photo, frame, longSide);
+    const alpha = await readAlpha(photo, frame, MATTE_SIDE);
+    return { frame, pixels, alpha, embedding: null, doubtful: false };
+  }
+
+  const located = await locate(photo);
+  const { frame, sharper, embedding } = located;
+  const isSharpEnough = fitWithin(frame, longSide).width === sharper.width;
+  const full = isSharpEnough ? sharper : readPart(photo.jpeg, photo, frame, longSide);
+  const picture = await stretch(sharper, fitWithin(sharper, MATTE_SIDE));
+  const { alpha, isMesh } = matte(picture, located);
+  const pixels = lift(await full, { picture, alpha });
+  return { frame, pixels, alpha, embedding, doubtful: located.doubtful || isMesh };
 }
 
+/** The product alone, and what tap-to-fix needs later. Refuses a photo that shows no product. */
+export async function cutOut(photo: StoredPhoto): Promise<{ cutout: Cutout; editState: Buffer }> {
+  const separated = await separate(photo, CUTOUT_SIDE);
+  const cutout = await finish(separated, photo, separated.doubtful);
+  return { cutout, editState: packState(separated) };
+}
+
+/** An RGBA PNG of the whole upright photo, at its own size. */
 export async function cutOutFile(bytes: Buffer): Promise<Buffer> {
   const photo = await takeIn(bytes);
-  const { box, pixels } = await analyse(photo, Infinity);
+  const { frame, pixels } = await separate(photo, Infinity);
+  const { left, top } = frame;
+  const [right, bottom] = [photo.width - left - frame.width, photo.height - top - frame.height];
   return openRaster(pixels)
-    .extend({
-      left: box.left,
-      top: box.top,
-      right: photo.width - box.left - box.width,
-      bottom: photo.height - box.top - box.height,
-      background: '#0000',
-    })
+    .extend({ left, top, right, bottom, background: '#0000' })
     .png({ compressionLevel: 1 })
     .toBuffer();
 }

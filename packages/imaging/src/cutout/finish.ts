@@ -1,7 +1,6 @@
-import type { CutoutShape, Size } from '#contract';
-import { Refusal } from '#contract';
+import { Refusal, type CutoutShape, type Size } from '#contract';
 
-import { boundsOf, growBox, scaleBox, type Box, type Mask } from '../pixels/plane';
+import { boundsOf, type Box, type Mask } from '../pixels/plane';
 import { openRaster, readRaster } from '../pixels/raster';
 import type { Cutout, Raster } from '../types';
 import { alphaOf, footingOf, warmthOf } from './shape';
@@ -17,7 +16,7 @@ export const noProduct = () => new Refusal('no_product', 'No product found in th
 /** A part of the photo with its ground made transparent. */
 export interface Lifted {
   pixels: Raster;
-  box: Box;
+  frame: Box;
 }
 
 function cutEdgesOf(alpha: Mask, box: Box, photo: Size): CutoutShape['cutEdges'] {
@@ -38,7 +37,7 @@ function cutEdgesOf(alpha: Mask, box: Box, photo: Size): CutoutShape['cutEdges']
 
 /** Trims the product to its outline and measures it. */
 export async function finish(
-  { pixels, box }: Lifted,
+  { pixels, frame }: Lifted,
   photo: Size,
   doubtful: boolean,
 ): Promise<Cutout> {
@@ -52,7 +51,7 @@ export async function finish(
     width: trimmed.width,
     height: trimmed.height,
     footing: footingOf(trimmed),
-    cutEdges: cutEdgesOf(alpha, box, photo),
+    cutEdges: cutEdgesOf(alpha, frame, photo),
     warmth: warmthOf(trimmed),
     doubtful,
   };

@@ -20,7 +20,7 @@ function asDamaged(): never {
 }
 
 /** Refuses from the header alone, before any memory goes to pixels. */
-async function checkedHeader(bytes: Buffer): Promise<Metadata> {
+async function checkedHeader(bytes: Buffer, minSide: number): Promise<Metadata> {
   if (bytes.length === 0) throw refusals.empty();
   if (bytes.length > photoLimits.maxBytes) throw refusals.tooHeavy(bytes.length);
   checkSignature(bytes);
@@ -29,7 +29,7 @@ async function checkedHeader(bytes: Buffer): Promise<Metadata> {
     .metadata()
     .catch(asDamaged);
   const longSide = Math.max(header.width, header.height);
-  if (longSide < photoLimits.minSide) throw refusals.tooSmall(longSide);
+  if (longSide < minSide) throw refusals.tooSmall(longSide);
   if (longSide > photoLimits.maxSide) throw refusals.tooLarge(longSide);
   return header;
 }
@@ -76,8 +76,11 @@ async function convert(bytes: Buffer, header: Metadata): Promise<StoredPhoto> {
 }
 
 /** Any photo that a phone or editor saves, made upright sRGB with no metadata, or a `Refusal`. */
-export async function takeIn(bytes: Buffer): Promise<StoredPhoto> {
-  return convert(bytes, await checkedHeader(bytes)).catch(asDamaged);
+export async function takeIn(
+  bytes: Buffer,
+  { minSide = photoLimits.minSide } = {},
+): Promise<StoredPhoto> {
+  return convert(bytes, await checkedHeader(bytes, minSide)).catch(asDamaged);
 }
 
 /** A WebP of a stored picture, with its transparency. */

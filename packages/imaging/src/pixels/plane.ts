@@ -19,6 +19,10 @@ export interface Box extends Size {
 export const clamp = (value: number, low = 0, high = 1) =>
   value < low ? low : value > high ? high : value;
 
+/** 0 up to `from`, 1 from `to` on, and a straight line between. */
+export const ramp = (value: number, { from, to }: { from: number; to: number }) =>
+  clamp((value - from) / (to - from));
+
 export const sigmoid = (value: number) => 1 / (1 + Math.exp(-value));
 
 export function emptyPlane({ width, height }: Size): Plane {
@@ -47,6 +51,13 @@ export function sumOf({ data }: Plane | Mask): number {
   let sum = 0;
   for (let at = 0; at < data.length; at++) sum += data[at];
   return sum;
+}
+
+export const meanOf = (plane: Plane | Mask) => sumOf(plane) / plane.data.length;
+
+/** The value that `share` of the others lie below, or 0 if there are none. */
+export function quantile(values: Float32Array, share: number): number {
+  return values.toSorted()[Math.floor((values.length - 1) * share)] ?? 0;
 }
 
 /** The smallest box around the values above `level`, or null if there are none. */

@@ -1,3 +1,5 @@
+import type { Size } from '#contract';
+
 import { emptyPlane, type Box, type Mask, type Plane } from './plane';
 
 /** A connected part of a mask. */
@@ -54,6 +56,21 @@ export function meanOver({ data }: Plane | Mask, { pixels }: Pick<Region, 'pixel
 
 export function paint({ data }: Plane | Mask, { pixels }: Pick<Region, 'pixels'>, value: number) {
   for (let index = 0; index < pixels.length; index++) data[pixels[index]] = value;
+}
+
+export function regionMask({ width, height }: Size, region: Pick<Region, 'pixels'>): Mask {
+  const mask = { width, height, data: new Uint8Array(width * height) };
+  paint(mask, region, 1);
+  return mask;
+}
+
+/** Clears, in place, the parts that are smaller than `share` of the largest. */
+export function withoutSpecks(mask: Mask, share: number): Mask {
+  const regions = regionsOf(mask);
+  for (const region of regions) {
+    if (region.pixels.length < share * regions[0].pixels.length) paint(mask, region, 0);
+  }
+  return mask;
 }
 
 /** How far each pixel is from the nearest one that holds `value`, by a two-pass chamfer. */

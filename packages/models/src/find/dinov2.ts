@@ -1,5 +1,5 @@
 import { Graph, type Value } from '../onnx/graph';
-import { convolution, layerNorm, linear, linearInt8 } from '../onnx/layers';
+import { convolution, layerNorm, linearInt8 } from '../onnx/layers';
 import { imageNetInput, pictureTensor, type Picture } from '../onnx/picture';
 import { openWeights } from '../onnx/safetensors';
 import { createSession, loadOnce } from '../onnx/session';
@@ -12,6 +12,8 @@ const WIDTH = 384;
 const HEADS = 6;
 const BLOCKS = 12;
 const TRAINED_GRID = 37;
+/** Of all 72 heads, this one follows the nearest whole object best when the ground is busy. */
+const OBJECT_HEAD = { block: 8, head: 4 };
 
 const layout: BlockLayout = {
   heads: HEADS,
@@ -26,7 +28,7 @@ const layout: BlockLayout = {
   mlp: ['mlp.fc1', 'mlp.fc2'],
   gelu: 'none',
   gains: ['layer_scale1.lambda1', 'layer_scale2.lambda1'],
-  dense: process.env.DQ ? linearInt8 : linear,
+  dense: linearInt8,
 };
 
 /** What DINOv2 sees in each patch of a picture, row by row. */
@@ -40,6 +42,8 @@ export interface PatchFeatures {
   likeness: Float32Array;
   /** How much the summary of the whole picture draws on each patch. */
   attention: Float32Array;
+  /** The same for one earlier head, which favours the object in front. */
+  objectAttention: Float32Array;
 }
 
 function embed(graph: Graph): Value {
@@ -61,13 +65,13 @@ function embed(graph: Graph): Value {
   return graph.concat([summary, graph.transpose(tokens, [0, 2, 1])], 1);
 }
 
-function summaryAttention(graph: Graph, query: Value, key: Value): Value {
+/** Gives `[heads, 1, patches]`. */
+function summaryAttention(graph: Graph, { query, key }: { query: Value; key: Value }): Value {
   const headWidth = WIDTH / HEADS;
   const summary = graph.reshape(graph.slice(query, 1, 0, 1), [HEADS, 1, headWidth]);
   const keys = graph.transpose(graph.reshape(key, [-1, HEADS, headWidth]), [1, 2, 0]);
   const scores = graph.mul(graph.matMul(summary, keys), graph.floats(headWidth ** -0.5));
-  const mean = graph.op('ReduceMean', [graph.op('Softmax', [scores]), graph.ints([0])]);
-  return graph.slice(mean, 2, 1);
+  return graph.slice(graph.op('Softmax', [scores]), 2, 1);
 }
 
 const session = loadOnce(async () => {
@@ -75,27 +79,33 @@ const session = loadOnce(async () => {
   let block = { output: embed(graph), query: '', key: '' };
   for (let index = 0; index < BLOCKS; index++) {
     block = transformerBlock(graph, block.output, `encoder.layer.${index}.`, layout);
+    if (index !== OBJECT_HEAD.block) continue;
+    const { head } = OBJECT_HEAD;
+    graph.output('objectAttention', graph.slice(summaryAttention(graph, block), 0, head, head + 1));
   }
   const patches = graph.slice(layerNorm(graph, block.output, 'layernorm'), 1, 1);
   const mean = graph.op('ReduceMean', [patches, graph.ints([1])]);
   const features = graph.op('LpNormalization', [graph.op('Sub', [patches, mean])]);
   graph.output('features', features);
   graph.output('likeness', graph.matMul(features, graph.transpose(features, [0, 2, 1])));
-  graph.output('attention', summaryAttention(graph, block.query, block.key));
+  graph.output(
+    'attention',
+    graph.op('ReduceMean', [summaryAttention(graph, block), graph.ints([0])]),
+  );
   return createSession(graph);
 });
 
 /** Both sides of the picture must be multiples of `PATCH_SIDE`. */
 export async function describePatches(picture: Picture): Promise<PatchFeatures> {
-  const { features, likeness, attention } = await (
-    await session()
-  ).run({ picture: pictureTensor(picture) });
+  const outputs = await (await session()).run({ picture: pictureTensor(picture) });
+  const floats = (name: string) => outputs[name].data as Float32Array;
   return {
     columns: picture.width / PATCH_SIDE,
     rows: picture.height / PATCH_SIDE,
     depth: WIDTH,
-    features: features.data as Float32Array,
-    likeness: likeness.data as Float32Array,
-    attention: attention.data as Float32Array,
+    features: floats('features'),
+    likeness: floats('likeness'),
+    attention: floats('attention'),
+    objectAttention: floats('objectAttention'),
   };
 }

@@ -10,7 +10,7 @@ import { buildDecoder, buildPositions, CHANNELS, MASKS_PER_PROMPT } from './deco
 import type { Embedding } from './encoder';
 
 const ROLES = ['outside', 'inside', 'topLeft', 'bottomRight'] as const;
-const MASK_CELLS_PER_TOKEN = 4;
+export const CELLS_PER_TOKEN = 4;
 
 /** A place, in fractions of the picture. A box is its two corners, and comes first. */
 export interface PromptPoint {
@@ -67,13 +67,13 @@ export async function outline(embedding: Embedding, points: PromptPoint[]): Prom
   const { logits, quality } = await session.run({
     coarse: level('coarse', 1),
     middle: level('middle', 2),
-    fine: level('fine', MASK_CELLS_PER_TOKEN),
+    fine: level('fine', CELLS_PER_TOKEN),
     positions: await tokenPositions(embedding),
     points: new Tensor('float32', places, [points.length, 2]),
     roles: new Tensor('int32', roles, [points.length]),
   });
 
-  const [width, height] = [columns * MASK_CELLS_PER_TOKEN, rows * MASK_CELLS_PER_TOKEN];
+  const [width, height] = [columns * CELLS_PER_TOKEN, rows * CELLS_PER_TOKEN];
   const cells = width * height;
   return Array.from({ length: MASKS_PER_PROMPT }, (_, mask) => ({
     width,

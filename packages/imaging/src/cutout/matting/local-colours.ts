@@ -1,12 +1,12 @@
-import type { Mask } from '../../pixels/plane';
+import { clamp, type Mask } from '../../pixels/plane';
 import { PALETTE_SIZE, type Tones } from './palette';
 
 const T = (globalThis as any).T ?? {};
-const CELL = 12;
+const CELL = 16;
 /** Count, three sums and the sum of squares. */
 const MOMENTS = 5;
 const STRIDE = PALETTE_SIZE * MOMENTS;
-const RADII = [1, 3, 7, 18, 1000];
+const RADII = [1, 3, 9, 1000];
 /** How quickly a sample's say falls with its distance. */
 const FALLOFF = T.fo ?? 3;
 const MIN_SHARE = 0.003;
@@ -127,6 +127,29 @@ export function density(blobs: Blob[], { values }: Tones, at: number): number {
       (values[at * 3 + 1] - blob.warmth) ** 2 +
       (values[at * 3 + 2] - blob.green) ** 2;
     sum += blob.peak * falloff(distance, blob.variance);
+  }
+  return sum;
+}
+
+/** The product shades the ground next to it, down to about this share of its light. */
+const DEEPEST_SHADE = T.sh ?? 0.55;
+const SHADED_SHARE = T.ss ?? 0.3;
+const SHADED_BLOBS = 3;
+
+/** `density`, allowing also for the same colours in shadow. */
+export function groundDensity(blobs: Blob[], tones: Tones, at: number): number {
+  const { values } = tones;
+  let sum = density(blobs, tones, at);
+  for (let index = 0; index < Math.min(blobs.length, SHADED_BLOBS); index++) {
+    const { brightness, warmth, green, variance, share } = blobs[index];
+    const light = clamp(values[at * 3] / (brightness + 1e-3), DEEPEST_SHADE, 1);
+    const distance =
+      (values[at * 3] - light * brightness) ** 2 +
+      (values[at * 3 + 1] - light * warmth) ** 2 +
+      (values[at * 3 + 2] - light * green) ** 2;
+    const spread = 2 * Math.PI * variance;
+    const range = (1 - DEEPEST_SHADE) * brightness + Math.sqrt(spread);
+    sum += (SHADED_SHARE * share * falloff(distance, variance)) / (spread * range);
   }
   return sum;
 }

@@ -1,5 +1,5 @@
 import { clamp } from '../../pixels/plane';
-import { density, falloff, type LocalColours } from './local-colours';
+import { density, falloff, groundDensity, type LocalColours } from './local-colours';
 import type { Tones } from './palette';
 
 const T = (globalThis as any).T ?? {};
@@ -28,7 +28,7 @@ export function unmix({ tones, product, ground }: Sides, at: number, logOdds: nu
   const [fronts, backs] = [product.around(at), ground.around(at)];
   const lean = Math.exp(logOdds / 2);
   const solid = lean * (density(fronts, tones, at) + UNSEEN);
-  let total = solid + (density(backs, tones, at) + UNSEEN) / lean;
+  let total = solid + (groundDensity(backs, tones, at) + UNSEEN) / lean;
   let sum = solid;
   let squares = solid;
 

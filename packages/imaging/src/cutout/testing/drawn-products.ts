@@ -101,6 +101,9 @@ const drawings = {
     ${times(26, (wire) => `<path d="M${wire * 56 - 480} 250l610 610M${wire * 56 + 130} 250l-610 610"/>`)}</g>
     <path d="M130 250H870L770 860H230Z" fill="none" stroke="url(#body)" stroke-width="26" stroke-linejoin="round"/>`,
   label: (random: Random, ground: string) => shading(random(0, 360), 55, 32) + bottle(ground),
+  print: (random: Random, ground: string) => `${shading(random(0, 360), 55, 30)}
+    <path d="M360 130Q500 210 640 130L900 280 820 430 720 380V900H280V380L180 430 100 280Z" fill="url(#body)"/>
+    ${times(48, (dot) => `<circle cx="${320 + (dot % 6) * 68 + (Math.floor(dot / 6) % 2) * 22}" cy="${270 + Math.floor(dot / 6) * 82}" r="15" fill="${ground}"/>`)}`,
   white: () => shading(40, 8, 91) + bottle('#f6f6f4'),
   pair: (random: Random) => `${shading(random(0, 360), 55, 40)}
     ${times(2, (side) => `<g transform="translate(${side * 440 - 120} 100) scale(.8)">${bottle('#e8d9a8')}</g>`)}`,

@@ -1,4 +1,4 @@
-import { conjugateGradient, dot } from '../pixels/solve';
+import { conjugateGradient, dot } from '../../pixels/solve';
 
 /** `count` feature vectors of `depth` values each. */
 export interface Samples {

@@ -1,8 +1,8 @@
 import type { Size } from '#contract';
 import type { PromptPoint } from '#models';
 
-import { sumOf, type Box, type Mask } from '../pixels/plane';
-import { distanceTo } from '../pixels/regions';
+import { sumOf, type Box, type Mask } from '../../pixels/plane';
+import { distanceTo } from '../../pixels/regions';
 
 /** A point is at least this deep in its mask, as a share of the deepest place. */
 const MIN_DEPTH = 0.5;

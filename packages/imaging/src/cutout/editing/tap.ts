@@ -1,0 +1,69 @@
+import type { Embedding, Outline } from '#models';
+
+import { maskAbove, maskOf, planeOf, sumOf, type Mask, type Plane } from '../../pixels/plane';
+import { distanceTo, paint, regionsOf } from '../../pixels/regions';
+import { readingsOf, SURE } from '../tracing/logits';
+
+/** The first reading is for prompts of several points. */
+const FIRST_OF_ONE_POINT = 1;
+/** A reading may be this much worse than the best and still win by taking in more. */
+const QUALITY_SLACK = 0.25;
+/** A tap removes a part, so a reading that takes more of the product than this is not meant. */
+const MAX_REMOVED_SHARE = 0.8;
+/** A reading that adds more than this share of the picture is the ground. */
+const MAX_ADDED_SHARE = 0.6;
+/** Two outlines of one edge differ by up to this many cells, which would leave a sliver. */
+const SLIVER_CELLS = 2;
+
+interface Place {
+  x: number;
+  y: number;
+}
+
+/** The part of a reading that the finger is on. One tap never changes places far from it. */
+function partAt(reading: Outline, { x, y }: Place): Mask {
+  const mask = maskAbove(reading, 0);
+  const column = Math.min(Math.floor(x * mask.width), mask.width - 1);
+  const row = Math.min(Math.floor(y * mask.height), mask.height - 1);
+  const isUnderFinger = (at: number) =>
+    Math.hypot((at % mask.width) - column, Math.floor(at / mask.width) - row) <= SLIVER_CELLS;
+  const away = distanceTo(mask, 1).data;
+  const bridged = maskOf(mask, (at) => away[at] < SLIVER_CELLS);
+  const part = maskOf(mask, () => false);
+  for (const region of regionsOf(bridged)) {
+    if (region.pixels.some(isUnderFinger)) paint(part, region, 1);
+  }
+  return part;
+}
+
+/** The outline of the part that a tap means, given which cells are kept so far. */
+export async function tappedPart(embedding: Embedding, place: Place, keep: boolean, kept: Mask) {
+  const readings = await readingsOf(embedding, [{ ...place, role: 'inside' }]);
+  const options = readings.slice(FIRST_OF_ONE_POINT).map((reading) => {
+    const near = partAt(reading, place).data;
+    const part = planeOf(reading, (at) =>
+      near[at] ? reading.data[at] : Math.min(reading.data[at], -SURE / 2),
+    );
+    const changed = sumOf(maskOf(part, (at) => part.data[at] > 0 && kept.data[at] > 0 !== keep));
+    return { part, changed, quality: reading.quality };
+  });
+
+  const limit = keep ? MAX_ADDED_SHARE * kept.data.length : MAX_REMOVED_SHARE * sumOf(kept);
+  const bySize = options.filter(({ changed }) => changed > 0).sort((a, b) => b.changed - a.changed);
+  const plausible = bySize.filter(({ changed }) => changed <= limit);
+  const best = Math.max(...plausible.map(({ quality }) => quality));
+  const chosen = plausible.find(({ quality }) => quality >= best - QUALITY_SLACK) ?? bySize.at(-1);
+  return chosen?.part ?? null;
+}
+
+/** Grows a part that is being removed over the slivers and crumbs that it would leave. */
+export function withLeftovers(part: Plane, kept: Mask): Plane {
+  const fromPart = distanceTo(maskAbove(part, 0), 1).data;
+  const sound = maskOf(kept, (at) => kept.data[at] > 0 && fromPart[at] > SLIVER_CELLS);
+  const fromSound = distanceTo(sound, 1).data;
+  const isLeftover = (at: number) =>
+    fromPart[at] <= 2 * SLIVER_CELLS && fromSound[at] > SLIVER_CELLS + 0.5;
+  return planeOf(part, (at) =>
+    isLeftover(at) ? Math.max(part.data[at], SURE / 2) : part.data[at],
+  );
+}

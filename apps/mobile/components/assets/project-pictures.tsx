@@ -23,8 +23,8 @@ export function useProjectPictures(project: ProjectDetail, { cards, including }:
 }
 
 /** The newest picture that a tool made, or failing that the photo. */
-export function likeliestPicture(assets: Asset[]): Asset | undefined {
-  return assets.find(({ kind }) => kind === 'image') ?? assets.at(0);
+export function likeliestPicture({ assets, sourceAsset }: ProjectDetail): Asset {
+  return assets.find(({ kind }) => kind === 'image') ?? sourceAsset;
 }
 
 type ProjectPicturesProps = ComponentProps<typeof AssetPicker> &

@@ -54,6 +54,7 @@ export function Menu({ state, navigation }: DrawerContentComponentProps) {
             key={route}
             label={label}
             selected={current}
+            focusable={!closed}
             onPress={open}
             style={[styles.place, current && styles.current]}
           >

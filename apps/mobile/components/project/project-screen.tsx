@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ProjectDetail } from '#contract';
 
+import { OfflineSpare } from '@/components/ad/offline-spare';
 import { Screen } from '@/components/layout/screen';
 import { ScreenList } from '@/components/layout/screen-list';
 import { IconButton } from '@/components/ui/icon-button';
@@ -45,6 +46,7 @@ export function ProjectScreen() {
         {(detail) => (
           <>
             <Overview project={detail} onRename={() => setDialog('rename')} />
+            <OfflineSpare project={detail} />
             {dialog === 'rename' && <RenameDialog project={detail} onClose={close} />}
             {dialog === 'delete' && <DeleteProjectDialog project={detail} onClose={close} />}
           </>

@@ -1,42 +1,24 @@
-import NativeSlider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 
-import { colours, space } from '@/theme';
+import { space } from '@/theme';
 
 import { Text } from './text';
+import { Track, type TrackProps } from './track';
 
-interface SliderProps {
-  label: string;
-  value: number;
-  min: number;
-  max: number;
-  step: number;
-  onChange: (value: number) => void;
+interface SliderProps extends Omit<TrackProps, 'valueText'> {
   format?: (value: number) => string;
 }
 
-export function Slider({ label, value, min, max, step, onChange, format = String }: SliderProps) {
+export function Slider({ format = String, ...track }: SliderProps) {
+  const valueText = format(track.value);
   return (
     <View style={styles.row}>
       <Text variant="label" style={styles.label}>
-        {label}
+        {track.label}
       </Text>
-      <NativeSlider
-        aria-label={label}
-        aria-valuetext={format(value)}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        onValueChange={onChange}
-        tapToSeek
-        minimumTrackTintColor={colours.selection}
-        maximumTrackTintColor={colours.lineStrong}
-        thumbTintColor={colours.title}
-        style={styles.track}
-      />
+      <Track {...track} valueText={valueText} />
       <Text variant="small" colour="body" style={styles.value}>
-        {format(value)}
+        {valueText}
       </Text>
     </View>
   );
@@ -45,6 +27,5 @@ export function Slider({ label, value, min, max, step, onChange, format = String
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   label: { minWidth: 52 },
-  track: { flex: 1, height: 44 },
   value: { minWidth: 44, textAlign: 'right' },
 });

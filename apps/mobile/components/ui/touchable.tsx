@@ -13,6 +13,8 @@ interface TouchableProps {
   checked?: boolean;
   disabled?: boolean;
   busy?: boolean;
+  /** Off for a control that is out of sight, so that the Tab key passes it by. */
+  focusable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -34,6 +36,7 @@ export function Touchable(props: TouchableProps) {
       aria-checked={isChoice ? Boolean(checked ?? selected) : undefined}
       aria-selected={isChoice ? undefined : selected}
       aria-busy={busy}
+      tabIndex={props.focusable === false ? -1 : undefined}
       disabled={disabled || busy}
       onPress={() => onPress()}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, spring))}

@@ -1,15 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { colours, tint } from '@/theme';
 
@@ -43,18 +35,10 @@ export function TravellingBorder(props: TravellingBorderProps) {
 }
 
 function Streak({ colour }: { colour: string }) {
-  const lap = useSharedValue(0);
-  useEffect(() => {
-    lap.set(withRepeat(withTiming(1, { duration: LAP_MS, easing: Easing.linear }), -1));
-    return () => cancelAnimation(lap);
-  }, [lap]);
-  const travel = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${lap.get() * 200 - 100}%` }],
-  }));
   const clear = tint(colour, 0);
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, travel]}>
+    <Animated.View style={[StyleSheet.absoluteFill, motion.lap]}>
       <LinearGradient
         colors={[clear, colour, clear]}
         start={{ x: 0, y: 0.5 }}
@@ -68,4 +52,17 @@ function Streak({ colour }: { colour: string }) {
 const styles = StyleSheet.create({
   frame: { padding: RIM, overflow: 'hidden' },
   inside: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
+});
+
+// Keyframes, so that in a browser the endless lap costs no JavaScript.
+const motion = css.create({
+  lap: {
+    animationName: {
+      from: { transform: [{ translateX: '-100%' }] },
+      to: { transform: [{ translateX: '100%' }] },
+    },
+    animationDuration: LAP_MS,
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'linear',
+  },
 });

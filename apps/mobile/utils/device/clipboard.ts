@@ -1,7 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import { showToast } from '@/store/toast';
 
+import { writeClipboard } from './write-clipboard';
+
 export async function copyText(text: string): Promise<void> {
-  showToast((await setStringAsync(text)) ? 'Copied' : "Couldn't copy. Select the text instead.");
+  showToast((await writeClipboard(text)) ? 'Copied' : "Couldn't copy. Select the text instead.");
 }

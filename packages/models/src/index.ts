@@ -4,3 +4,4 @@ export { fetchModels, type FetchProgress } from './store/fetch-models';
 export { CELLS_PER_TOKEN, outline, type Outline, type PromptPoint } from './outline/decoder';
 export { embedPicture, OUTLINE_TILE, type Embedding } from './outline/encoder';
 export { loadReader, lookAt, type Answer, type Question } from './read/look';
+export { LOOK_SIDE } from './read/vision';

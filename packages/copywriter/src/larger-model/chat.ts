@@ -19,6 +19,7 @@ export interface Chat<Reply> {
   /** The server holds the reply to this shape but does not show it, so `system` must describe it. */
   schema: z.ZodType<Reply>;
   maxTokens: number;
+  maxSeconds: number;
   temperature: number;
   seed: number;
 }
@@ -34,8 +35,6 @@ export class FailedAttempt extends Error {
 }
 
 const DEFAULT_STALL_SECONDS = 120;
-/** Two attempts must end before the server gives up on a job, at ten minutes. */
-const ATTEMPT_SECONDS = 280;
 /** Ends the reply of a server that ignores `max_tokens`. */
 const CHARACTERS_PER_TOKEN = 10;
 const SEED_RANGE = 2 ** 31;
@@ -127,7 +126,7 @@ export async function converse<Reply>(server: LargerModel, chat: Chat<Reply>): P
   const giveUpAfter = (seconds: number, why: string) =>
     setTimeout(() => stop.abort(new FailedAttempt(why)), seconds * 1000);
   const stall = giveUpAfter(server.stallSeconds ?? DEFAULT_STALL_SECONDS, 'stopped answering');
-  const deadline = giveUpAfter(ATTEMPT_SECONDS, 'took too long');
+  const deadline = giveUpAfter(chat.maxSeconds, 'took too long');
   try {
     const response = await send(server, chat, stop.signal);
     const text = await receive(response, chat.maxTokens, () => stall.refresh());

@@ -17,7 +17,8 @@ import { portraitOf } from '../reading/portrait';
 import { converse, FailedAttempt, type LargerModel } from './chat';
 import { withOneRetry } from './retry';
 
-const PICTURE_SIDE = 768;
+/** The seller is waiting for the cut-out, which comes with the reading. */
+const MAX_SECONDS = 60;
 const MAX_TOKENS = 200;
 const ALTERNATIVES = 3;
 
@@ -36,7 +37,7 @@ const replySchema = z.object({
 });
 
 async function dataUriOf(cutoutPng: Buffer): Promise<string> {
-  const { data, width, height } = await portraitOf(cutoutPng, PICTURE_SIDE);
+  const { data, width, height } = await portraitOf(cutoutPng);
   const jpeg = await sharp(data, { raw: { width, height, channels: 3 } })
     .jpeg({ quality: 90 })
     .toBuffer();
@@ -58,6 +59,7 @@ export async function readWithLargerModel(
       ],
       schema: replySchema,
       maxTokens: MAX_TOKENS,
+      maxSeconds: MAX_SECONDS,
       // At zero, a second attempt would only repeat the first.
       temperature: attempt === 1 ? 0 : 0.5,
       seed: attempt,

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { listingRules, listingText, type Card, type CardType, type CopyRequest } from '#contract';
+import {
+  listingRules,
+  listingText,
+  type Card,
+  type CardType,
+  type CopyRequest,
+  type ListRules,
+} from '#contract';
 
 import { checkCard } from '../check/check-card';
 import { converse, FailedAttempt, type LargerModel } from './chat';
@@ -8,6 +15,8 @@ import { withOneRetry } from './retry';
 import { productRecord, writingInstructions, type Rejection } from './write-prompt';
 
 const TEMPERATURE = 0.7;
+/** Two attempts must end before a job is given up, at ten minutes. */
+const MAX_SECONDS = 280;
 
 /** About three times a good card in English, since some scripts take that many more tokens. */
 const tokenAllowance: Record<CardType, number> = {
@@ -21,12 +30,16 @@ const tokenAllowance: Record<CardType, number> = {
   marketplace: 700,
 };
 
-const listingSchema = z.object({
-  title: z.string(),
-  bullets: z.array(z.string()),
-  tags: z.array(z.string()),
-});
-type Field = string | z.infer<typeof listingSchema>;
+type Field = string | { title: string; bullets: string[]; tags: string[] };
+
+function schemaFor(type: CardType, { marketplace }: CopyRequest): z.ZodType<Field> {
+  if (type !== 'marketplace') return z.string();
+  // The counts guide the server but are left to the checks, which can say what is wrong.
+  const list = ({ min, max }: ListRules) =>
+    z.array(z.string()).meta({ minItems: min, maxItems: max });
+  const { bullets, tags } = listingRules[marketplace];
+  return z.object({ title: z.string(), bullets: list(bullets), tags: list(tags) });
+}
 
 function cardText(field: Field, { marketplace }: CopyRequest): string {
   if (typeof field === 'string') return field.trim();
@@ -57,15 +70,12 @@ export async function writeWithLargerModel(
 
   await withOneRetry(async (attempt) => {
     const types = request.types.filter((type) => !passed.has(type));
-    const fields = types.map((type): [CardType, z.ZodType<Field>] => [
-      type,
-      type === 'marketplace' ? listingSchema : z.string(),
-    ]);
     const reply = await converse(server, {
       system: writingInstructions(request, types),
       user: productRecord(request, rejected),
-      schema: z.object(Object.fromEntries(fields)),
+      schema: z.object(Object.fromEntries(types.map((type) => [type, schemaFor(type, request)]))),
       maxTokens: types.reduce((sum, type) => sum + tokenAllowance[type], 0),
+      maxSeconds: MAX_SECONDS,
       temperature: TEMPERATURE,
       seed: request.seed + attempt,
     });

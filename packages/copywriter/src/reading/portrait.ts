@@ -6,9 +6,9 @@ const MARGIN = 0.05;
 const GROUND = '#ffffff';
 
 /** The product alone on a white square, as in the shop pictures that models learn from. */
-export async function portraitOf(cutoutPng: Buffer, side = LOOK_SIDE): Promise<Picture> {
-  const margin = Math.round(side * MARGIN);
-  const inner = side - 2 * margin;
+export async function portraitOf(cutoutPng: Buffer): Promise<Picture> {
+  const margin = Math.round(LOOK_SIDE * MARGIN);
+  const inner = LOOK_SIDE - 2 * margin;
   const data = await sharp(cutoutPng)
     .flatten({ background: GROUND })
     .resize(inner, inner, { fit: 'contain', background: GROUND })
@@ -16,5 +16,5 @@ export async function portraitOf(cutoutPng: Buffer, side = LOOK_SIDE): Promise<P
     .toColourspace('srgb')
     .raw()
     .toBuffer();
-  return { data, width: side, height: side };
+  return { data, width: LOOK_SIDE, height: LOOK_SIDE };
 }

@@ -1,54 +1,60 @@
 import sharp from 'sharp';
 
+import type { Size } from '#contract';
+
 const WORKING_SIDE = 160;
 const OPAQUE = 128;
+const RAYS = 24;
+
+interface Point {
+  x: number;
+  y: number;
+}
 
 /** A cut-out's outline, small, with y pointing down. */
-export interface Silhouette {
-  width: number;
-  height: number;
-  /** For each column, one past its lowest opaque row; 0 if it is empty. */
+export interface Silhouette extends Size {
+  /** Where each column ends, to a fraction of a pixel; 0 if it is empty. */
   bottoms: number[];
-  /** Where its weight acts, in columns. */
+  /** The column in which its weight acts. */
   centreX: number;
   /** The share of its bounding box that it covers. */
   fill: number;
-  /** Its long axis divided by its short one. */
-  elongation: number;
-  /** Degrees between its long axis and the nearer of level and upright. */
-  tilt: number;
+  /** Its shortest reach from the middle divided by its longest: 1 for a disc or a ring. */
+  roundness: number;
+}
+
+function roundnessOf(points: Point[], { width, height }: Size): number {
+  const reach = new Array<number>(RAYS).fill(0);
+  for (const { x, y } of points) {
+    const [across, down] = [x - width / 2, y - height / 2];
+    const ray = Math.floor((Math.atan2(down, across) / (2 * Math.PI) + 1) * RAYS) % RAYS;
+    reach[ray] = Math.max(reach[ray], Math.hypot(across, down));
+  }
+  return Math.min(...reach) / Math.max(1, ...reach);
 }
 
 export async function traceSilhouette(png: Buffer): Promise<Silhouette> {
-  const { data, info } = await sharp(png)
+  const { data: alpha, info } = await sharp(png)
     .ensureAlpha()
     .resize(WORKING_SIDE, WORKING_SIDE, { fit: 'inside' })
     .extractChannel('alpha')
     .raw()
     .toBuffer({ resolveWithObject: true });
   const { width, height } = info;
-  const points = [...data.keys()]
-    .filter((at) => data[at] >= OPAQUE)
+  const points = [...alpha.keys()]
+    .filter((at) => alpha[at] >= OPAQUE)
     .map((at) => ({ x: at % width, y: Math.floor(at / width) }));
-  const bottoms = new Array<number>(width).fill(0);
-  for (const { x, y } of points) bottoms[x] = y + 1;
 
-  const mean = (of: (point: { x: number; y: number }) => number) =>
-    points.reduce((sum, point) => sum + of(point), 0) / Math.max(points.length, 1);
-  const centreX = mean(({ x }) => x);
-  const centreY = mean(({ y }) => y);
-  const across = mean(({ x }) => (x - centreX) ** 2);
-  const down = mean(({ y }) => (y - centreY) ** 2);
-  const skew = mean(({ x, y }) => (x - centreX) * (y - centreY));
-  const contrast = Math.hypot(across - down, 2 * skew) / (across + down + 1);
-  const axis = Math.abs((Math.atan2(2 * skew, across - down) * 90) / Math.PI);
+  const bottoms = new Array<number>(width).fill(0);
+  const cover = (x: number, y: number) => (alpha[y * width + x] ?? 0) / 255;
+  for (const { x, y } of points) bottoms[x] = y + cover(x, y) + cover(x, y + 1);
+
   return {
     width,
     height,
     bottoms,
-    centreX,
-    fill: points.length / data.length,
-    elongation: Math.sqrt((1 + contrast) / (1 - contrast)),
-    tilt: Math.min(axis, 90 - axis),
+    centreX: points.reduce((sum, { x }) => sum + x / points.length, 0),
+    fill: points.length / alpha.length,
+    roundness: roundnessOf(points, info),
   };
 }

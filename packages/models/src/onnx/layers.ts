@@ -4,7 +4,7 @@ import type { Graph, Value } from './graph';
 export type Layer = (graph: Graph, x: Value, name: string) => Value;
 
 /** With seven bits, the pairwise sums of AVX2's 8-bit multiply cannot overflow. */
-const INT8_WEIGHT_LIMIT = 63;
+export const INT8_WEIGHT_LIMIT = 63;
 
 function biasOf(graph: Graph, name: string): Value[] {
   return graph.has(`${name}.bias`) ? [graph.weight(`${name}.bias`)] : [];

@@ -4,7 +4,7 @@ import { modelFile } from '../store/fetch-models';
 import { WEIGHTS_FILE, type PinnedModel } from '../store/manifest';
 
 export interface StoredTensor {
-  dtype: 'F32' | 'F16' | 'BF16';
+  dtype: 'F32' | 'F16' | 'BF16' | 'I8';
   shape: number[];
   /** Bytes from the start of the file. */
   offset: number;

@@ -1,6 +1,6 @@
 import { Graph, type Value } from '../onnx/graph';
-import type { Layer } from '../onnx/layers';
 import type { Weights } from '../onnx/safetensors';
+import { roundedLayers } from './int8';
 
 const PREFIX = 'model.text_model.';
 const EMBEDDINGS = `${PREFIX}embed_tokens.weight`;
@@ -17,18 +17,15 @@ export interface DecoderShape {
   vocabulary: number;
 }
 
+/** Both functions here take the weights of `compactWeights`. */
 export function decoderShape(weights: Weights): DecoderShape {
   const graph = new Graph(weights);
   const [vocabulary, width] = graph.shapeOf(EMBEDDINGS);
-  const [keyWidth] = graph.shapeOf(`${PREFIX}layers.0.self_attn.k_proj.weight`);
+  const [, keyWidth] = graph.shapeOf(`${PREFIX}layers.0.self_attn.k_proj.weight`);
   let blocks = 0;
   while (graph.has(`${PREFIX}layers.${blocks}.input_layernorm.weight`)) blocks++;
   return { width, blocks, keyHeads: keyWidth / HEAD_WIDTH, vocabulary };
 }
-
-/** Takes the weights as they are stored, where `linear` would first copy them all to turn them. */
-const dense: Layer = (graph, x, name) =>
-  graph.op('Gemm', [x, graph.weight(`${name}.weight`)], { transB: 1 });
 
 function rmsNorm(graph: Graph, x: Value, name: string): Value {
   const inputs = [x, graph.weight(`${name}.weight`)];
@@ -63,17 +60,13 @@ function embed(graph: Graph, width: number): Value {
 export function decoderGraph(weights: Weights): Graph {
   const { width, blocks, keyHeads } = decoderShape(weights);
   const graph = new Graph(weights);
+  const dense = roundedLayers(graph);
   const rotate = rotation(graph);
   const mask = graph.input('mask', ['tokens', 'all']);
 
   function attend(x: Value, name: string, block: number): Value {
     const heads = (part: string, perKey: number) => {
-      const split = graph.reshape(dense(graph, x, `${name}.${part}`), [
-        -1,
-        keyHeads,
-        perKey,
-        HEAD_WIDTH,
-      ]);
+      const split = graph.reshape(dense(x, `${name}.${part}`), [-1, keyHeads, perKey, HEAD_WIDTH]);
       return graph.transpose(split, [1, 2, 0, 3]);
     };
     const remembered = (cache: string, fresh: Value) => {
@@ -90,13 +83,13 @@ export function decoderGraph(weights: Weights): Graph {
       graph.matMul(graph.op('Softmax', [masked]), values),
       [2, 0, 1, 3],
     );
-    return dense(graph, graph.reshape(mixed, [-1, width]), `${name}.o_proj`);
+    return dense(graph.reshape(mixed, [-1, width]), `${name}.o_proj`);
   }
 
   function feedForward(x: Value, name: string): Value {
-    const gate = dense(graph, x, `${name}.gate_proj`);
+    const gate = dense(x, `${name}.gate_proj`);
     const opened = graph.mul(gate, graph.op('Sigmoid', [gate]));
-    return dense(graph, graph.mul(opened, dense(graph, x, `${name}.up_proj`)), `${name}.down_proj`);
+    return dense(graph.mul(opened, dense(x, `${name}.up_proj`)), `${name}.down_proj`);
   }
 
   let x = embed(graph, width);
@@ -112,7 +105,7 @@ export function decoderGraph(weights: Weights): Graph {
     );
   }
   const wanted = graph.op('Gather', [x, graph.input('wanted', ['answers'], 'I32')]);
-  const logits = dense(graph, rmsNorm(graph, wanted, `${PREFIX}norm`), 'lm_head');
+  const logits = dense(rmsNorm(graph, wanted, `${PREFIX}norm`), 'lm_head');
   graph.output('logProbabilities', graph.op('LogSoftmax', [logits]));
   return graph;
 }

@@ -7,6 +7,7 @@ import { openWeights } from '../onnx/safetensors';
 import { createSession, loadOnce } from '../onnx/session';
 import { modelFile } from '../store/fetch-models';
 import { manifest } from '../store/manifest';
+import { compactWeights } from './compact-weights';
 import { decoderGraph, decoderShape } from './decoder';
 import { searchTogether } from './search';
 import { TokenTree } from './token-tree';
@@ -32,7 +33,8 @@ export interface Answer {
 export type Ask = (questions: Question[]) => Promise<Answer[][]>;
 
 const END_OF_TURN = '<end_of_utterance>';
-const OPENING = `<|im_start|>User:<fake_token_around_image><global-img>${'<image>'.repeat(PICTURE_TOKENS)}<fake_token_around_image>`;
+const PICTURE_EDGE = '<fake_token_around_image>';
+const OPENING = `<|im_start|>User:${PICTURE_EDGE}<global-img>${'<image>'.repeat(PICTURE_TOKENS)}${PICTURE_EDGE}`;
 
 async function readJson(file: string): Promise<object> {
   return JSON.parse(await readFile(await modelFile(manifest.read, file), 'utf8')) as object;
@@ -40,14 +42,15 @@ async function readJson(file: string): Promise<object> {
 
 const smolVlm = loadOnce(async () => {
   const weights = await openWeights(manifest.read);
+  const compact = await compactWeights(weights, manifest.read.revision);
   return {
     tokenizer: new Tokenizer(
       await readJson('tokenizer.json'),
       await readJson('tokenizer_config.json'),
     ),
-    shape: decoderShape(weights),
+    shape: decoderShape(compact),
     vision: await createSession(visionGraph(weights)),
-    decoder: await createSession(decoderGraph(weights)),
+    decoder: await createSession(decoderGraph(compact)),
   };
 });
 

@@ -16,7 +16,7 @@ export interface FetchProgress {
 }
 
 const ATTEMPTS = 3;
-const LOCK_OPTIONS = {
+export const LOCK_OPTIONS = {
   realpath: false,
   stale: 20_000,
   // Up to two hours, while another process downloads the same file over a slow line.

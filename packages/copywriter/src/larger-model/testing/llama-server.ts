@@ -10,7 +10,7 @@ import { vi } from 'vitest';
 import type { LargerModel } from '../chat';
 
 const FOLDER = fileURLToPath(new URL('../../../../../.cache/llama-server', import.meta.url));
-const MODEL = 'HuggingFaceTB/SmolVLM-256M-Instruct';
+const MODEL = 'HuggingFaceTB/SmolVLM-500M-Instruct';
 /** conda-forge does not ship llama.cpp's converter, but this source archive holds it. */
 const CONVERTER_VERSION = '0.3.24';
 
@@ -61,7 +61,7 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-/** A real llama-server on loopback, with the smallest model that takes pictures. */
+/** A real llama-server on loopback, with a small model that takes pictures. */
 export async function startLlamaServer() {
   await install();
   const port = await freePort();

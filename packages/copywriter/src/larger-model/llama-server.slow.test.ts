@@ -1,0 +1,73 @@
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { z } from 'zod';
+
+import { factsSchema, readingSchema, type CopyRequest } from '#contract';
+
+import { checkCard } from '../check/check-card';
+import { drawnMug } from '../reading/testing/drawn';
+import { converse, type LargerModel } from './chat';
+import { readWithLargerModel } from './read';
+import { startLlamaServer } from './testing/llama-server';
+import { writeWithLargerModel } from './write';
+
+let server: LargerModel;
+let stop = async () => {};
+
+beforeAll(async () => void ({ server, stop } = await startLlamaServer()));
+afterAll(() => stop());
+
+const request: CopyRequest = {
+  reading: { product: 'mug', category: 'other', colours: ['blue'] },
+  facts: factsSchema.parse({ material: 'stoneware' }),
+  brand: { name: '', toneWords: [], visualNotes: '' },
+  types: ['seoTitle'],
+  language: 'en',
+  marketplace: 'etsy',
+  seed: 1,
+};
+
+const chat = {
+  system: 'Answer in JSON.',
+  user: 'Is the sky blue?',
+  maxSeconds: 250,
+  temperature: 0,
+  seed: 1,
+};
+
+it('reads a picture', async () => {
+  const reading = await readWithLargerModel(await drawnMug('#c81e1e'), server);
+  expect(readingSchema.parse(reading)).toMatchObject({
+    product: expect.stringMatching(/mug|cup/),
+    colours: ['red'],
+  });
+});
+
+it('writes a card that passes the checks', async () => {
+  const [card] = await writeWithLargerModel(request, server);
+  expect(card.text).toMatch(/mug/i);
+  expect(checkCard(card, request)).toEqual([]);
+});
+
+it('refuses the listing of a model too small to write one', async () => {
+  const facts = factsSchema.parse({
+    condition: 'Used, with a 3 mm chip under the handle and a faint ring inside',
+  });
+  const writing = writeWithLargerModel({ ...request, facts, types: ['marketplace'] }, server);
+  await expect(writing).rejects.toThrow(/failed the checks|ran on/);
+});
+
+it('holds a reply to its schema', async () => {
+  const schema = z.object({ answer: z.enum(['aye', 'nay']) });
+  expect((await converse(server, { ...chat, schema, maxTokens: 100 })).answer).toMatch(/aye|nay/);
+});
+
+it('notices a reply that was cut off', async () => {
+  const schema = z.object({ answer: z.string() });
+  await expect(converse(server, { ...chat, schema, maxTokens: 2 })).rejects.toThrow('ran on');
+});
+
+it('names a wrong key', async () => {
+  await expect(writeWithLargerModel(request, { ...server, apiKey: 'wrong' })).rejects.toThrow(
+    '401',
+  );
+});

@@ -1,0 +1,83 @@
+import { createReadStream } from 'node:fs';
+import { mkdir, realpath, rename, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import envPaths from 'env-paths';
+import { lock } from 'proper-lockfile';
+
+import { Graph } from '../onnx/graph';
+import type { StoredTensor, Weights } from '../onnx/safetensors';
+import { createSession } from '../onnx/session';
+import { LOCK_OPTIONS } from '../store/fetch-models';
+import { roundMatrix, stepsName } from './int8';
+
+/** Part of the file's name. Raise it with any change to the layout or the rounding. */
+const FORMAT = 1;
+
+const isOfTextModel = (name: string) => /^(model\.text_model|lm_head)\./.test(name);
+const isMatrix = (name: string) => /(_proj|lm_head)\.weight$/.test(name);
+
+/** The file needs no header, since its layout follows from the published one. */
+function layOut(published: Weights): { tensors: Weights['tensors']; bytes: number } {
+  const tensors = new Map<string, StoredTensor>();
+  let bytes = 0;
+  const place = (name: string, tensor: Omit<StoredTensor, 'offset'>) => {
+    tensors.set(name, { ...tensor, offset: bytes });
+    bytes += tensor.length;
+  };
+  for (const [name, tensor] of published.tensors) {
+    if (!isOfTextModel(name)) continue;
+    const [outputs, inputs] = tensor.shape;
+    if (isMatrix(name)) {
+      place(name, { dtype: 'I8', shape: [inputs, outputs], length: inputs * outputs });
+      place(stepsName(name), { dtype: 'F32', shape: [outputs], length: outputs * 4 });
+    } else {
+      place(name, tensor);
+    }
+  }
+  return { tensors, bytes };
+}
+
+async function roundedBytes(published: Weights, name: string): Promise<Uint8Array[]> {
+  const graph = new Graph(published);
+  const { rounded, steps } = roundMatrix(graph, name);
+  graph.output('rounded', rounded, 'I8');
+  graph.output('steps', steps);
+  // Folding would hold every intermediate result at once.
+  const session = await createSession(graph, { graphOptimizationLevel: 'disabled' });
+  const outputs = await session.run({});
+  await session.release();
+  return [outputs.rounded, outputs.steps].map(
+    ({ data }) => new Uint8Array((data as Int8Array | Float32Array).buffer),
+  );
+}
+
+async function* contents(published: Weights): AsyncIterable<Uint8Array> {
+  for (const [name, { offset, length }] of published.tensors) {
+    if (!isOfTextModel(name)) continue;
+    yield* isMatrix(name)
+      ? await roundedBytes(published, name)
+      : createReadStream(published.path, { start: offset, end: offset + length - 1 });
+  }
+}
+
+/**
+ * The text model with its matrices in 8 bits, a quarter of their size as floats. Rounding takes
+ * seconds, so the result is kept in the user's cache folder: the models' own may be read-only.
+ */
+export async function compactWeights(published: Weights, revision: string): Promise<Weights> {
+  const folder = envPaths('product-photo', { suffix: '' }).cache;
+  await mkdir(folder, { recursive: true });
+  const path = join(await realpath(folder), `reader-${revision}-${FORMAT}.bin`);
+  const { tensors, bytes } = layOut(published);
+  const unlock = await lock(path, LOCK_OPTIONS);
+  try {
+    if ((await stat(path).catch(() => null))?.size !== bytes) {
+      await writeFile(`${path}.part`, contents(published), { flush: true });
+      await rename(`${path}.part`, path);
+    }
+  } finally {
+    await unlock();
+  }
+  return { path, tensors };
+}

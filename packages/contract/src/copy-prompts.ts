@@ -111,7 +111,11 @@ const promptGroups: [Family[], FactPrompt[]][] = [
   ],
 ];
 
-const usualPrompts = [size('30 x 20 cm'), material('Steel'), condition];
+const usualPrompts = [
+  note('What is it for, and what sets it apart?', 'In your own words'),
+  size('30 x 20 cm'),
+  condition,
+];
 
 /** The two or three facts that buyers of this kind of product look for first. */
 export function factsToAskFor(product: string): FactPrompt[] {

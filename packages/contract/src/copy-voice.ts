@@ -148,7 +148,7 @@ export function readMaterials(typed: string): MaterialPart[] | undefined {
 /** The facts whose words the built-in writer will print untranslated, for the app to say so. */
 export function factsKeptAsTyped(facts: Facts, language: string): FactName[] {
   if (findLanguage(language) === 'en') return [];
-  const hasWords = (name: FactName) => /[a-zÀ-ÿ]{4}/i.test(facts[name]);
+  const hasWords = (name: FactName) => /[a-zß-ÿ]{3}/.test(facts[name]);
   const freeText = (['material', 'size', 'condition', 'care', 'notes'] as const).filter(hasWords);
   return freeText.filter((name) => name !== 'material' || !readMaterials(facts.material));
 }

@@ -2,7 +2,7 @@ import { cardRules, type FieldRules } from '#contract';
 
 import { fieldProblems } from '../check/fields';
 import { printedLabel } from '../facts/labels';
-import { present, wordsIn } from '../grammar/words';
+import { present, runTogether, wordsIn } from '../grammar/words';
 import { type Narrator, typed } from '../plan/narrator';
 import { sizeLabel } from './details';
 import { takeWhileFitting } from './search-terms';
@@ -89,7 +89,10 @@ export function fittedTitle(narrator: Narrator, rules: FieldRules, endings: stri
     ...lastResorts.map((words) => narrator.phrase('{words}', 'title', { words })),
   ]).filter(fits);
   return (
-    head + takeWhileFitting(brief ? [] : endings, (taken) => fits(head + taken.join(''))).join('')
+    head +
+    takeWhileFitting(brief && chance.toss() ? [] : endings, (taken) =>
+      fits(head + taken.join('')),
+    ).join('')
   );
 }
 
@@ -101,11 +104,13 @@ export function otherNames(
 ): string[] {
   const known = wordsIn(narrator.subject.noun.text);
   const repeats = (term: string) => wordsIn(term).filter((word) => known.includes(word)).length;
+  const isInflection = (term: string) => {
+    const [spelled, noun] = [term, known.join('')].map(runTogether);
+    return spelled.startsWith(noun.slice(0, -1)) && spelled.length <= noun.length + 2;
+  };
   return narrator.chance
     .shuffle(terms)
-    .filter(
-      (term) => repeats(term) < wordsIn(term).length && wordsIn(term).join('') !== known.join(''),
-    )
+    .filter((term) => repeats(term) < wordsIn(term).length && !isInflection(term))
     .sort((a, b) => Math.sign(repeats(a)) - Math.sign(repeats(b)))
     .map((term) => separator + narrator.phrase('{term}', 'title', { term }));
 }

@@ -9,7 +9,7 @@ import {
   splitTags,
 } from '#contract';
 
-import { asSentence, present, wholeWords, wordsIn } from '../grammar/words';
+import { asSentence, present, runTogether, wholeWords, wordsIn } from '../grammar/words';
 import { type Subject, subjectOf } from '../plan/subject';
 import { unsupportedClaims, unsupportedNumbers } from './claims';
 import { fieldProblems, listProblems } from './fields';
@@ -62,6 +62,9 @@ const blemishes: [RegExp, string][] = [
   [/(…|\.\.\.|\p{L}-|,)$|\ufffd/u, 'text that is cut off'],
 ];
 
+/** Invisible, and no letter, digit or space. */
+const SELLERS_WORDS = '\u2063';
+
 /** Only the writer's own words are judged: the seller's stay as typed, whatever they look like. */
 function ownWords(text: string, { facts, shop, untranslated, noun, kind }: Subject): string {
   const typedNoun = kind.names.includes(noun.text) ? undefined : noun.text;
@@ -81,11 +84,16 @@ function ownWords(text: string, { facts, shop, untranslated, noun, kind }: Subje
     ...labelledNotes,
     ...proseNotes,
   ]);
-  const isMarkedUp = (words: string) => /[^\p{L}\p{N} ]/u.test(words) || words.length > 3;
+  // Masking a size of "M" would take letters out of every other word.
+  const isDistinctive = (words: string) => /[^\p{L}\p{N} ]/u.test(words) || words.length > 3;
+  const names = present([noun.text, untranslated, brand, shop, ...kind.terms]).map(runTogether);
+  const untagged = text.replace(/#[^\s#]+/g, (tag) =>
+    names.includes(runTogether(tag)) ? SELLERS_WORDS : tag,
+  );
   return typed
-    .filter(isMarkedUp)
+    .filter(isDistinctive)
     .sort((a, b) => b.length - a.length)
-    .reduce((rest, words) => rest.replace(asTyped(words), '\u2063'), text);
+    .reduce((rest, words) => rest.replace(asTyped(words), SELLERS_WORDS), untagged);
 }
 
 /** Matches the seller's words in any case, with or without their last full stop. */
@@ -96,15 +104,17 @@ function asTyped(words: string): RegExp {
 
 function wordingProblems(own: string, request: CopyRequest, subject: Subject): string[] {
   const { lexicon, kind, noun } = subject;
-  const stated = [
+  const typed = present([
     ...Object.values(request.facts),
     request.brand.name,
     noun.text,
     subject.untranslated,
-  ].join('\n');
+  ]);
+  const stated = typed.join('\n');
   const evidence = {
     stated,
     material: request.facts.material,
+    names: [request.facts.name, request.facts.brand, request.brand.name].join(),
     nouns: [...kind.names, ...kind.terms],
   };
   const claims = unsupportedClaims(own, evidence, lexicon.language);
@@ -113,8 +123,7 @@ function wordingProblems(own: string, request: CopyRequest, subject: Subject): s
     .split(/(?<=[.!?])\s+|\n+/)
     .filter((sentence) => wordsIn(sentence).length > 4)
     .map(asSentence);
-  const typedAlike = (pattern: RegExp) =>
-    pattern.test(stated) || pattern.test(Object.values(request.facts).join());
+  const typedAlike = (pattern: RegExp) => typed.some((words) => pattern.test(words));
   return present([
     ...claims.map((words) => `"${words}" is a claim that the seller's facts do not support.`),
     ...unsupportedNumbers(own, stated).map(

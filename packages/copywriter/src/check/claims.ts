@@ -1,7 +1,7 @@
 import { type CopyLanguage, greenClaim, knownMaterials, readMaterials } from '#contract';
 
 import { claimNames } from '../grammar/pack';
-import { present, wholeWords, withoutAccents } from '../grammar/words';
+import { present, runTogether, wholeWords, withoutAccents } from '../grammar/words';
 import { packs } from '../languages';
 
 interface ClaimPattern {
@@ -62,7 +62,7 @@ function claimsIn(text: string, languages: CopyLanguage[]): Map<string, string> 
 }
 
 const denial = wholeWords(
-  '(?:not|no|non|never|without|pas|sans|nicht|keine?|ohne|sin|senza|não|sem)[ -][^,.;\\n]*',
+  '(?:not|no|non|never|without|pas|sans|nicht|keine?|ohne|sin|senza|não|sem)(?:[ -]\\p{L}+){1,3}',
   'g',
 );
 
@@ -86,6 +86,8 @@ export interface Evidence {
   /** Everything that the seller stated. */
   stated: string;
   material: string;
+  /** The names of the product, its brand and the shop, which may hold any word. */
+  names: string;
   /** What the product is in itself: a rubber duck may be called rubber, and a glass glass. */
   nouns: string[];
 }
@@ -97,8 +99,19 @@ export function unsupportedClaims(
   language: CopyLanguage,
 ): string[] {
   const languages: CopyLanguage[] = [language, 'en'];
-  const made = claimsIn(text, languages);
-  const green = greenClaim.exec(text)?.slice(0, 1) ?? [];
+  // Repeating the seller's "not waterproof" claims nothing.
+  const denied = evidence.stated.toLowerCase().match(denial);
+  const asserted = text.replace(denial, (words) =>
+    denied?.some(
+      (own) => own.startsWith(words.toLowerCase()) || words.toLowerCase().startsWith(own),
+    )
+      ? ' '
+      : words,
+  );
+  const made = claimsIn(asserted, languages);
+  const green = present([greenClaim.exec(text)?.[0]]).filter(
+    (words) => !runTogether(evidence.names).includes(runTogether(words)),
+  );
   if (made.size === 0) return green;
   const affirmed = [evidence.stated.replace(denial, ' '), ...evidence.nouns].join('\n');
   const given = [
@@ -116,11 +129,11 @@ export function unsupportedClaims(
 export function unsupportedNumbers(text: string, stated: string): string[] {
   const given: string[] = stated.match(/\d+/g) ?? [];
   // Hashtags and search terms run "WH-1000 XM4" or "1,5" together.
-  const runTogether = stated.replace(/\D/g, '');
+  const allDigits = stated.replace(/\D/g, '');
   const numbers: string[] = text.match(/\d+/g) ?? [];
   const isJoined = (number: string) =>
     given.some((start) => number.startsWith(start)) &&
     given.some((end) => number.endsWith(end)) &&
-    runTogether.includes(number);
+    allDigits.includes(number);
   return [...new Set(numbers)].filter((number) => !given.includes(number) && !isJoined(number));
 }

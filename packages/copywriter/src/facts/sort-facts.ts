@@ -19,6 +19,8 @@ export interface SortedFacts extends Omit<Facts, 'notes'> {
 const flawPatterns = Object.values(packs).map(({ wording }) => wholeWords(wording.flawWords));
 const tellsOfFlaw = (text: string) => flawPatterns.some((pattern) => pattern.test(text));
 
+const namesColour = (note: string) => readLabelled(note)?.name === 'colour';
+
 function withoutGreenWords(text: string): string {
   if (!greenClaim.test(text)) return text;
   const rest = text.replace(new RegExp(greenClaim, 'gi'), '').replace(/ {2,}/g, ' ');
@@ -35,7 +37,7 @@ function withoutGreenSentences(note: string): string {
 
 export function sortFacts(facts: Facts): SortedFacts {
   const notes = present(tidyLines(facts.notes).map(withoutGreenSentences));
-  const flawNotes = notes.filter(tellsOfFlaw);
+  const flawNotes = notes.filter((note) => !namesColour(note) && tellsOfFlaw(note));
   const others = notes.filter((note) => !flawNotes.includes(note));
   return {
     name: facts.name,
@@ -48,6 +50,6 @@ export function sortFacts(facts: Facts): SortedFacts {
     labelledNotes: others.filter((note) => readLabelled(note)),
     proseNotes: others.filter((note) => !readLabelled(note)),
     flawed: flawNotes.length > 0 || tellsOfFlaw(facts.condition),
-    namesColour: others.some((note) => readLabelled(note)?.name === 'colour'),
+    namesColour: notes.some(namesColour),
   };
 }

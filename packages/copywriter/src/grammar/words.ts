@@ -4,13 +4,22 @@ export function wordsIn(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** Stands in for `\p{L}`, which takes milliseconds to compile in each of a few hundred patterns. */
+const LATIN_LETTER = '[a-zß-öø-ÿœ]';
+
 /** Matches a pattern only as whole words; `\b` knows no accents. */
 export function wholeWords(pattern: string, flags = ''): RegExp {
-  return new RegExp(`(?<![\\p{L}\\p{N}])(?:${pattern})(?![\\p{L}\\p{N}])`, `iu${flags}`);
+  const words = pattern.replaceAll('\\p{L}', LATIN_LETTER);
+  return new RegExp(`(?<!${LATIN_LETTER})(?:${words})(?!${LATIN_LETTER})`, `i${flags}`);
 }
 
 export function withoutAccents(text: string): string {
   return text.normalize('NFD').replace(/\p{M}/gu, '');
+}
+
+/** Words run together as in a hashtag, for comparing. */
+export function runTogether(text: string): string {
+  return wordsIn(withoutAccents(text)).join('');
 }
 
 export function listOf(items: string[], { phrases }: Grammar): string {

@@ -1,5 +1,7 @@
 import {
+  type Category,
   type CopyRequest,
+  type KindMatch,
   copyLanguages,
   type Kind,
   kinds,
@@ -9,7 +11,9 @@ import {
 } from '#contract';
 
 import { lexiconOf } from '../grammar/lexicon';
+import type { FamilyName } from '../grammar/pack';
 import { withoutAccents } from '../grammar/words';
+import { findRelative } from './relatives';
 
 export interface Identity {
   kind?: Kind;
@@ -19,6 +23,7 @@ export interface Identity {
   modifiers: string[];
   /** The lexicon's row: the kind's id, or a general row. */
   row: string;
+  family: FamilyName;
 }
 
 const wordSet = (words: string) => new Set(words.split(' '));
@@ -30,7 +35,7 @@ const changers = wordSet(
 
 /** Nouns whose sense hangs on the word before them: a sleeping bag, a napkin ring. */
 const openNouns = wordSet(
-  'bag pouch ring chain ball top cap belt tie pot pan glass glasses plate dish print pen table tablet mouse lens knife basket jar cup bowl book towel drill pumps flats studs hoops shades vest gloves chair stool tray controller keyboard record fruit soda throw pillow mirror speaker shoes boots robe gown blender hammer toy tumbler lamp',
+  'bag pouch ring chain ball top cap belt tie pot pan glass glasses plate dish print pen table tablet mouse lens knife basket jar cup bowl book towel drill pumps flats studs hoops shades vest gloves chair stool tray controller keyboard record fruit soda throw pillow mirror speaker shoes boots robe gown blender hammer tumbler',
 );
 
 const styleWords = wordSet(
@@ -56,26 +61,43 @@ function kindNamedIn(language: string, product: string): Kind | undefined {
   return kinds.find(({ id }) => entries?.[id].names.some((name) => spelling(name) === wanted));
 }
 
-/** Finds the kind whose sentences are true of the product, and none when that is in doubt. */
-export function identify(
-  { product, category }: CopyRequest['reading'],
-  language: string,
-): Identity {
-  const match = matchKind(product);
-  if (!match) {
-    const kind = kindNamedIn(language, product);
-    const general = category === 'clothing' || category === 'jewellery' ? `any ${category}` : 'any';
-    return { kind, name: product, modifiers: [], row: kind?.id ?? general };
-  }
-  const { kind, name } = match;
-  const modifiers = match.modifiers.filter((word) => !unproven.has(word));
-  const changed = modifiers.some(
+function outsideTheKinds(product: string, family: FamilyName, category?: Category): Identity {
+  const worn = category === 'clothing' || category === 'jewellery';
+  const row = family === 'jewellery' ? 'any jewellery' : worn ? `any ${category}` : 'any';
+  return {
+    name: product,
+    modifiers: [],
+    row,
+    family: row === 'any jewellery' ? 'jewellery' : family,
+  };
+}
+
+function isAnotherThing({ name }: KindMatch, modifiers: string[]): boolean {
+  return modifiers.some(
     (word) =>
       changers.has(word) ||
       !/^[a-z']+$/.test(word) ||
       (openNouns.has(name) && !styleWords.has(word)),
   );
-  return changed
-    ? { name: product, modifiers: [], row: 'any' }
-    : { kind, name, modifiers, row: kind.id };
+}
+
+/** Finds the kind whose sentences are true of the product, or else its family, and neither in doubt. */
+export function identify(
+  { product, category }: CopyRequest['reading'],
+  language: string,
+): Identity {
+  const match = matchKind(product);
+  const relative = findRelative(product);
+  // Photos are read in English, so a word that is also English is taken as English.
+  const ownName = !match && !relative && kindNamedIn(language, product);
+  if (ownName) {
+    return { kind: ownName, name: product, modifiers: [], row: ownName.id, family: ownName.family };
+  }
+  if (!match) return outsideTheKinds(product, relative?.family ?? 'general', category);
+  const { kind, name } = match;
+  if (relative && relative.wordCount > name.split(' ').length)
+    return outsideTheKinds(product, relative.family);
+  const modifiers = match.modifiers.filter((word) => !unproven.has(word));
+  if (isAnotherThing(match, modifiers)) return outsideTheKinds(product, 'general');
+  return { kind, name, modifiers, row: kind.id, family: kind.family };
 }

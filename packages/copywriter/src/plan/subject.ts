@@ -15,7 +15,7 @@ import {
   type Noun,
 } from '../grammar/lexicon';
 import { fill } from '../grammar/template';
-import { listOf, wordsIn } from '../grammar/words';
+import { listOf, runTogether, wordsIn } from '../grammar/words';
 import { type Identity, identify } from './identify';
 import { type Traits, traitsOf } from './traits';
 
@@ -40,15 +40,34 @@ export interface Subject {
 /** The language that photos are read in. */
 const READING_LANGUAGE = 'en';
 
+/** Names that find a kind but would read badly as its noun. */
+const shorthand =
+  /^(skin ?care|cosmetic.*|d?slr|lp|iphone case|plush|button (up|down)|tee shirt|ball of wool)$/;
+
+const looksPlural = (name: string) => /[^sui]s$/i.test(name.replace(/ (of|with|for|in) .*/, ''));
+
+/** The name that the reading used, where the kind's sentences agree with it. */
+function nameWithinKind(
+  { name }: Identity,
+  { names, noun }: KindEntry,
+): Pick<Noun, 'text' | 'countable'> {
+  const squeezed = (text: string) => runTogether(text).replace(/s$/, '');
+  const listed = names.find((known) => squeezed(known) === squeezed(name));
+  if (listed) return { text: listed, countable: noun.countable };
+  const agrees = looksPlural(name) === noun.plural && !shorthand.test(name);
+  // Only a listed name is known to take "a".
+  return agrees ? { text: name, countable: false } : noun;
+}
+
 function nounFor(identity: Identity, entry: KindEntry, { language, grammar }: Lexicon): Noun {
   if (language !== READING_LANGUAGE) return entry.noun;
   if (identity.kind) {
-    const spellings = [identity.name, `${identity.name}s`];
-    const name = entry.names.find((known) => spellings.includes(wordsIn(known).join(' ')));
-    return { ...entry.noun, text: [...identity.modifiers, name ?? entry.noun.text].join(' ') };
+    const { text, countable } = nameWithinKind(identity, entry);
+    return { ...entry.noun, countable, text: [...identity.modifiers, text].join(' ') };
   }
-  const plural = /[^sui]s$/i.test(identity.name.replace(/ (of|with|for|in) .*/, ''));
+  const plural = looksPlural(identity.name);
   const form = grammar.forms.findIndex((mark) => mark.endsWith('p') === plural);
+  // A phone's keyboard capitalises the first letter; other capitals are meant.
   const text = identity.name.replace(/^\p{Lu}(?=\p{Ll}+( \p{Ll}+)*$)/u, (letter) =>
     letter.toLowerCase(),
   );
@@ -94,8 +113,7 @@ export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject
   const lexicon = lexiconOf(language);
   const identity = identify(request.reading, language);
   const kind = lexicon.kinds[identity.row];
-  const family =
-    identity.kind?.family ?? (identity.row === 'any jewellery' ? 'jewellery' : 'general');
+  const { family } = identity;
   const traits = traitsOf(family, identity.row);
   const facts = sortFacts(request.facts);
   const noun = nounFor(identity, kind, lexicon);

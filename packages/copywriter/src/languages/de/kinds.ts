@@ -1,5 +1,5 @@
 export const kinds = `
-any: Artikel m | | Sieh dir {thisObject} auf den Fotos genau an. | Prüfe vor der Bestellung die Angaben, damit du richtig wählst. |
+any: Artikel m | | {it} könnte genau das sein, was dir noch fehlt. | Wenn du vor der Bestellung noch etwas wissen möchtest, frag einfach. |
 any clothing: Kleidungsstück n | | {it} bringt Abwechslung zu dem, was du schon im Schrank hast. | Vergleiche die Größe mit einem Teil, das dir gut passt. | Kleidung, Mode, Outfit
 any jewellery: Schmuckstück n | | {it} gibt deinem Outfit den letzten Schliff. | Trag es allein oder zu den Stücken, die du nie ablegst. | Schmuck, Accessoire
 handbag: Handtasche f | den Alltag, Restaurantbesuche, den Stadtbummel | {it} nimmt das Wichtigste mit und macht nebenbei das Outfit komplett. | Stimm sie auf deine Schuhe ab oder setz mit ihr den einzigen Kontrast. | Damentasche, Henkeltasche, Citytasche

@@ -1,5 +1,5 @@
 export const kinds = `
-any: item s | | Take a close look at {this} in the photos. | Check the details before you order, to be sure of the right choice. |
+any: item s | | {it} could be just what you have been looking for. | If there is a detail you need to know before you order, just ask. |
 any clothing: garment s | | {it} {is} an easy way to bring something different to the clothes you already own. | Compare the size with something that already fits you well. | clothing, fashion, outfit idea
 any jewellery: jewellery s* | | {it} add[s|] a finishing touch to whatever you are wearing. | Wear {object} alone, or alongside the pieces you never take off. | fashion jewellery, accessory
 handbag: handbag s | workdays, dinners out, weekends in town | {it} carries the essentials and finishes the outfit at the same time. | Match it to your shoes, or let it be the one contrast in what you wear. | purse, ladies handbag, day bag

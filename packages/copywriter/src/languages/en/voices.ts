@@ -2,7 +2,11 @@ import type { LanguagePack } from '../../grammar/pack';
 
 export const voices: LanguagePack['voices'] = {
   plain: {
-    intros: ['Here {is} {this}.', 'Today in the spotlight: {this}.', 'In the shop now: {this}.'],
+    intros: [
+      'One to look at today: {this}.',
+      'Today in the spotlight: {this}.',
+      'In the shop now: {this}.',
+    ],
     pitches: [
       '{it} {is} a good choice for {use}, {use2} or {use3}.',
       'Choose {them} for {use}, {use2} or {use3}.',

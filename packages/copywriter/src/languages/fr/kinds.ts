@@ -1,5 +1,5 @@
 export const kinds = `
-any: article m | | Découvrez {this} en détail sur les photos. | Vérifiez les informations avant de commander, pour faire le bon choix. |
+any: article m | | {it} est peut-être exactement ce qu'il vous faut. | S'il vous manque un détail avant de commander, posez-nous la question. |
 any clothing: vêtement m | | {it} apporte du changement à ce que vous portez déjà. | Comparez la taille avec celle d'un vêtement qui vous va bien. | vêtement, mode, idée tenue
 any jewellery: bijou m | | {it} met la touche finale à votre tenue. | Portez-le seul, ou avec ceux que vous ne quittez jamais. | bijou tendance, accessoire
 handbag: sac à main m | le travail, les dîners, les week-ends en ville | {it} emporte l'essentiel et termine la tenue du même coup. | Assortissez-le à vos chaussures, ou faites-en le seul contraste de la tenue. | sac de ville, sac femme, sac de jour

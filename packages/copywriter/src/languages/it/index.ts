@@ -1,0 +1,7 @@
+import type { LanguagePack } from '../../grammar/pack';
+import { families } from './families';
+import { kinds } from './kinds';
+import { voices } from './voices';
+import { grammar, wording } from './wording';
+
+export const it: LanguagePack = { grammar, wording, voices, families, kinds };

@@ -19,7 +19,7 @@ import { stacked } from './patch';
 import { loadPlate } from './plates';
 import { posesFor, type Pose } from './poses';
 import { loadProduct } from './product';
-import { nearnessOfRows, paintScene, shadeScene } from './scenery';
+import { nearnessOfRows, paintScene } from './scenery';
 import { Stage } from './stage';
 
 export interface CampaignScene {
@@ -70,14 +70,9 @@ export async function poseLayers(
   const adjustment = { ...placement, x: placement.x * hero.width, y: placement.y * hero.height };
   const stage = new Stage(plate, view, size, adjustment);
 
-  const [backdrop, patches] = await Promise.all([
-    paintScene(cast.scene, mood, stage),
-    fitting.dress(stage),
-  ]);
-  const subject = stacked(patches, size);
-  shadeScene(backdrop, subject, stage);
+  const subject = stacked(await fitting.dress(stage), size);
   return {
-    backdrop,
+    backdrop: await paintScene(cast.scene, mood, stage, subject),
     subject: { ...size, data: subject.data, channels: 4 },
     nearness: nearnessOfRows(stage),
   };

@@ -2,7 +2,7 @@ import type { Matrix } from 'transformation-matrix';
 
 import type { Size } from '#contract';
 
-import type { Box } from '../pixels/plane';
+import { growBox, type Box } from '../pixels/plane';
 import type { Point } from './geometry';
 
 /** Straight-alpha RGBA pixels that cover part of the frame. */
@@ -16,14 +16,15 @@ export type Field = (x: number, y: number) => number;
 /** Moves a point in place, since it runs once for each pixel. */
 export type Mover = (point: Point) => void;
 
-function emptyPatch(box: Box): Patch {
-  return { ...box, data: new Uint8Array(box.width * box.height * 4) };
+function emptyPatch({ left, top, width, height }: Box): Patch {
+  return { left, top, width, height, data: new Uint8Array(width * height * 4) };
 }
 
 /** One channel from 0 to 1; 0 outside the patch. */
 export function channelOf({ data, left, top, width, height }: Patch, channel: number): Field {
   return (x, y) => {
-    const [column, row] = [(x - left) | 0, (y - top) | 0];
+    const column = (x - left) | 0;
+    const row = (y - top) | 0;
     const inside = column >= 0 && column < width && row >= 0 && row < height;
     return inside ? data[(row * width + column) * 4 + channel] / 255 : 0;
   };
@@ -31,53 +32,69 @@ export function channelOf({ data, left, top, width, height }: Patch, channel: nu
 
 export const opacityOf = (patch: Patch) => channelOf(patch, 3);
 
-/** A copy that keeps the given share of each pixel. */
-export function masked(patch: Patch, keep: Field): Patch {
-  const { left, top, width, height } = patch;
-  const data = new Uint8Array(patch.data);
-  for (let y = 0, at = 3; y < height; y++) {
-    for (let x = 0; x < width; x++, at += 4) {
-      if (data[at] !== 0) data[at] = data[at] * keep(left + x, top + y) + 0.5;
+/** A pixel to a word; on every supported CPU its opacity is the top byte. */
+const wordsOf = (data: Uint8Array) =>
+  new Int32Array(data.buffer, data.byteOffset, data.length >> 2);
+
+/** A copy of the part in `area`, which keeps the given share of each pixel. */
+export function masked(patch: Patch, keep: Field, area: Box = patch): Patch {
+  const own = growBox(
+    { ...area, left: area.left - patch.left, top: area.top - patch.top },
+    0,
+    patch,
+  );
+  const result = emptyPatch({ ...own, left: patch.left + own.left, top: patch.top + own.top });
+  const [from, to] = [wordsOf(patch.data), wordsOf(result.data)];
+  const { left, top, width, height } = result;
+  for (let y = 0, at = 0; y < height; y++) {
+    const row = (own.top + y) * patch.width + own.left;
+    for (let x = 0; x < width; x++, at++) {
+      const pixel = from[row + x];
+      if (pixel >>> 24 === 0) continue;
+      to[at] = (pixel & 0xffffff) | (((pixel >>> 24) * keep(left + x, top + y) + 0.5) << 24);
     }
   }
-  return { left, top, width, height, data };
+  return result;
+}
+
+/** Mixes two pixels by a share out of 256, two channels at a time. */
+function mix(a: number, b: number, share: number): number {
+  const lanes = 0x00ff00ff;
+  const even = Math.imul(a & lanes, 256 - share) + Math.imul(b & lanes, share) + 0x00800080;
+  const odd =
+    Math.imul((a >>> 8) & lanes, 256 - share) + Math.imul((b >>> 8) & lanes, share) + 0x00800080;
+  return ((even >>> 8) & lanes) | (odd & ~lanes);
+}
+
+/** The same by opacity too, so that the colour of a clear pixel never reaches an outline. */
+function mixSoft(a: number, b: number, share: number): number {
+  if ((a & b) >>> 24 === 255) return mix(a, b, share);
+  const second = (b >>> 24) * share;
+  const opacity = (a >>> 24) * (256 - share) + second;
+  if (opacity === 0) return 0;
+  return (mix(a, b, ((second * 256) / opacity) | 0) & 0xffffff) | (((opacity + 128) >> 8) << 24);
 }
 
 /** Fills `box` bilinearly. `locate` moves a point of the frame to its place in the source. */
-export function warped(source: Size & { data: Uint8Array }, box: Box, locate: Mover) {
+export function warped(source: Size & { data: Uint8Array }, box: Box, locate: Mover): Patch {
   const patch = emptyPatch(box);
-  const [from, to] = [source.data, patch.data];
+  const [from, to] = [wordsOf(source.data), wordsOf(patch.data)];
   const { width, height } = source;
+  const pixelAt = (x: number, y: number) =>
+    x >= 0 && x < width && y >= 0 && y < height ? from[y * width + x] : 0;
   const point = { x: 0.5, y: 0.5 };
-  for (let y = 0, at = 0; y < box.height; y++) {
-    for (let x = 0; x < box.width; x++, at += 4) {
-      point.x = box.left + x + 0.5;
-      point.y = box.top + y + 0.5;
+  for (let y = 0, at = 0; y < patch.height; y++) {
+    for (let x = 0; x < patch.width; x++, at++) {
+      point.x = patch.left + x + 0.5;
+      point.y = patch.top + y + 0.5;
       locate(point);
-      const column = Math.floor(point.x - 0.5);
-      const row = Math.floor(point.y - 0.5);
-      if (column < -1 || row < -1 || column >= width || row >= height) continue;
-      const across = point.x - 0.5 - column;
-      const down = point.y - 0.5 - row;
-      const upper = (row * width + column) * 4;
-      const lower = upper + width * 4;
-      const before = column >= 0 ? 1 - across : 0;
-      const after = column < width - 1 ? across : 0;
-      const above = row >= 0 ? 1 - down : 0;
-      const below = row < height - 1 ? down : 0;
-      // Weighted by opacity, so that the colour of clear pixels never reaches the outline.
-      const a = before * above && before * above * from[upper + 3];
-      const b = after * above && after * above * from[upper + 7];
-      const c = before * below && before * below * from[lower + 3];
-      const d = after * below && after * below * from[lower + 7];
-      const opacity = a + b + c + d;
-      if (opacity === 0) continue;
-      for (let channel = 0; channel < 3; channel++) {
-        const upperSum = (a && a * from[upper + channel]) + (b && b * from[upper + 4 + channel]);
-        const lowerSum = (c && c * from[lower + channel]) + (d && d * from[lower + 4 + channel]);
-        to[at + channel] = (upperSum + lowerSum) / opacity + 0.5;
-      }
-      to[at + 3] = opacity + 0.5;
+      const across = (point.x * 256 - 128) | 0;
+      const down = (point.y * 256 - 128) | 0;
+      const column = across >> 8;
+      const row = down >> 8;
+      const upper = mixSoft(pixelAt(column, row), pixelAt(column + 1, row), across & 255);
+      const lower = mixSoft(pixelAt(column, row + 1), pixelAt(column + 1, row + 1), across & 255);
+      to[at] = mixSoft(upper, lower, down & 255);
     }
   }
   return patch;
@@ -94,19 +111,16 @@ export function moveBy({ a, b, c, d, e, f }: Matrix): Mover {
 /** Lays patches over one another, the first at the back. */
 export function stacked(patches: Patch[], frame: Size): Patch {
   const result = emptyPatch({ left: 0, top: 0, ...frame });
-  const to = result.data;
+  const to = wordsOf(result.data);
   for (const { data, left, top, width, height } of patches) {
-    for (let y = 0, at = 0; y < height; y++) {
-      let under = ((top + y) * frame.width + left) * 4;
-      for (let x = 0; x < width; x++, at += 4, under += 4) {
-        const opacity = data[at + 3];
-        if (opacity === 0) continue;
-        const showing = (to[under + 3] * (255 - opacity)) / 255;
-        const share = opacity / (opacity + showing);
-        to[under] += (data[at] - to[under]) * share + 0.5;
-        to[under + 1] += (data[at + 1] - to[under + 1]) * share + 0.5;
-        to[under + 2] += (data[at + 2] - to[under + 2]) * share + 0.5;
-        to[under + 3] = opacity + showing + 0.5;
+    const from = wordsOf(data);
+    const [first, end] = [Math.max(-left, 0), Math.min(width, frame.width - left)];
+    for (let y = 0; y < Math.min(height, frame.height - top); y++) {
+      let under = (top + y) * frame.width + left + first;
+      for (let at = y * width + first; at < y * width + end; at++, under++) {
+        const opacity = from[at] >>> 24;
+        if (opacity === 255) to[under] = from[at];
+        else if (opacity !== 0) to[under] = mixSoft(to[under], from[at] | 0xff000000, opacity);
       }
     }
   }

@@ -28,8 +28,9 @@ export type PlateName =
 
 /** The figure's own left and right. */
 export type Side = 'L' | 'R';
-type Paired = 'temple' | 'lobe' | 'neck' | 'shoulder' | 'elbow' | 'wrist' | 'heel' | 'toe';
-type Single = 'grip' | 'forearm' | 'palm' | 'palms' | 'nape' | 'chest' | 'waist';
+type Paired =
+  'temple' | 'lobe' | 'neck' | 'shoulder' | 'elbow' | 'wrist' | 'knee' | 'ankle' | 'heel' | 'toe';
+type Single = 'nose' | 'grip' | 'forearm' | 'palm' | 'palms' | 'nape' | 'chest' | 'waist';
 export type Anchor = Single | `${Paired}${Side}`;
 
 /** As tools/plates/figures writes it. */

@@ -46,7 +46,9 @@ export function pointAt({ width }: Mask, at: number): Point {
 }
 
 export function pointsOf(mask: Mask): Point[] {
-  return [...mask.data.keys()].filter((at) => mask.data[at]).map((at) => pointAt(mask, at));
+  const points: Point[] = [];
+  mask.data.forEach((isSet, at) => isSet && points.push(pointAt(mask, at)));
+  return points;
 }
 
 export function centreOf(points: Point[]): Point {

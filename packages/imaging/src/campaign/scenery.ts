@@ -2,14 +2,14 @@ import sharp from 'sharp';
 
 import type { CampaignSceneId, Mood } from '#contract';
 
-import { clamp, growBox, wholeOf } from '../pixels/plane';
-import { readRaster } from '../pixels/raster';
+import { clamp, fitWithin, growBox, wholeOf } from '../pixels/plane';
+import { openRaster, readRaster } from '../pixels/raster';
 import { blend, dividedBy, rgbOf, type Rgb } from '../staging/colour';
 import { addGrain, dye, graded } from '../staging/grade';
 import type { Raster } from '../types';
 import { showsFloor } from './framing';
 import { ramp } from './geometry';
-import { opacityOf, type Patch } from './patch';
+import { opacityOf, type Field, type Patch } from './patch';
 import { platePath } from './plates';
 import { darken } from './shadow';
 import type { Stage } from './stage';
@@ -26,6 +26,9 @@ const WALL_PAINT: Record<CampaignSceneId, { primer: Rgb; share: number; grey: nu
   courtyard: { primer: [236, 226, 212], share: 0.4, grey: 215 },
   salon: { primer: [88, 88, 88], share: 0.5, grey: 125 },
 };
+
+/** The scene is out of focus, so it is painted small and scaled up. */
+const WORKING_SIDE = 760;
 
 const WALL_NEARNESS = 0.72;
 /** How much of a metre of floor shows as height, from the camera's low angle. */
@@ -68,15 +71,12 @@ async function openScene(scene: CampaignSceneId, stage: Stage, layer: '' | '.wal
   return picture.extract(growBox(crop, 0, square)).resize({ ...frame, fit: 'fill' });
 }
 
-function shadeFloor(backdrop: Raster, subject: Patch, stage: Stage): void {
+function shadeFloor(scene: Raster, opacity: Field, stage: Stage): void {
   const { pixelsPerMetre, away } = stage;
-  const [floor, opacity] = [floorLine(stage), opacityOf(subject)];
-  const band = {
-    ...subject,
-    top: floor - WALL_FOOT * pixelsPerMetre,
-    height: WALL_FOOT * pixelsPerMetre,
-  };
-  const pixels = { ...backdrop, left: 0, top: 0 };
+  const floor = floorLine(stage);
+  const depth = WALL_FOOT * pixelsPerMetre;
+  const band = { left: 0, top: floor - depth, width: scene.width, height: depth };
+  const pixels = { ...scene, left: 0, top: 0 };
   const lying = (x: number, y: number) => {
     const height = (floor - y) / FORESHORTENING;
     return opacity(x - 0.9 * away * height, floor - height) * ramp(0.9 * pixelsPerMetre, 0, height);
@@ -87,35 +87,37 @@ function shadeFloor(backdrop: Raster, subject: Patch, stage: Stage): void {
   for (const shadow of UNDER_SOLES) darken(pixels, touching, band, shadow, stage);
 }
 
-/** The empty scene, graded to the mood, its walls in the brand's colour. */
-export async function paintScene(
-  scene: CampaignSceneId,
-  mood: Mood,
-  stage: Stage,
-): Promise<Raster> {
-  const backdrop = await readRaster(graded(await openScene(scene, stage, ''), mood));
-  if (mood.tint) {
-    const walls = await (
-      await openScene(scene, stage, '.walls')
-    )
-      .extractChannel(0)
-      .raw()
-      .toBuffer();
-    const { primer, grey, share } = WALL_PAINT[scene];
-    dye(backdrop, walls, dividedBy(blend(primer, rgbOf(mood.tint), share), grey));
-  }
-  addGrain(backdrop);
-  return backdrop;
+function shadeWall(scene: Raster, opacity: Field, stage: Stage): void {
+  // The figure goes on past the frame's top and bottom, and so must its shadow.
+  const cover: Field = (x, y) => opacity(x, clamp(y, 0, scene.height - 1));
+  const margin = ON_WALL.down * stage.pixelsPerMetre;
+  const area = { ...wholeOf(scene), top: -margin, height: scene.height + margin };
+  darken({ ...scene, left: 0, top: 0 }, cover, area, ON_WALL, stage);
 }
 
-export function shadeScene(backdrop: Raster, subject: Patch, stage: Stage): void {
-  if (showsFloor(stage.plate)) return shadeFloor(backdrop, subject, stage);
-  const opacity = opacityOf(subject);
-  // The figure goes on past the frame's top and bottom, and so must its shadow.
-  const cover = (x: number, y: number) => opacity(x, clamp(y, 0, subject.height - 1));
-  const margin = ON_WALL.down * stage.pixelsPerMetre;
-  const area = { ...wholeOf(subject), top: -margin, height: subject.height + margin };
-  darken({ ...backdrop, left: 0, top: 0 }, cover, area, ON_WALL, stage);
+/** The scene behind `subject`: graded to the mood, its walls in the brand's colour, and shaded. */
+export async function paintScene(
+  id: CampaignSceneId,
+  mood: Mood,
+  stage: Stage,
+  subject: Patch,
+): Promise<Raster> {
+  const small = stage.resized(fitWithin(stage.frame, WORKING_SIDE));
+  const scene = await readRaster(graded(await openScene(id, small, ''), mood));
+  if (mood.tint) {
+    const walls = await (await openScene(id, small, '.walls')).extractChannel(0).raw().toBuffer();
+    const { primer, grey, share } = WALL_PAINT[id];
+    dye(scene, walls, dividedBy(blend(primer, rgbOf(mood.tint), share), grey));
+  }
+  const [opacity, zoom] = [opacityOf(subject), stage.frame.height / small.frame.height];
+  const shade = showsFloor(stage.plate) ? shadeFloor : shadeWall;
+  shade(scene, (x, y) => opacity(x * zoom, y * zoom), small);
+
+  const backdrop = await readRaster(
+    openRaster(scene).resize({ ...stage.frame, fit: 'fill', kernel: 'linear' }),
+  );
+  addGrain(backdrop);
+  return backdrop;
 }
 
 export function nearnessOfRows(stage: Stage): Float32Array {

@@ -1,5 +1,5 @@
-import { growBox, planeOf, scaleSize, type Box } from '../pixels/plane';
-import { resample } from '../pixels/resample';
+import { growBox, planeOf, scaleSize, type Box, type Plane } from '../pixels/plane';
+import { bilinearTaps, resample } from '../pixels/resample';
 import { soften } from '../staging/soften';
 import type { Field, Patch } from './patch';
 
@@ -18,15 +18,19 @@ export interface Lighting {
   away: number;
 }
 
+/** A layer of the subject, or the scene, which has no opacity. */
+type Pixels = Patch & { channels?: 3 | 4 };
+
+const HALF = 1 << 15;
 /** The blur spans this many cells of the small grid. */
-const BLUR_CELLS = 3;
+const BLUR_CELLS = 2;
 const SIGMA = 0.85;
 /** Light bounced between skin and cloth is warm, so shadows keep more red than blue. */
 const SHADOW_DEPTH = [0.94, 1, 1.02];
 
 /** Darkens `pixels` in place under the blurred `cover`, which is worked out small. */
 export function darken(
-  pixels: Patch & { channels?: 3 | 4 },
+  pixels: Pixels,
   cover: Field,
   area: Box,
   { across, down, softness, strength }: Shadow,
@@ -44,18 +48,29 @@ export function darken(
       originY + (Math.floor(at / small.width) + 0.5) * stepY,
     ),
   );
-  const shade = resample(soften(cast, (SIGMA * blur) / stepX), box).data;
+  applyShade(pixels, box, soften(cast, (SIGMA * blur) / stepX), strength);
+}
 
-  const { data, width, channels = 4 } = pixels;
-  const [red, green, blue] = SHADOW_DEPTH.map((depth) => depth * strength);
-  for (let y = 0, from = 0; y < box.height; y++) {
+/** Scales the shade up a row at a time, since a whole plane of it would cost more than the rest. */
+function applyShade(
+  { data, width, channels = 4 }: Pixels,
+  box: Box,
+  shade: Plane,
+  strength: number,
+) {
+  const { before, after, share } = bilinearTaps(box.width, 0, shade.width, shade.width);
+  const [red, green, blue] = SHADOW_DEPTH.map((depth) => Math.round(256 * depth * strength));
+  const rows = resample(shade, { width: shade.width, height: box.height }).data;
+  for (let y = 0; y < box.height; y++) {
+    const row = y * shade.width;
     let at = ((box.top + y) * width + box.left) * channels;
-    for (let x = 0; x < box.width; x++, from++, at += channels) {
-      const amount = shade[from];
-      if (amount < 0.004) continue;
-      data[at] = data[at] * (1 - red * amount) + 0.5;
-      data[at + 1] = data[at + 1] * (1 - green * amount) + 0.5;
-      data[at + 2] = data[at + 2] * (1 - blue * amount) + 0.5;
+    for (let x = 0; x < box.width; x++, at += channels) {
+      const first = rows[row + before[x]];
+      const amount = (256 * (first + (rows[row + after[x]] - first) * share[x])) | 0;
+      if (amount === 0) continue;
+      data[at] -= (data[at] * red * amount + HALF) >> 16;
+      data[at + 1] -= (data[at + 1] * green * amount + HALF) >> 16;
+      data[at + 2] -= (data[at + 2] * blue * amount + HALF) >> 16;
     }
   }
 }

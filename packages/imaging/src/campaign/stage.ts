@@ -12,9 +12,9 @@ import type { Placement, Size } from '#contract';
 
 import { growBox, scaleSize, type Box } from '../pixels/plane';
 import { openRaster, readRaster } from '../pixels/raster';
-import { extentOf, pin, scaleOf, type Point } from './geometry';
+import { boxAround, extentOf, pin, scaleOf, type Point } from './geometry';
 import { channelOf, moveBy, opacityOf, warped, type Field, type Mover, type Patch } from './patch';
-import type { Plate } from './plates';
+import type { Anchor, Plate } from './plates';
 import type { Product } from './product';
 import { darken, type Lighting, type Shadow } from './shadow';
 
@@ -29,7 +29,7 @@ export interface Fitting {
 export type Fitter = (product: Product, plate: Plate) => Fitting | Promise<Fitting>;
 
 /** Metres that a bent product may reach outside its own box. */
-const BEND_ROOM = 0.03;
+const BEND_ROOM = 0.08;
 
 /** A plate seen through one frame. */
 export class Stage implements Lighting {
@@ -50,16 +50,27 @@ export class Stage implements Lighting {
     this.toFrame = compose(scale(this.pixelsPerMetre), translate(-view.left, -view.top));
   }
 
+  resized(frame: Size): Stage {
+    return new Stage(this.plate, this.view, frame, this.adjustment);
+  }
+
   locate(point: Point): Point {
     return applyToPoint(this.toFrame, point);
   }
 
-  figure(): Promise<Patch> {
-    return this.read(this.plate.picture);
+  /** The box that holds some anchors, with a margin in metres. */
+  around(anchors: Anchor[], margin: number): Box {
+    const points = anchors.map((anchor) => this.locate(this.plate.at(anchor)));
+    return growBox(boxAround(points), margin * this.pixelsPerMetre, this.frame);
   }
 
-  async masks(): Promise<{ L: Field; R: Field; front: Field }> {
-    const masks = await this.read(this.plate.masks);
+  /** `beyond` is how many metres to read past the sides and bottom of the frame. */
+  figure(beyond = 0): Promise<Patch> {
+    return this.read(this.plate.picture, beyond);
+  }
+
+  async masks(beyond = 0): Promise<{ L: Field; R: Field; front: Field }> {
+    const masks = await this.read(this.plate.masks, beyond);
     return { L: channelOf(masks, 0), R: channelOf(masks, 1), front: channelOf(masks, 2) };
   }
 
@@ -91,18 +102,25 @@ export class Stage implements Lighting {
     for (const shadow of shadows) darken(receiver, opacityOf(caster), caster, shadow, this);
   }
 
-  private async read(file: string): Promise<Patch> {
+  private async read(file: string, beyond: number): Promise<Patch> {
     const whole = scaleSize(this.plate, this.pixelsPerMetre);
     const corner = this.locate({ x: 0, y: 0 });
     const [left, top] = [Math.round(corner.x), Math.round(corner.y)];
-    const box = growBox({ left, top, ...whole }, 0, this.frame);
+    const extra = Math.round(beyond * this.pixelsPerMetre);
+    const seen = {
+      left: -left - extra,
+      top: -top,
+      width: this.frame.width + 2 * extra,
+      height: this.frame.height + extra,
+    };
+    const part = growBox(seen, 0, whole);
     const { data } = await readRaster(
       sharp(file)
         .resize({ ...whole, fit: 'fill' })
         .flop(this.plate.mirrored)
-        .extract({ ...box, left: box.left - left, top: box.top - top })
+        .extract(part)
         .ensureAlpha(),
     );
-    return { ...box, data };
+    return { ...part, left: left + part.left, top: top + part.top, data };
   }
 }

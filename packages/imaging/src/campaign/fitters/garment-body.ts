@@ -1,10 +1,10 @@
 import { applyToPoint, inverse, type Matrix } from 'transformation-matrix';
 
-import { clamp, growBox } from '../../pixels/plane';
-import { between, distance, ramp, type Point } from '../geometry';
+import { clamp } from '../../pixels/plane';
+import { between, distance, ramp } from '../geometry';
 import { masked, moveBy, opacityOf, warped, type Field, type Patch } from '../patch';
-import type { Side } from '../plates';
 import type { Stage } from '../stage';
+import { ARM_ROOM, armLayer } from './garment-arms';
 import type { GarmentCut } from './garment-cut';
 import { NECK_RISE } from './neckline';
 
@@ -12,41 +12,13 @@ import { NECK_RISE } from './neckline';
 const ARMPIT_BELOW_SHOULDER = 0.17;
 const HALF_NECK = 0.07;
 const WIDEST_OPENING = 0.14;
-const CAP_SLEEVE = 0.07;
-/** The arm goes on this far up a short sleeve, so that a slanted cuff shows no gap. */
-const INSIDE_SLEEVE = 0.04;
-const ABOVE_HEM = 0.03;
+const HALF_TRUNK = 0.26;
 const EASE = 1.1;
 const SLIMMEST = 0.78;
-/** Below a short sleeve, the arm falls back this share of the way to where it was. */
-const ARM_FALL = 0.9;
-
-/** The arm, moved so that it comes out of the sleeve. */
-function armFrom(stage: Stage, figure: Patch, mask: Field, side: Side, cuff: Point): Patch {
-  const { plate, pixelsPerMetre, frame } = stage;
-  const [shoulder, elbow, wrist] = (['shoulder', 'elbow', 'wrist'] as const).map((joint) =>
-    stage.locate(plate.at(`${joint}${side}`)),
-  );
-  const y = Math.min(cuff.y, between(elbow, wrist, 0.92).y);
-  const [above, below] = y < elbow.y ? [shoulder, elbow] : [elbow, wrist];
-  const emerges = between(above, below, (y - above.y) / (below.y - above.y));
-  const isCap = cuff.y - shoulder.y < CAP_SLEEVE * pixelsPerMetre;
-  const shift = isCap ? { x: 0, y: 0 } : { x: cuff.x - emerges.x, y: cuff.y - y };
-  const fall = y < elbow.y ? ARM_FALL : 0;
-  const hiddenAbove = y < elbow.y ? y - INSIDE_SLEEVE * pixelsPerMetre : y;
-  const arm = masked(figure, (x, row) => (row < hiddenAbove ? 0 : ramp(0.1, 0.4, mask(x, row))));
-  const reach = { left: emerges.x, top: hiddenAbove, width: 0, height: 0.6 * pixelsPerMetre };
-  const room = Math.abs(shift.x) + 0.15 * pixelsPerMetre;
-  return warped(arm, growBox(reach, room, frame), (point) => {
-    point.y -= shift.y;
-    point.x -= shift.x * (1 - fall * ramp(y, 2 * wrist.y - elbow.y, point.y)) + arm.left;
-    point.y -= arm.top;
-  });
-}
 
 /** Slims the figure, never the garment, until the hips fit within the hem. */
 function slimmedToHem(stage: Stage, body: Patch, cut: GarmentCut, toFrame: Matrix, armpit: number) {
-  const row = cut.trunk[Math.round(cut.hem - ABOVE_HEM / cut.size)];
+  const row = cut.trunk[cut.hem];
   if (!row) return body;
   const [left, right] = [row.start, row.end].map((x) => applyToPoint(toFrame, { x, y: cut.hem }));
   const hem = between(left, right);
@@ -101,24 +73,26 @@ function tuckedIn({ worn, top, size, trunk, hem, cuffs }: GarmentCut, toFrame: M
 
 /** The figure made to suit the garment: its trunk, then each arm. */
 export async function bodyUnder(stage: Stage, figure: Patch, cut: GarmentCut, toFrame: Matrix) {
-  const masks = await stage.masks();
+  const masks = await stage.masks(ARM_ROOM);
   const armpit = applyToPoint(toFrame, {
     ...cut.top,
     y: cut.top.y + ARMPIT_BELOW_SHOULDER / cut.size,
   }).y;
-  // Overlapping the trunk, so that no seam shows on a bare arm.
-  const bareFrom = armpit - 0.02 * stage.pixelsPerMetre;
   const arms = stage.plate.sides.map((side, seen) => {
     const cuff = cut.cuffs[seen];
-    return cuff
-      ? armFrom(stage, figure, masks[side], side, applyToPoint(toFrame, cuff))
-      : masked(figure, (x, y) => Number(y > bareFrom && masks[side](x, y) > 0.1));
+    return armLayer(stage, figure, masks[side], side, armpit, cuff && applyToPoint(toFrame, cuff));
   });
-  const trunk = masked(figure, (x, y) =>
-    Number(y < armpit || masks.L(x, y) + masks.R(x, y) <= 0.1),
-  );
-  return [
-    masked(slimmedToHem(stage, trunk, cut, toFrame, armpit), tuckedIn(cut, toFrame)),
-    ...arms,
-  ];
+  const reach = HALF_TRUNK * stage.pixelsPerMetre;
+  const column = {
+    ...figure,
+    left: stage.locate(stage.plate.at('waist')).x - reach,
+    width: 2 * reach,
+  };
+  const tucked = tuckedIn(cut, toFrame);
+  const upper = masked(figure, tucked, { ...column, height: armpit - figure.top });
+  const lower = masked(figure, (x, y) => Number(masks.L(x, y) + masks.R(x, y) <= 0.1), {
+    ...column,
+    top: armpit - 2,
+  });
+  return [upper, masked(slimmedToHem(stage, lower, cut, toFrame, armpit), tucked), ...arms];
 }

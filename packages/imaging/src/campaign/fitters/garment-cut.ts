@@ -1,6 +1,6 @@
 import { clamp, maskOf, wholeOf } from '../../pixels/plane';
 import { regionsOf } from '../../pixels/regions';
-import { distance, type Point } from '../geometry';
+import type { Point } from '../geometry';
 import { warped, type Mover } from '../patch';
 import { centreOf, covers, outlineOf, pointAt, type Product, type Span } from '../product';
 
@@ -16,6 +16,7 @@ export interface GarmentCut {
   waist: Point;
   /** The body of the garment in each row, without sleeves that hang clear of it. */
   trunk: (Span | undefined)[];
+  /** The last row that is clear of any curve or fold in the hem. */
   hem: number;
   /** Where each sleeve ends, the one on the picture's left first. */
   cuffs: (Point | undefined)[];
@@ -29,13 +30,22 @@ const PROPORTIONS = {
 export type GarmentKind = keyof typeof PROPORTIONS;
 
 const SLEEVELESS_HALF_WAIST = 0.132;
-const MID_SHOULDER = 0.115;
+/** Metres from the centre line. A hood is never as wide as the shoulders. */
+const OVER_SHOULDER = [0.135, 0.145, 0.155];
+const BESIDE_NECK = [0.065, 0.075, 0.085, 0.095, 0.105, 0.115, 0.125];
+const SHOULDER_SLOPE = 0.008;
+const STRAP_RISE = 0.04;
+const STRAP_OVERHANG = 0.014;
 const SHOULDER_JOINT = { x: 0.15, y: 0.07 };
-/** Square metres: less cloth than this beside the body is the curve of an armhole. */
-const SMALLEST_SLEEVE = 0.0007;
+/** Square metres: less cloth than this beside the body is a frill or the curve of an armhole. */
+const SMALLEST_SLEEVE = 0.0016;
 const SLEEVE_HEAD = 0.08;
 const SHOULDER_TO_WRIST = 0.55;
-const CUFF_DEPTH = 0.035;
+const TO_ELBOW = 0.28;
+const CUFF_DEPTH = 0.02;
+const HALF_ARM = 0.04;
+/** A sleeve that ends this near the shoulder leaves the arm as it is. */
+const CAP_SLEEVE = 0.14;
 
 /** Of the half waist, the share that faces the camera, and how much the rest narrows as it turns. */
 const FLAT_FRONT = 0.5;
@@ -67,10 +77,7 @@ function readTrunk(product: Product, kind: GarmentKind) {
     trunk,
     width,
     armpit,
-    hem: Math.max(
-      first,
-      widths.findLastIndex((row) => row >= 0.85 * width),
-    ),
+    hem: Math.max(first, widths.findLastIndex((row) => row >= 0.85 * width) - rowAt(0.04)),
     neck: middleOf(rows.slice(rowAt(0.04), rowAt(0.2) + 1)),
     waist: { x: middleOf(trunk.slice(first, last + 1)), y: (first + last) / 2 },
   };
@@ -91,23 +98,29 @@ function shoulderLine({ columns }: Product, middle: number, size: number): numbe
   const tops = [-1, 1].map((side) => {
     const topAt = (metres: number) =>
       columns[Math.round(middle + (side * metres) / size)]?.start ?? Infinity;
-    const outer = Math.min(...[0, 0.01, 0.02].map((further) => topAt(MID_SHOULDER + further)));
-    const inner = Math.min(...[0.065, 0.075, 0.085, 0.095, 0.105].map(topAt));
-    return inner < Math.min(topAt(0), outer) - 0.04 / size ? inner : outer;
+    const outer = Math.min(...OVER_SHOULDER.map(topAt));
+    const inner = Math.min(...BESIDE_NECK.map(topAt));
+    const isStrap = inner < Math.min(topAt(0), outer) - STRAP_RISE / size;
+    return isStrap ? inner + STRAP_OVERHANG / size : outer - SHOULDER_SLOPE / size;
   });
   const found = tops.filter(Number.isFinite);
   return found.length > 0 ? Math.max(...found) : 0;
 }
 
-function cuffOf(sleeve: Point[], shoulder: Point, size: number): Point | undefined {
+/** Where the middle of the arm comes out of a sleeve, which hangs to `side` of `shoulder`. */
+function cuffOf(sleeve: Point[], shoulder: Point, side: number, size: number): Point | undefined {
   const coversShoulder = sleeve.some(({ y }) => y < shoulder.y + SLEEVE_HEAD / size);
   if (!coversShoulder || sleeve.length * size ** 2 < SMALLEST_SLEEVE) return undefined;
-  // Sleeves are cut across the arm, which hangs more steeply than they stick out.
-  const middle = centreOf(sleeve);
-  const way = { x: 0.6 * (middle.x - shoulder.x), y: Math.max(middle.y - shoulder.y, 0.05 / size) };
-  const reach = ({ x, y }: Point) => (x * way.x + y * way.y) / distance({ x: 0, y: 0 }, way);
-  const furthest = sleeve.reduce((most, point) => Math.max(most, reach(point)), -Infinity);
-  return centreOf(sleeve.filter((point) => reach(point) > furthest - CUFF_DEPTH / size));
+  const lowest = sleeve.reduce((most, { y }) => Math.max(most, y), 0);
+  const above = (from: number, to: number) =>
+    sleeve.filter(({ y }) => (lowest - y) * size >= from && (lowest - y) * size <= to);
+  if ((lowest - shoulder.y) * size > TO_ELBOW) return centreOf(above(0, CUFF_DEPTH));
+  // A short sleeve's end slants, so the arm is placed by its outer edge, which must stay covered.
+  const outmost = (points: Point[]) =>
+    points.reduce((most, { x }) => Math.max(most, x * side), -Infinity);
+  const edge = Math.min(outmost(above(0.03, 0.04)), outmost(above(0.06, 0.07)));
+  const x = side * (edge - HALF_ARM / size);
+  return Number.isFinite(x) ? { x, y: lowest - 0.025 / size } : undefined;
 }
 
 export function readCut(flat: Product, kind: GarmentKind): GarmentCut {
@@ -133,16 +146,23 @@ export function readCut(flat: Product, kind: GarmentKind): GarmentCut {
       if (y < armpit) return (x - neck) * side > 0.54 * width;
       return side < 0 ? x < row.start : x > row.end;
     });
-    const sleeve = [...(regionsOf(beside).at(0)?.pixels ?? [])].map((at) => pointAt(beside, at));
+    // A sleeve that touches the body comes in pieces; a ragged hem's pieces lie further in.
+    const sleeve = regionsOf(beside)
+      .map(({ pixels }) => [...pixels].map((at) => pointAt(beside, at)))
+      .filter((piece, rank) => rank === 0 || (centreOf(piece).x - waist.x) * side > 0.56 * width)
+      .flat();
     const shoulder = {
       x: neck + (side * SHOULDER_JOINT.x) / size,
       y: top.y + SHOULDER_JOINT.y / size,
     };
-    return cuffOf(sleeve, shoulder, size);
+    return cuffOf(sleeve, shoulder, side, size);
   });
   const sleeveDrop = Math.max(...cuffs.map((cuff) => (cuff ? cuff.y - top.y : 1)));
   const sized = cuffs.some(Boolean)
     ? { size: Math.min(size, SHOULDER_TO_WRIST / sleeveDrop), top }
     : sizedFor(SLEEVELESS_HALF_WAIST);
-  return { worn, unwrap, ...sized, waist, trunk, hem, cuffs };
+  const longer = cuffs.map((cuff) =>
+    cuff && (cuff.y - top.y) * sized.size > CAP_SLEEVE ? cuff : undefined,
+  );
+  return { worn, unwrap, ...sized, waist, trunk, hem, cuffs: longer };
 }

@@ -1,14 +1,17 @@
-import { applyToPoint, compose } from 'transformation-matrix';
+import { applyToPoint, compose, translate } from 'transformation-matrix';
 
 import { bearing, between, extentOf, pin, ramp, scaleOf, type Point } from '../geometry';
 import { masked, opacityOf, type Field } from '../patch';
 import { darken } from '../shadow';
 import type { Fitter } from '../stage';
+import { ARM_ROOM } from './garment-arms';
 import { bodyUnder } from './garment-body';
 import { readCut, type GarmentKind } from './garment-cut';
 import { findNeckline, NECK_RISE, type Neckline } from './neckline';
 
-const SHOULDER_ABOVE_JOINT = 0.072;
+const SHOULDER_ABOVE_JOINT = 0.077;
+
+const HEAD_REACH = 0.14;
 
 const ON_SKIN = { across: 0.002, down: 0.006, softness: 0.007, strength: 0.42 };
 const ROUNDNESS = { across: -0.022, down: 0, softness: 0.03, strength: 0.26 };
@@ -38,24 +41,31 @@ export function garment(kind: GarmentKind): Fitter {
     const lean = 0.6 * leanOf(top, plate.at('waist')) - leanOf(cut.top, cut.waist);
     const hang = { a: 1, b: bearing(left, right), c: lean, d: 1, e: top.x, f: top.y };
     const onPlate = compose(hang, pin(cut.top, { x: 0, y: 0 }, cut.size));
+    // A hood or a hanger may run out of the frame.
+    const shown = { ...product.outline, height: product.outline.height - cut.top.y };
     return {
-      extent: extentOf(product.outline, onPlate),
+      extent: extentOf(shown, compose(onPlate, translate(0, cut.top.y))),
       async dress(stage) {
         const toFrame = stage.adjusted(onPlate, top);
         const [figure, drawn] = await Promise.all([
-          stage.figure(),
+          stage.figure(ARM_ROOM),
           stage.draw(product, toFrame, cut.unwrap),
         ]);
+        const cloth = opacityOf(drawn);
         const body = await bodyUnder(stage, figure, cut, toFrame);
         const base = applyToPoint(toFrame, { x: cut.top.x, y: cut.top.y - NECK_RISE / cut.size });
         const opening = throughNeckline(base, findNeckline(cut), scaleOf(toFrame) / cut.size);
-        const head = masked(figure, opening);
-        const collar = masked(drawn, (x, y) => 1 - opening(x, y));
-        const cloth = opacityOf(drawn);
+        const headRoom = stage.around(['neckL', 'neckR'], HEAD_REACH);
+        const head = masked(figure, opening, {
+          ...headRoom,
+          top: 0,
+          height: headRoom.top + headRoom.height,
+        });
+        const collar: Field = (x, y) => cloth(x, y) * (1 - opening(x, y));
         darken(drawn, (x, y) => 1 - cloth(x, y), drawn, ROUNDNESS, stage);
         stage.cast(head, drawn, UNDER_CHIN);
-        stage.cast(collar, head, IN_COLLAR);
-        for (const part of body) stage.cast(collar, part, ON_SKIN);
+        darken(head, collar, headRoom, IN_COLLAR, stage);
+        for (const part of body) darken(part, collar, drawn, ON_SKIN, stage);
         return [...body, drawn, head];
       },
     };

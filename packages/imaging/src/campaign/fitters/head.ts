@@ -2,7 +2,7 @@ import { growBox, maskAbove, scaleBox } from '../../pixels/plane';
 import { openRaster, readRaster } from '../../pixels/raster';
 import { paint, regionsOf } from '../../pixels/regions';
 import { boxBlur } from '../../pixels/resample';
-import { bearing, between, distance, pin } from '../geometry';
+import { bearing, between, boxAround, distance, pin } from '../geometry';
 import { masked } from '../patch';
 import { apexOf, covers, lifeScale, measureProduct, type Product } from '../product';
 import type { Fitter } from '../stage';
@@ -63,5 +63,12 @@ export const earrings: Fitter = async (pair, plate) => {
   const seesBoth = distance(plate.at('templeL'), plate.at('templeR')) > BOTH_EARS_SPAN;
   const lobes = seesBoth ? [plate.at('lobeL'), plate.at('lobeR')] : [plate.at('lobeL')];
   const places = lobes.map((pivot) => ({ onPlate: pin(post, pivot, size), pivot }));
-  return laidOn(earring, places, [ON_NECK]);
+  const fitting = laidOn(earring, places, [ON_NECK]);
+  // The frame takes in the whole profile, not only the ear.
+  const { left, top, width, height } = fitting.extent;
+  const nose = { x: plate.at('nose').x, y: top };
+  return {
+    ...fitting,
+    extent: boxAround([{ x: left, y: top }, { x: left + width, y: top + height }, nose]),
+  };
 };

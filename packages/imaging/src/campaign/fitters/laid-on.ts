@@ -33,10 +33,9 @@ export function laidOn(
         ...places.map(({ onPlate, pivot }) => stage.draw(product, stage.adjusted(onPlate, pivot))),
       ]);
       const keep = inFront?.(stage);
-      const hands =
-        keep && masks
-          ? [masked(figure, (x, y) => ramp(0.3, 0.6, masks.front(x, y)) * keep(x, y))]
-          : [];
+      const front: Field | undefined =
+        keep && masks && ((x, y) => ramp(0.3, 0.6, masks.front(x, y)) * keep(x, y));
+      const hands = front ? copies.map((copy) => masked(figure, front, copy)) : [];
       for (const copy of copies) {
         stage.cast(copy, figure, ...shadows);
         for (const hand of hands) stage.cast(hand, copy, OF_FINGERS);

@@ -16,7 +16,7 @@ const LONGEST_DROP = 0.24;
 const CHAIN_CLIMB = 0.026;
 const FADE = 0.003;
 /** Strands gather into this share of the half neck before they go behind it. */
-const GATHERED = 0.2;
+const GATHERED = 0.15;
 /** The share of the drop over which the sides bend. */
 const BEND_REACH = 0.65;
 /** A cut-out this solid is a pendant without its chain. */

@@ -1,10 +1,13 @@
+import { applyToPoints, inverse, type Matrix } from 'transformation-matrix';
+
 import { clamp } from '../../pixels/plane';
-import { bearing, distance, extentOf, pin, type Point } from '../geometry';
-import { masked } from '../patch';
+import { bearing, distance, extentOf, pin, scaleOf, type Point } from '../geometry';
+import { masked, type Mover } from '../patch';
 import type { Product } from '../product';
 import type { Fitter } from '../stage';
 
 const STEEPEST_SOLE = 0.35;
+const ABOVE_ANKLE = 0.025;
 const ON_ANKLE = { across: 0, down: -0.002, softness: 0.006, strength: 0.55 };
 
 /** A shoe's heel is its taller end. */
@@ -30,6 +33,16 @@ function soleOf(product: Product): { heel: Point; toe: Point } {
   return { heel: at(fromHeel(0)), toe: at(fromHeel(1)) };
 }
 
+/** Leans a boot's shaft with the shin. A shoe ends below where this starts. */
+function alongShin(onPlate: Matrix, ankleOnPlate: Point, kneeOnPlate: Point): Mover {
+  const [ankle, knee] = applyToPoints(inverse(onPlate), [ankleOnPlate, kneeOnPlate]);
+  const lean = (knee.x - ankle.x) / (ankle.y - knee.y);
+  const start = ankle.y - ABOVE_ANKLE / scaleOf(onPlate);
+  return (point) => {
+    point.x -= lean * Math.max(start - point.y, 0);
+  };
+}
+
 /** The one photographed shoe goes on both feet, unmirrored, so that its lettering stays true. */
 export const shoes: Fitter = (product, plate) => {
   const sole = soleOf(product);
@@ -37,7 +50,9 @@ export const shoes: Fitter = (product, plate) => {
     const [heel, toe] = [plate.at(`heel${side}`), plate.at(`toe${side}`)];
     const size = distance(heel, toe) / distance(sole.heel, sole.toe);
     const turn = bearing(heel, toe) - bearing(sole.heel, sole.toe);
-    return { heel, onPlate: pin(sole.heel, heel, size, turn) };
+    const onPlate = pin(sole.heel, heel, size, turn);
+    const [ankle, knee] = [plate.at(`ankle${side}`), plate.at(`knee${side}`)];
+    return { heel, onPlate, shaft: alongShin(onPlate, ankle, knee) };
   });
   return {
     extent: extentOf(product.outline, ...feet.map(({ onPlate }) => onPlate)),
@@ -45,10 +60,12 @@ export const shoes: Fitter = (product, plate) => {
       const [figure, masks, far, near] = await Promise.all([
         stage.figure(),
         stage.masks(),
-        ...feet.map(({ heel, onPlate }) => stage.draw(product, stage.adjusted(onPlate, heel))),
+        ...feet.map(({ heel, onPlate, shaft }) =>
+          stage.draw(product, stage.adjusted(onPlate, heel), shaft),
+        ),
       ]);
       for (const shoe of [far, near]) stage.cast(shoe, figure, ON_ANKLE);
-      const nearLeg = masked(figure, masks.front);
+      const nearLeg = masked(figure, masks.front, far);
       stage.cast(near, far, { across: 0.012, down: 0, softness: 0.012, strength: 0.35 });
       return [figure, far, nearLeg, near];
     },

@@ -1,0 +1,1 @@
+"""The posed figures and the scenes that campaigns are composited from."""

@@ -19,6 +19,7 @@ test('text over its limit, in a script that the font lacks, or none at all, stop
 
 test("the export's size follows the picture's shape, not its pixels", () => {
   expect(exportSize({ width: 600, height: 800 })).toEqual({ width: 1536, height: 2048 });
+  expect(exportSize({ width: 1640, height: 2050 })).toEqual({ width: 1640, height: 2050 });
   expect(exportSize({ width: 8000, height: 4500 })).toEqual({ width: 2048, height: 1152 });
 });
 

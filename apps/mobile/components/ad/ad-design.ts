@@ -60,7 +60,10 @@ export function startingDesign(productName: string, brand: Brand, madeBy?: JobTo
 
 /** The same on every screen: the picture's shape, with a still's long side. */
 export function exportSize(picture: Size): Size {
-  const { width, height } = fitWithin(picture, stillSizes['1:1']);
+  const still = Object.values(stillSizes).find(
+    (size) => size.width * picture.height === size.height * picture.width,
+  );
+  const { width, height } = still ?? fitWithin(picture, stillSizes['1:1']);
   return { width: Math.round(width), height: Math.round(height) };
 }
 

@@ -65,7 +65,7 @@ function AdEditor({ project, pictureId, earlier }: AdEditorProps) {
   const room = useCanvasRoom();
   const canvas = useRef<View>(null);
   const [tab, setTab] = useState<(typeof tabs)[number]['value']>('words');
-  const [chosenId, setChosenId] = useState(pictureId ?? likeliestPicture(pictures.assets)?.id);
+  const [chosenId, setChosenId] = useState(pictureId ?? likeliestPicture(project).id);
   const [loadedId, setLoadedId] = useState<string>();
   const [changed, setChanged] = useState<AdDesign>();
   const [exported, setExported] = useState<AdDesign>();

@@ -43,15 +43,14 @@ function ProVideoTool({ project, assetId }: ToolProps) {
   const [params, setParams] = useState(proVideoParamsSchema.parse({}));
   const start = useStartJob();
   const noFilms = useNoFilms();
-  const picture =
-    pictures.assets.find(({ id }) => id === tapped) ?? likeliestPicture(pictures.assets);
-  const inputAssetIds = picture ? [picture.id] : [];
+  const picture = pictures.assets.find(({ id }) => id === tapped) ?? likeliestPicture(project);
+  const inputAssetIds = [picture.id];
   const cost = costs.proVideo;
 
   const footer = (
     <CostFooter
       cost={cost}
-      disabled={!picture || Boolean(noFilms)}
+      disabled={Boolean(noFilms)}
       busy={start.isPending}
       error={noFilms ?? start.failure}
       onPress={() =>

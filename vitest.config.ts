@@ -24,6 +24,18 @@ export default defineConfig({
           hookTimeout: 1_200_000,
         },
       },
+      {
+        test: {
+          name: 'e2e',
+          include: ['e2e/**/*.test.ts'],
+          // After the unit tests, in one worker that keeps one server and one browser.
+          sequence: { groupOrder: 1 },
+          maxWorkers: 1,
+          isolate: false,
+          expect: { poll: { timeout: 30_000 } },
+          testTimeout: 240_000,
+        },
+      },
     ],
   },
 });

@@ -26,7 +26,7 @@ interface TypeStyle {
   colour: string;
   weight?: 'regular' | 'bold';
   tracking?: number;
-  align?: 'left' | 'right';
+  align?: 'center' | 'right';
 }
 
 type Box = Size & { x: number; y: number };
@@ -62,9 +62,9 @@ export function addCover(book: Book, title: string, picture: Picture): void {
   startPage(book, cover);
   placeWhole(book, picture, { ...column, y: MARGIN, height: bandTop - MARGIN });
   const titleBox = { ...column, y: bandTop + 26, height: 100 };
-  setType(book, title, titleBox, { size: 40, colour, weight: 'bold' });
+  setType(book, title, titleBox, { size: 40, colour, weight: 'bold', align: 'center' });
   const brandBox = { ...column, y: PAGE.height - MARGIN - 12, height: 20 };
-  setType(book, book.brandName, brandBox, { size: 13, colour, tracking: 1.5 });
+  setType(book, book.brandName, brandBox, { size: 13, colour, tracking: 1.5, align: 'center' });
 }
 
 export function addLook(book: Book, number: number, caption: string, picture: Picture): void {

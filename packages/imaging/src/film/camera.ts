@@ -14,8 +14,8 @@ export interface Camera {
 
 export const stillCamera: Camera = { zoom: 1, dolly: 0, arc: 0, lookX: 0, lookY: 0 };
 
-/** The nearness that stays put during an arc: a little behind the subject, so that it moves too. */
-const ARC_PIVOT = 0.7;
+/** The nearness that stays put during an arc: well behind the subject, so that a wall moves too. */
+const ARC_PIVOT = 0.5;
 
 /** Where a point at this nearness lands: `(source - look) * scale`. */
 export function viewAt({ zoom, dolly, arc, lookX, lookY }: Camera, nearness: number) {
@@ -33,11 +33,17 @@ export function easeInOut(progress: number): number {
 /** Eased, but never at rest: a film that stops dead reads as a still. */
 const glide = (progress: number): number => mix(progress, easeInOut(progress), 0.35);
 
-/** No move magnifies the subject past 1/0.85, the share of the frame that a product can fill. */
-export const cameraMoves: Record<MotionStyle, (progress: number) => Camera> = {
-  pushIn: (progress) => ({ ...stillCamera, dolly: 0.12 * glide(progress) }),
-  slide: (progress) => ({ ...stillCamera, zoom: 1.1, arc: mix(-0.06, 0.06, glide(progress)) }),
-  // The one exception: it opens on a detail, and ends on the whole picture.
+/** The clear space round the subject that a move at full strength uses up. */
+export const FULL_MOVE_MARGIN = 0.13;
+
+export const cameraMoves: Record<MotionStyle, (progress: number, strength: number) => Camera> = {
+  pushIn: (progress, strength) => ({ ...stillCamera, dolly: 0.2 * strength * glide(progress) }),
+  slide: (progress, strength) => ({
+    ...stillCamera,
+    zoom: 1 / (1 - 0.15 * strength),
+    arc: strength * mix(-0.1, 0.1, glide(progress)),
+  }),
+  // It opens on a detail whatever the margin, and ends on the whole picture.
   reveal(progress) {
     const closeness = mix(1 - progress, (1 - progress) ** 3, 0.8);
     return {

@@ -20,10 +20,13 @@ const COMPONENTS = [
   { weights: [0.4392, -0.3989, -0.0403], offset: 128, shrink: 2 },
 ];
 
+/** Samples are read four at a time, so the last read may reach three bytes past the end. */
+const paddedBytes = (length: number) => new Uint8Array(new ArrayBuffer(length + 3), 0, length);
+
 export function blankPicture({ width, height }: Size): VideoPicture {
   return COMPONENTS.map(({ shrink }) => {
     const size = { width: Math.floor(width / shrink), height: Math.floor(height / shrink) };
-    return { ...size, samples: new Uint8Array(size.width * size.height) };
+    return { ...size, samples: paddedBytes(size.width * size.height) };
   });
 }
 
@@ -63,9 +66,17 @@ function coveredSpans(alpha: Uint8Array, { width, height }: Size): VideoPlane['s
 
 export function toVideoPicture(raster: Raster): VideoPicture {
   return blankPicture(raster).map((plane, index) => {
-    if (raster.channels === 4) plane.alpha = new Uint8Array(plane.samples.length);
+    if (raster.channels === 4) plane.alpha = paddedBytes(plane.samples.length);
     fillPlane(plane, raster, COMPONENTS[index]);
     if (plane.alpha) plane.spans = coveredSpans(plane.alpha, plane);
     return plane;
   });
+}
+
+/** The least clear space round a layer, as a fraction of the picture. */
+export function marginOf([{ spans = [], width, height }]: VideoPicture): number {
+  const margins = spans.flatMap((span, row) =>
+    span ? [span.first / width, 1 - span.last / width, row / height, 1 - row / height] : [],
+  );
+  return margins.reduce((least, margin) => Math.min(least, margin), 0.5);
 }

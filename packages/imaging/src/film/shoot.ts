@@ -1,3 +1,4 @@
+import { clamp } from '../pixels/plane';
 import { type Camera, viewAt } from './camera';
 import type { VideoPicture, VideoPlane } from './planes';
 
@@ -11,26 +12,43 @@ interface Run {
   step: number;
 }
 
-const clamp = (value: number, max: number): number => Math.min(max, Math.max(0, value));
+/** The source row between two real ones. Wide enough for any mosaic. */
+const blendedWords = new Int32Array(1024);
+const blendedRow = new Uint8Array(blendedWords.buffer);
+
+/** Blends four samples at a time: the even bytes of a word in one product, the odd in another. */
+function blendRows(source: Uint8Array, width: number, y: number, from: number, to: number): void {
+  const words = new DataView(source.buffer);
+  const upper = (Math.floor(y) * width) | 0;
+  const lower = upper + width;
+  const down = Math.round((y % 1) * 256) | 0;
+  const up = 256 - down;
+  const blended = blendedWords;
+  for (let word = from >> 2; word <= to >> 2; word++) {
+    const a = words.getInt32(upper + word * 4, true);
+    const b = words.getInt32(lower + word * 4, true);
+    const even = Math.imul(a & 0xff00ff, up) + Math.imul(b & 0xff00ff, down);
+    const odd = Math.imul((a >> 8) & 0xff00ff, up) + Math.imul((b >> 8) & 0xff00ff, down);
+    blended[word] = (((even + 0x800080) >> 8) & 0xff00ff) | ((odd + 0x800080) & ~0xff00ff);
+  }
+}
+
+function stretchRow(start: number, step: number, into: Uint8Array): void {
+  const row = blendedRow;
+  const count = into.length;
+  for (let x = 0, position = start | 0; x < count; x++, position = (position + step) | 0) {
+    const left = row[position >> 16];
+    const rise = row[(position >> 16) + 1] - left;
+    into[x] = left + ((Math.imul(rise, position & 0xffff) + 0x8000) >> 16);
+  }
+}
 
 function sampleRun(source: Uint8Array, plane: VideoPlane, run: Run, into: Uint8Array): void {
-  const y = clamp(run.y, plane.height - 1.01);
-  const upper = Math.floor(y) * plane.width;
-  const lower = upper + plane.width;
-  const down = Math.round((y % 1) * 256);
-  const last = (plane.width - 1) * ONE - 1;
-  const step = Math.round(run.step * ONE) | 0;
-  let position = Math.round(run.left * ONE) | 0;
-  for (let x = 0; x < into.length; x++, position += step) {
-    const inside = position < 0 ? 0 : position > last ? last : position;
-    const column = inside >> 16;
-    const across = (inside >> 8) & 255;
-    const a = source[upper + column];
-    const b = source[lower + column];
-    const top = (a << 8) + (source[upper + column + 1] - a) * across;
-    const bottom = (b << 8) + (source[lower + column + 1] - b) * across;
-    into[x] = ((top << 8) + (bottom - top) * down + ONE / 2) >> 16;
-  }
+  const length = run.step * (into.length - 1);
+  const left = clamp(run.left, 0, plane.width - 1.01 - length);
+  const y = clamp(run.y, 0, plane.height - 1.01);
+  blendRows(source, plane.width, y, Math.floor(left), Math.floor(left + length + 1));
+  stretchRow(Math.floor(left * ONE) | 0, Math.floor(run.step * ONE) | 0, into);
 }
 
 /** The run of `source` that each row of `frame` shows. Rows at different depths move apart. */
@@ -38,7 +56,7 @@ function* runsOf(source: VideoPlane, frame: VideoPlane, camera: Camera, nearness
   let sourceY = 0;
   for (let row = 0; row < frame.height; row++) {
     // Nearness changes slowly, so the row above says well enough where this one will land.
-    const at = clamp((sourceY + 0.5) * nearness.length, nearness.length - 1);
+    const at = clamp((sourceY + 0.5) * nearness.length, 0, nearness.length - 1);
     const [above, below] = [nearness[Math.floor(at)], nearness[Math.ceil(at)]];
     const { scale, lookX, lookY } = viewAt(camera, above + (below - above) * (at % 1));
     sourceY = ((row + 0.5) / frame.height - 0.5) / scale + lookY;
@@ -62,10 +80,10 @@ export function shoot(layer: VideoPicture, frame: VideoPicture, camera: Camera, 
         sampleRun(source.samples, source, run, line);
         continue;
       }
-      const span = source.spans?.[Math.floor(clamp(run.y, source.height - 1.01))];
+      const span = source.spans?.[Math.floor(clamp(run.y, 0, source.height - 1.01))];
       if (!span) continue;
-      const from = clamp(Math.floor((span.first - 1 - run.left) / run.step), width);
-      const to = clamp(Math.ceil((span.last + 1 - run.left) / run.step) + 1, width);
+      const from = clamp(Math.floor((span.first - 1 - run.left) / run.step), 0, width);
+      const to = clamp(Math.ceil((span.last + 1 - run.left) / run.step) + 1, 0, width);
       const part = { ...run, left: run.left + from * run.step };
       sampleRun(source.samples, source, part, colour.subarray(from, to));
       sampleRun(source.alpha, source, part, cover.subarray(from, to));

@@ -5,3 +5,4 @@ export { CELLS_PER_TOKEN, outline, type Outline, type PromptPoint } from './outl
 export { embedPicture, OUTLINE_TILE, type Embedding } from './outline/encoder';
 export { loadReader, lookAt, type Answer, type Question } from './read/look';
 export { LOOK_SIDE } from './read/vision';
+export { loadCutter } from './cutter';

@@ -74,7 +74,7 @@ function summaryAttention(graph: Graph, { query, key }: { query: Value; key: Val
   return graph.slice(graph.op('Softmax', [scores]), 2, 1);
 }
 
-const session = loadOnce(async () => {
+export const loadFinder = loadOnce(async () => {
   const graph = new Graph(await openWeights(manifest.find));
   let block = { output: embed(graph), query: '', key: '' };
   for (let index = 0; index < BLOCKS; index++) {
@@ -97,7 +97,7 @@ const session = loadOnce(async () => {
 
 /** Both sides of the picture must be multiples of `PATCH_SIDE`. */
 export async function describePatches(picture: Picture): Promise<PatchFeatures> {
-  const outputs = await (await session()).run({ picture: pictureTensor(picture) });
+  const outputs = await (await loadFinder()).run({ picture: pictureTensor(picture) });
   const floats = (name: string) => outputs[name].data as Float32Array;
   return {
     columns: picture.width / PATCH_SIDE,

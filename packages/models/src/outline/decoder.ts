@@ -32,7 +32,7 @@ const sessionOf = (build: (graph: Graph) => void) =>
     build(graph);
     return createSession(graph);
   });
-const decoder = sessionOf(buildDecoder);
+export const loadDecoder = sessionOf(buildDecoder);
 const positioner = sessionOf(buildPositions);
 
 const positionsBySize = new Map<string, Tensor>();
@@ -63,7 +63,7 @@ export async function outline(embedding: Embedding, points: PromptPoint[]): Prom
   const places = points.flatMap(({ x, y }) => [x, y]);
   const roles = points.map(({ role }) => ROLES.indexOf(role));
 
-  const session = await decoder();
+  const session = await loadDecoder();
   const { logits, quality } = await session.run({
     coarse: level('coarse', 1),
     middle: level('middle', 2),

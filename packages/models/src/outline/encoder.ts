@@ -7,7 +7,7 @@ import { hiera } from './hiera';
 
 /** The pixels that one attention window covers. A picture's sides are multiples of this. */
 export const OUTLINE_TILE = 224;
-export const TOKEN_SIDE = 16;
+const TOKEN_SIDE = 16;
 
 /** All that SAM 2 needs of a picture to answer prompts. Channels come last. */
 export interface Embedding {
@@ -35,7 +35,7 @@ function pointwise(graph: Graph, x: Value, names: string[]): Value {
   return graph.add(graph.matMul(x, weight), bias);
 }
 
-const session = loadOnce(async () => {
+export const loadEncoder = loadOnce(async () => {
   const graph = new Graph(await openWeights(manifest.outline));
   const [fine, middle, coarse, whole] = hiera(graph);
   const neck = (level: number) => `vision_encoder.neck.convs.${level}`;
@@ -53,7 +53,9 @@ const session = loadOnce(async () => {
 });
 
 export async function embedPicture(picture: Picture): Promise<Embedding> {
-  const { coarse, middle, fine } = await (await session()).run({ picture: pictureTensor(picture) });
+  const { coarse, middle, fine } = await (
+    await loadEncoder()
+  ).run({ picture: pictureTensor(picture) });
   return {
     columns: picture.width / TOKEN_SIDE,
     rows: picture.height / TOKEN_SIDE,

@@ -1,5 +1,5 @@
 import type { Graph, Value } from '../onnx/graph';
-import { attention, convolution, layerNorm, linear, linearInt8 } from '../onnx/layers';
+import { attention, convolution, layerNorm, linear, linearInt8, type Layer } from '../onnx/layers';
 import { imageNetInput } from '../onnx/picture';
 import { mlpBranch } from '../onnx/transformer';
 
@@ -7,10 +7,10 @@ const BACKBONE = 'vision_encoder.backbone.';
 const STAGES = [
   { blocks: 1, width: 96, window: 8 },
   { blocks: 2, width: 192, window: 4 },
-  { blocks: process.env.SM ? 11 : 7, width: 384, window: 14 },
+  { blocks: 7, width: 384, window: 14 },
   { blocks: 2, width: 768, window: 7 },
 ];
-const GLOBAL_BLOCKS = process.env.SM ? [7, 10, 13] : [5, 7, 9];
+const GLOBAL_BLOCKS = [5, 7, 9];
 const HEAD_WIDTH = 96;
 const POSITION_GRID = 7;
 
@@ -20,7 +20,7 @@ interface Block {
   width: number;
   /** The side of the squares within which tokens attend, or 0 for the whole picture. */
   window: number;
-  int8: boolean;
+  dense: Layer;
 }
 
 const sizeAlong = (graph: Graph, x: Value, axis: number) =>
@@ -62,8 +62,7 @@ function pool(graph: Graph, x: Value, columns: number, width: number): Value {
 }
 
 /** Takes and gives `[rows, columns, width]`. A block that widens also halves both sides. */
-function block(graph: Graph, x: Value, { prefix, inWidth, width, window, int8 }: Block): Value {
-  const dense = int8 ? linearInt8 : linear;
+function block(graph: Graph, x: Value, { prefix, inWidth, width, window, dense }: Block): Value {
   const shrinks = inWidth !== width;
   const outWindow = shrinks ? window / 2 : window;
   const shrink = (tokens: Value) =>
@@ -116,7 +115,8 @@ export function hiera(graph: Graph): Value[] {
         inWidth: from.width,
         width: stage.width,
         window: GLOBAL_BLOCKS.includes(index) ? 0 : from.window,
-        int8: index >= Number(process.env.SQ ?? 1),
+        // The first block sees the finest detail, and gains little speed from 8 bits.
+        dense: index === 0 ? linear : linearInt8,
       });
     }
     return x;

@@ -11,7 +11,7 @@ import {
 } from '#contract';
 
 import { chooseColours } from '../reading/colours';
-import { colourShares } from '../reading/pixel-colours';
+import { paletteOf } from '../reading/pixel-colours';
 import { plainName } from '../reading/plain-noun';
 import { portraitOf } from '../reading/portrait';
 import { converse, FailedAttempt, type LargerModel } from './chat';
@@ -49,7 +49,7 @@ export async function readWithLargerModel(
   cutoutPng: Buffer,
   server: LargerModel,
 ): Promise<Reading> {
-  const [url, shares] = await Promise.all([dataUriOf(cutoutPng), colourShares(cutoutPng)]);
+  const [url, palette] = await Promise.all([dataUriOf(cutoutPng), paletteOf(cutoutPng)]);
   return withOneRetry(async (attempt) => {
     const reply = await converse(server, {
       system: INSTRUCTIONS,
@@ -68,7 +68,7 @@ export async function readWithLargerModel(
     if (names.length === 0) throw new FailedAttempt('did not name the product');
     const [product, ...alternatives] = new Set(names);
     const category = findKind(product)?.category ?? reply.category;
-    const colours = chooseColours([{ text: reply.colour, probability: 1 }], shares, category);
+    const colours = chooseColours([{ text: reply.colour, probability: 1 }], palette, category);
     return { product, category, colours, alternatives, labelText: [] };
   });
 }

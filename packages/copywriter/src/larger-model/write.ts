@@ -14,6 +14,8 @@ import { converse, FailedAttempt, type LargerModel } from './chat';
 import { withOneRetry } from './retry';
 import { productRecord, writingInstructions, type Rejection } from './write-prompt';
 
+/** A word or a phrase four times in a row. */
+const LOOP = /(\p{L}.{2,200}?)\1{3}/su;
 const TEMPERATURE = 0.7;
 /** Two attempts must end before a job is given up, at ten minutes. */
 const MAX_SECONDS = 280;
@@ -51,12 +53,12 @@ function cardText(field: Field, { marketplace }: CopyRequest): string {
   });
 }
 
-/** The faults of a model that the built-in writer cannot have, and then those of any card. */
+/** The faults of any card, and then those that only a model has. */
 function problemsOf(card: Card, request: CopyRequest): string[] {
   return [
-    ...(request.avoid?.includes(card.text) ? ['It repeats an earlier version.'] : []),
-    ...(/(\S.{2,200}?)\1{3}/su.test(`${card.text} `) ? ['It repeats itself.'] : []),
     ...checkCard(card, request),
+    ...(request.avoid?.includes(card.text) ? ['It repeats an earlier version.'] : []),
+    ...(LOOP.test(`${card.text} `) ? ['It repeats itself.'] : []),
   ];
 }
 

@@ -1,7 +1,7 @@
 import { plainColours, type Category, type PlainColour } from '#contract';
 import type { Answer } from '#models';
 
-import type { ColourShares, PixelColour } from './pixel-colours';
+import type { ColourShares, Palette, PixelColour } from './pixel-colours';
 
 const otherNames: Record<PlainColour, string> = {
   black: 'jet',
@@ -27,6 +27,14 @@ export function plainColourOf(word: string): PlainColour | undefined {
   );
 }
 
+function firstColourIn(text: string): PlainColour | undefined {
+  return text
+    .toLowerCase()
+    .split(/[^a-z-]+/)
+    .map(plainColourOf)
+    .find(Boolean);
+}
+
 /** What else each colour's pixels look like under shade, shine or a tinted light, and how surely. */
 const alsoSeenAs: Record<PlainColour, ColourShares> = {
   black: { grey: 0.3 },
@@ -46,6 +54,8 @@ const alsoSeenAs: Record<PlainColour, ColourShares> = {
   clear: { white: 1, grey: 1, black: 0.5, beige: 0.5 },
 };
 
+const metals: PlainColour[] = ['gold', 'silver'];
+
 /** What a colour is worth when the model did not name it, so that the pixels can overrule it. */
 const UNNAMED = 0.05;
 /** Polished metal mirrors its surroundings, so the model calls a chain black, white or brown. */
@@ -58,12 +68,6 @@ function supportFor(colour: PlainColour, shares: ColourShares): number {
   return entriesOf(shares).reduce((sum, [seen, share]) => sum + share * (looks[seen] ?? 0), 0);
 }
 
-function benefitOfDoubt(colour: PlainColour, category: Category): number {
-  if (colour === 'gold' || colour === 'silver')
-    return category === 'jewellery' ? METAL_IN_JEWELLERY : 0;
-  return colour === 'clear' ? 0 : UNNAMED;
-}
-
 function entriesOf(shares: ColourShares) {
   return Object.entries(shares) as [PixelColour, number][];
 }
@@ -74,28 +78,22 @@ function entriesOf(shares: ColourShares) {
  */
 export function chooseColours(
   answers: Answer[],
-  shares: ColourShares,
+  { likely, sure }: Palette,
   category: Category,
 ): PlainColour[] {
-  const named = answers.map(({ text, probability }) => {
-    const colour = text
-      .toLowerCase()
-      .split(/[^a-z-]+/)
-      .map(plainColourOf)
-      .find(Boolean);
-    return { colour, probability };
-  });
+  const shares: Partial<Record<PlainColour, number>> = likely;
   const score = (colour: PlainColour) => {
-    const votes = named.filter((answer) => answer.colour === colour);
-    const floor = benefitOfDoubt(colour, category);
-    return (
-      votes.reduce((sum, { probability }) => sum + probability, floor) *
-      supportFor(colour, shares) ** 2
-    );
+    const prior = category === 'jewellery' && metals.includes(colour) ? METAL_IN_JEWELLERY : 0;
+    const belief = answers
+      .filter(({ text }) => firstColourIn(text) === colour)
+      .reduce((sum, { probability }) => sum + probability, prior);
+    return belief * supportFor(colour, likely) ** 2 + UNNAMED * (shares[colour] ?? 0) ** 2;
   };
   const main = plainColours.reduce((best, colour) => (score(colour) > score(best) ? colour : best));
   if (score(main) === 0) return [];
-  const others = entriesOf(shares)
+  // The other colours of metal and glass are reflections.
+  if ([...metals, 'clear'].includes(main)) return [main];
+  const others = entriesOf(sure)
     .filter(
       ([colour, share]) => share >= SECOND_SHARE && colour !== main && !alsoSeenAs[main][colour],
     )

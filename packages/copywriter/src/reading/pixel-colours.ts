@@ -6,6 +6,14 @@ import type { PlainColour } from '#contract';
 export type PixelColour = Exclude<PlainColour, 'gold' | 'silver' | 'clear'>;
 export type ColourShares = Partial<Record<PixelColour, number>>;
 
+/** How much of the product's own area each plain colour covers. */
+export interface Palette {
+  /** A faint tint counts partly as its hue, and partly as white, grey or black. */
+  likely: ColourShares;
+  /** Without the faint tints. */
+  sure: ColourShares;
+}
+
 const SAMPLE_SIDE = 128;
 const MOSTLY_OPAQUE = 160;
 
@@ -47,8 +55,7 @@ function hueName(pixel: Hsv): PixelColour {
   return hue < 305 || value < 0.45 ? 'purple' : 'pink';
 }
 
-/** How much of the product's own area each plain colour covers. */
-export async function colourShares(cutoutPng: Buffer): Promise<ColourShares> {
+export async function paletteOf(cutoutPng: Buffer): Promise<Palette> {
   const pixels = await sharp(cutoutPng)
     .ensureAlpha()
     // Averaging would turn a red and white print into pink.
@@ -62,12 +69,15 @@ export async function colourShares(cutoutPng: Buffer): Promise<ColourShares> {
     if (alpha < MOSTLY_OPAQUE) continue;
     opaque.push({ hue: (hue * 360) / 255, saturation: saturation / 255, value: value / 255 });
   }
-  const shares: ColourShares = {};
-  const count = (name: PixelColour, part: number) =>
-    (shares[name] = (shares[name] ?? 0) + part / opaque.length);
+  const palette: Palette = { likely: {}, sure: {} };
+  function count(name: PixelColour, part: number) {
+    for (const shares of part === 1 ? [palette.likely, palette.sure] : [palette.likely]) {
+      shares[name] = (shares[name] ?? 0) + part / opaque.length;
+    }
+  }
   for (const pixel of opaque) {
     count(hueName(pixel), colourfulness(pixel));
     count(neutralName(pixel), 1 - colourfulness(pixel));
   }
-  return shares;
+  return palette;
 }

@@ -40,7 +40,9 @@ const tail =
 
 /** "Pair of white Nike sneakers with laces" gives "white Nike sneakers". */
 function nounPhrase(answer: string): string {
-  return answer.trim().replace(leadIn, '').replace(tail, '');
+  const phrase = answer.trim().replace(leadIn, '');
+  const ofIsInItsName = matchKind(phrase)?.name.includes(' of ');
+  return ofIsInItsName ? phrase : phrase.replace(tail, '');
 }
 
 function listedSpelling(kind: Kind, name: string): string {
@@ -55,7 +57,7 @@ function listedSpelling(kind: Kind, name: string): string {
 export function plainNouns(answers: string[]): (PlainNoun | undefined)[] {
   const common = new Set(answers.flatMap((answer) => answer.split(/\s+/)));
   const isPlain = (word = '') =>
-    /^[a-z]{2,}$/.test(word) && common.has(word) && !unwanted.has(word) && !plainColourOf(word);
+    /^[a-z]{2,24}$/.test(word) && common.has(word) && !unwanted.has(word) && !plainColourOf(word);
 
   return answers.map((answer) => {
     const phrase = nounPhrase(answer).toLowerCase();

@@ -6,12 +6,15 @@ const MARGIN = 0.05;
 const GROUND = '#ffffff';
 
 /** The product alone on a white square, as in the shop pictures that models learn from. */
-export async function portraitOf(cutoutPng: Buffer): Promise<Picture> {
+export async function portraitOf(
+  cutoutPng: Buffer,
+  fit: 'contain' | 'fill' = 'contain',
+): Promise<Picture> {
   const margin = Math.round(LOOK_SIDE * MARGIN);
   const inner = LOOK_SIDE - 2 * margin;
   const data = await sharp(cutoutPng)
     .flatten({ background: GROUND })
-    .resize(inner, inner, { fit: 'contain', background: GROUND })
+    .resize(inner, inner, { fit, background: GROUND })
     .extend({ top: margin, right: margin, bottom: margin, left: margin, background: GROUND })
     .toColourspace('srgb')
     .raw()

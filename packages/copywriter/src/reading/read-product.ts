@@ -5,7 +5,7 @@ import type { LargerModel } from '../larger-model/chat';
 import { readWithLargerModel } from '../larger-model/read';
 import { chooseColours } from './colours';
 import { nameProduct } from './name-product';
-import { colourShares } from './pixel-colours';
+import { paletteOf } from './pixel-colours';
 import { portraitOf } from './portrait';
 
 const briefly = { beams: 5, maxTokens: 8, stop: /[.,\n]/ };
@@ -26,11 +26,11 @@ function colourQuestion(product: string): Question {
 }
 
 async function readBuiltIn(cutoutPng: Buffer): Promise<Reading> {
-  const [portrait, shares] = await Promise.all([portraitOf(cutoutPng), colourShares(cutoutPng)]);
+  const [portrait, palette] = await Promise.all([portraitOf(cutoutPng), paletteOf(cutoutPng)]);
   const ask = await lookAt(portrait);
   const naming = nameProduct((await ask(productQuestions)).flat());
   const [colours] = await ask([colourQuestion(naming.product)]);
-  return { ...naming, colours: chooseColours(colours, shares, naming.category), labelText: [] };
+  return { ...naming, colours: chooseColours(colours, palette, naming.category), labelText: [] };
 }
 
 /** What the product is and its colours. `labelText` is left empty: see `readLabel`. */

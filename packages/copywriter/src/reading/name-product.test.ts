@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { findKind, kinds, readingSchema } from '#contract';
+
+import { nameProduct } from './name-product';
+
+const name = (answers: Record<string, number>) =>
+  nameProduct(Object.entries(answers).map(([text, probability]) => ({ text, probability })));
+
+describe('one answer', () => {
+  it.each([
+    ["pair of women's black leather loafers", 'loafers', 'shoes'],
+    ['pair of white Nike sneakers with laces', 'sneakers', 'shoes'],
+    ['Nikon camera', 'camera', 'other'],
+    ['gold necklace', 'necklace', 'jewellery'],
+    ['short-sleeve shirt', 'shirt', 'clothing'],
+    ['bottle of perfume', 'perfume', 'other'],
+    ['bowl of blueberries', 'bowl', 'other'],
+    ['T shirt', 't-shirt', 'clothing'],
+    ['Sneaker', 'sneakers', 'shoes'],
+    ['vintage wooden Yamaha metronome', 'metronome', 'other'],
+    ['red fire extinguisher on a wall', 'fire extinguisher', 'other'],
+    ["men's silk kimono", 'kimono', 'clothing'],
+    ['pair of ski goggles', 'ski goggles', 'glasses'],
+  ])('"%s" is named %s', (answer, product, category) => {
+    expect(name({ [answer]: 1 })).toMatchObject({ product, category });
+  });
+
+  it('that names a kind is given that kind', () => {
+    for (const { id, category } of kinds) {
+      const naming = name({ [id]: 1 });
+      expect([findKind(naming.product)?.id, naming.category]).toEqual([id, category]);
+    }
+  });
+});
+
+describe('several answers', () => {
+  it('add up by kind, and the rest become alternatives', () => {
+    expect(name({ Chair: 0.4, couch: 0.25, 'leather sofa': 0.25, Stool: 0.1 })).toEqual({
+      product: 'sofa',
+      category: 'other',
+      alternatives: ['chair', 'stool'],
+    });
+  });
+
+  it('give the narrower kind when it has fair support', () => {
+    expect(name({ Clock: 0.6, 'alarm clock': 0.3 })).toMatchObject({
+      product: 'alarm clock',
+      alternatives: ['clock'],
+    });
+    expect(name({ Clock: 0.9, 'alarm clock': 0.05 }).product).toBe('clock');
+    expect(name({ Shoes: 0.6, Loafers: 0.3 }).product).toBe('loafers');
+  });
+
+  it('keep a qualifier only when most agree on it', () => {
+    expect(name({ 'Apple Juice': 0.8, 'apple juice': 0.1, juice: 0.1 }).product).toBe(
+      'apple juice',
+    );
+    expect(name({ 'folding chair': 0.4, Chair: 0.6 }).product).toBe('chair');
+  });
+
+  it('do not take a word off the label for the product', () => {
+    expect(name({ Fernleaf: 0.9, 'bottle of shampoo': 0.1 }).product).toBe('shampoo');
+  });
+
+  it('lend their category to a noun outside the kinds', () => {
+    expect(name({ dirndl: 0.6, Clothes: 0.3, Dress: 0.1 })).toMatchObject({
+      product: 'dirndl',
+      category: 'clothing',
+    });
+    expect(name({ metronome: 0.9, Hat: 0.05 }).category).toBe('other');
+  });
+});
+
+it('makes a valid reading of any answers, or of none', () => {
+  expect(nameProduct([])).toEqual({ product: 'product', category: 'other', alternatives: [] });
+  const text = fc.oneof(
+    fc.string(),
+    fc.lorem({ maxCount: 8 }),
+    fc.stringMatching(/^[a-z]{50,90}$/),
+    fc.constant('constructor'),
+  );
+  fc.assert(
+    fc.property(
+      fc.array(fc.record({ text, probability: fc.float({ min: 0, max: 1, noNaN: true }) })),
+      (answers) => {
+        readingSchema.parse({ ...nameProduct(answers), colours: [], labelText: [] });
+      },
+    ),
+    { seed: 4 },
+  );
+});

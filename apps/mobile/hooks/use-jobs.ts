@@ -26,6 +26,8 @@ function showConsequences(job: JobDetail): void {
   job.assets.forEach(rememberAsset);
   void refreshCredits();
   void refreshProject(job.projectId);
+  // The account holds the last look.
+  if (job.tool === 'studio') void queryClient.invalidateQueries({ queryKey: ['account'] });
 }
 
 async function pollJob(id: string): Promise<JobDetail> {

@@ -9,7 +9,7 @@ import { forgetPictures } from '@/utils/device/picture-cache';
 
 import { pollAgain } from './polling';
 
-export const productKey = (assetId: string | undefined) => ['product', assetId];
+const productKey = (assetId: string | undefined) => ['product', assetId];
 
 /** The cut-out and reading of a photo, followed until they are made. */
 export function useProduct(assetId: string | undefined) {

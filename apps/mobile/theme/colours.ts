@@ -6,7 +6,7 @@ export const colours = {
   card: '#0e1627',
   raised: '#1a2338',
   chequer: '#39435a',
-  removed: 'rgba(8,24,72,0.72)',
+  removed: 'rgba(20,56,160,0.72)',
   black: '#000000',
   line: 'rgba(255,255,255,0.08)',
   lineStrong: 'rgba(255,255,255,0.2)',

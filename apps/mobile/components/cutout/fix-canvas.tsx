@@ -89,7 +89,7 @@ export function FixCanvas({
             testID="fix-stage"
             accessible
             role="img"
-            aria-label="Your photo. The bright part is kept."
+            aria-label="Your photo. What is tinted blue is left out."
             onLayout={zoom.onLayout}
             style={styles.stage}
           >

@@ -54,7 +54,9 @@ export function FixTools({ tool, onChange }: { tool: FixTool; onChange: (tool: F
           />
         ) : (
           <Text variant="small" centred>
-            {tool.keep ? 'Tap a dimmed part to bring it back.' : 'Tap a bright part to remove it.'}
+            {tool.keep
+              ? 'Blue is left out. Tap a part to bring it back.'
+              : 'Blue is left out. Tap a part to remove it too.'}
           </Text>
         )}
       </View>

@@ -11,6 +11,7 @@ import {
   type Mood,
 } from '#contract';
 
+import type { Action } from '@/components/ui/button';
 import { OptionCard } from '@/components/ui/option-card';
 import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
@@ -25,6 +26,8 @@ interface BackdropPickerProps {
   brandColours: string[];
   angle: CameraAngle;
   mood: Mood;
+  /** Takes the place of the chosen backdrop's name. */
+  shortcut?: Action;
   onChange: (choice: BackdropChoice) => void;
 }
 
@@ -52,9 +55,11 @@ export function BackdropPicker(props: BackdropPickerProps) {
     <Section
       title="Backdrop"
       action={
-        <Text variant="small" colour="body">
-          {name}
-        </Text>
+        props.shortcut ?? (
+          <Text variant="small" colour="body">
+            {name}
+          </Text>
+        )
       }
     >
       <Segmented

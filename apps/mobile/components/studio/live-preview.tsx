@@ -14,7 +14,7 @@ import { CachedImage } from '@/components/assets/cached-image';
 import { CutoutImage } from '@/components/assets/cutout-image';
 import { useSize } from '@/hooks/use-size';
 import { useRenderedPreview } from '@/hooks/use-studio-preview';
-import { colours, radii, space } from '@/theme';
+import { colours, radii } from '@/theme';
 import { fitWithin } from '@/utils/geometry';
 import { clamp } from '@/utils/numbers';
 
@@ -39,7 +39,7 @@ const percent = (fraction: number) => `${fraction * 100}%` as const;
 /** Laid out on the device at once; the server's render, with shadows, fades in after a pause. */
 export function LivePreview({ product, params, layout, mood, onPlace }: LivePreviewProps) {
   const [stage, onLayout] = useSize();
-  const height = clamp((useWindowDimensions().height - SCREEN_FURNITURE) / 2, 160, 440);
+  const height = clamp((useWindowDimensions().height - SCREEN_FURNITURE) / 2, 226, 440);
   const rendered = useRenderedPreview(product, params, mood);
   const { frame, crop, product: box } = layout;
 
@@ -96,8 +96,7 @@ const styles = StyleSheet.create({
   stage: {
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: space.gutter,
-    marginBottom: space.md,
+    flex: 1,
   },
   print: { borderRadius: radii.row, backgroundColor: colours.card, overflow: 'hidden' },
   layer: { position: 'absolute' },

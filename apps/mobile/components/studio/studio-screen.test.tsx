@@ -91,7 +91,7 @@ test('the last look keeps its scale and baseline, but not its angle or turn', as
   const orders = await open({
     'GET /account': { user: aUser(), hasRecoveryCode: false, lastLook },
   });
-  fireEvent.press(await screen.findByText('Use it'));
+  fireEvent.press(await screen.findByText('Last look: Oak, 9:16'));
   press('Generate');
   await waitFor(() => expect(orders()).toHaveLength(1));
   expect(orders()[0].body.params).toEqual({

@@ -1,10 +1,6 @@
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
-import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
-import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import Scissors from 'lucide-react-native/icons/scissors';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +20,6 @@ import { DoubtNotice } from '@/components/cutout/doubt-notice';
 import { CostFooter } from '@/components/layout/cost-footer';
 import { Screen } from '@/components/layout/screen';
 import { IconButton } from '@/components/ui/icon-button';
-import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
 import { useAccount } from '@/hooks/use-account';
@@ -37,14 +32,8 @@ import { BackdropPicker } from './backdrop-picker';
 import { LivePreview } from './live-preview';
 import { carriedOver, describeLook, looksAlike, openingLook } from './look';
 import { PlacementControls } from './placement-controls';
+import { RatioPicker } from './ratio-picker';
 import { ReferencePicker } from './reference-picker';
-
-const ratios = [
-  { value: '1:1', label: '1:1', icon: Square },
-  { value: '4:5', label: '4:5', icon: RectangleVertical },
-  { value: '9:16', label: '9:16', icon: Smartphone },
-  { value: '16:9', label: '16:9', icon: RectangleHorizontal },
-] as const;
 
 const angles = [
   { value: 'eyeLevel', label: 'Eye level' },
@@ -67,7 +56,6 @@ export function StudioSetup({
   const lastLook = useAccount().data?.lastLook;
   const [chosen, setChosen] = useState<Partial<StudioLook>>();
   const [reference, setReference] = useState<Asset>();
-  const [offerUsed, setOfferUsed] = useState(false);
   const start = useStartJob();
 
   const look = { ...openingLook(brand), ...chosen };
@@ -76,10 +64,17 @@ export function StudioSetup({
   const { shape, stance } = product;
   const layout = layoutStudio(shape, stance, look);
   const mood = moodFor({ brand, reference: reference?.mood, shape, stance });
-  const offer = !offerUsed && lastLook && !looksAlike(lastLook, openingLook(brand)) && lastLook;
+  const offerLastLook =
+    lastLook && !chosen?.backdrop && start.isIdle && !looksAlike(lastLook, openingLook(brand));
+  const shortcut = offerLastLook
+    ? {
+        label: `Last look: ${describeLook(lastLook)}`,
+        icon: History,
+        onPress: () => choose(carriedOver(lastLook)),
+      }
+    : undefined;
 
   const generate = () => {
-    setOfferUsed(true);
     start.mutate({
       tool: 'studio',
       projectId: project.id,
@@ -87,10 +82,6 @@ export function StudioSetup({
       params,
       cost: costs.studio,
     });
-  };
-  const takeOffer = (offered: StudioLook) => {
-    setOfferUsed(true);
-    choose(carriedOver(offered));
   };
 
   return (
@@ -104,13 +95,19 @@ export function StudioSetup({
         />
       }
       pinned={
-        <LivePreview
-          product={product}
-          params={params}
-          layout={layout}
-          mood={mood}
-          onPlace={(placement) => choose({ placement })}
-        />
+        <View style={styles.pinned}>
+          <LivePreview
+            product={product}
+            params={params}
+            layout={layout}
+            mood={mood}
+            onPlace={(placement) => choose({ placement })}
+          />
+          <RatioPicker
+            value={look.aspectRatio}
+            onChange={(aspectRatio) => choose({ aspectRatio })}
+          />
+        </View>
       }
       footer={
         <CostFooter
@@ -122,24 +119,10 @@ export function StudioSetup({
         />
       }
     >
-      <View style={styles.opening}>
-        <DoubtNotice projectId={project.id} product={product} />
-        {offer && (
-          <Notice
-            icon={History}
-            message={`Your last look: ${describeLook(offer)}`}
-            action={{ label: 'Use it', onPress: () => takeOffer(offer) }}
-          />
-        )}
-        <Segmented
-          label="Aspect ratio"
-          options={ratios}
-          value={look.aspectRatio}
-          onChange={(aspectRatio) => choose({ aspectRatio })}
-        />
-      </View>
+      <DoubtNotice projectId={project.id} product={product} />
       <BackdropPicker
         choice={look}
+        shortcut={shortcut}
         brandColours={brand?.colours ?? []}
         angle={layout.angle}
         mood={mood}
@@ -168,4 +151,12 @@ export function StudioSetup({
   );
 }
 
-const styles = StyleSheet.create({ opening: { gap: space.md, marginTop: -space.sm } });
+const styles = StyleSheet.create({
+  pinned: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingLeft: space.gutter,
+    paddingRight: space.lg,
+    paddingBottom: space.sm,
+  },
+});

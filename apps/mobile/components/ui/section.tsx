@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   section: { gap: space.md },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: space.xs },
-  action: { marginVertical: -15, marginRight: -space.sm },
+  action: { maxWidth: '72%', marginVertical: -15, marginRight: -space.sm },
 });

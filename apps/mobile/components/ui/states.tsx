@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { messageOf } from '@/api/errors';
+import { hasStatus, messageOf } from '@/api/errors';
 import { colours, space } from '@/theme';
 
 import { Button, type Action } from './button';
@@ -50,7 +50,7 @@ export function LoadingState({ label }: { label?: string }) {
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   return (
     <EmptyState
       icon={CircleAlert}
@@ -69,7 +69,8 @@ interface QueryStateProps<Data> {
 
 /** Shows what is known, even if stale; otherwise says why there is nothing to show. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
-  if (query.data !== undefined) return children(query.data);
+  const deletedSince = hasStatus(query.error, 404);
+  if (query.data !== undefined && !deletedSince) return children(query.data);
   if (query.isPaused) {
     return (
       <EmptyState

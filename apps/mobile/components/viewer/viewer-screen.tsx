@@ -48,7 +48,7 @@ export function ViewerScreen() {
       footer={asset && <ViewerFooter key={asset.id} asset={asset} />}
       scroll={false}
     >
-      <QueryState query={{ ...alone, data: asset }}>
+      <QueryState query={index < 0 ? alone : { ...alone, data: asset, error: null }}>
         {(shown) => (
           <View style={styles.body}>
             <View key={shown.id} style={styles.stage}>

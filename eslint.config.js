@@ -33,6 +33,8 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   { ignores: ['apps/mobile/**'], extends: [typescript.configs.recommended] },
+  // A Jest mock factory cannot use imports.
+  { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   mayNotImport('apps/mobile', ['#imaging', '#copywriter', '#models']),
   mayNotImport('packages/imaging', ['#copywriter']),
   mayNotImport('packages/copywriter', ['#imaging']),

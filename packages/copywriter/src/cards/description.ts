@@ -1,31 +1,38 @@
 import { lines, paragraphs, present, sentences } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
-import { detailsOf, headingOf, notesOf } from './details';
+import { detailsOf, headingOf, noteLines, notesOf } from './details';
 
 const COLOURS_NAMED = 2;
 
-/** What the product is and does, opened in one of three ways. */
+/** The kind's sentences, led if possible by one that does not begin "This red...". */
+function kindSentences({ subject: { kind }, chance, rewriting }: Narrator): string[] {
+  const both = present([kind.lead, kind.reason]);
+  if (rewriting) return chance.shuffle(both);
+  return kind.lead.startsWith('{it}') && chance.pick([true, true, false]) ? both.reverse() : both;
+}
+
 function opening(narrator: Narrator): string {
-  const { subject, voice, chance, tone } = narrator;
-  const lead = () => narrator.say(subject.kind.lead, COLOURS_NAMED);
+  const { subject, voice, chance, tone, rewriting } = narrator;
+  const [first, second] = kindSentences(narrator);
+  const say = (template?: string) => template && narrator.say(template, COLOURS_NAMED);
   const pitch = () => narrator.pitch(voice.pitches, COLOURS_NAMED);
-  const named = subject.facts.name !== '' && !subject.nameSaysKind;
-  const hook = narrator.setsScene && (tone !== 'plain' || chance.toss()) && narrator.hook();
-  if (narrator.brief) return sentences(chance.pick([lead, pitch])());
-  const pitchFirst = named || (!hook && chance.pick([true, false, false]));
-  return pitchFirst ? sentences(hook, pitch(), lead()) : sentences(hook, lead(), pitch());
+  if (narrator.brief) return sentences(chance.toss() ? say(first) : pitch());
+  // The hook belongs to Instagram, until a rewrite needs something new.
+  const hook = rewriting && narrator.setsScene && chance.toss() && narrator.hook();
+  const introducesName = subject.facts.name !== '' && !subject.nameSaysKind;
+  const opensInTone = tone !== 'plain' && first.includes('{it}') && chance.toss();
+  return introducesName || opensInTone
+    ? sentences(hook, pitch(), say(first), say(second))
+    : sentences(hook, say(first), say(second), pitch());
 }
 
 function advice(narrator: Narrator): string {
-  const { subject, voice, chance } = narrator;
-  const tip = () => narrator.say(subject.kind.tip);
-  if (narrator.brief) return sentences(chance.toss() && tip());
-  return sentences(
-    tip(),
-    narrator.colourAdvice(),
-    !subject.facts.flawed && narrator.say(subject.family.suits),
-    narrator.setsScene && narrator.say(voice.closers),
-  );
+  const { subject, voice, chance, rewriting } = narrator;
+  const tip = rewriting && chance.toss() && narrator.say(subject.kind.tip);
+  if (narrator.brief) return sentences(tip);
+  const suits = !subject.facts.flawed && narrator.say(subject.family.suits);
+  const closer = narrator.setsScene && narrator.say(voice.closers);
+  return sentences(...narrator.varied([narrator.colourAdvice(), tip, suits]), closer);
 }
 
 export function* description(narrator: Narrator): Generator<string> {
@@ -38,7 +45,7 @@ export function* description(narrator: Narrator): Generator<string> {
     ...subject.facts.labelledNotes,
     care,
     condition,
-    ...subject.facts.flawNotes,
+    ...noteLines(subject).flaws,
   ]);
   const listed = present([
     !narrator.hasSaid('brand') && brand,

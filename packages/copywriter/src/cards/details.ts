@@ -40,15 +40,34 @@ export function detailsOf(subject: Subject) {
   };
 }
 
-/** The condition and every note that tells of a flaw, word for word. */
+/** The notes, word for word, with a few words before any that could not open a sentence. */
+export function noteLines({ facts, lexicon }: Subject) {
+  const { leadIns, colon } = lexicon.wording;
+  const isSentence = (note: string) => /^\p{Lu}/u.test(note);
+  const gathered = (notes: string[], leadIn: string) =>
+    notes.length > 0
+      ? [
+          leadIn +
+            colon +
+            notes.reduce((text, note) => `${text}${/[.!?]$/.test(text) ? '' : ';'} ${note}`),
+        ]
+      : [];
+  const fragments = facts.proseNotes.filter((note) => !isSentence(note));
+  return {
+    flaws: gathered(facts.flawNotes, leadIns.flaw),
+    prose: [...facts.proseNotes.filter(isSentence), ...gathered(fragments, leadIns.note)],
+  };
+}
+
+/** The condition and every note that tells of a flaw. */
 export function flawsOf(subject: Subject): string {
   return sentences(
-    ...present([detailsOf(subject).condition, ...subject.facts.flawNotes]).map(asSentence),
+    ...present([detailsOf(subject).condition, ...noteLines(subject).flaws]).map(asSentence),
   );
 }
 
-export function notesOf({ facts }: Subject): string {
-  return sentences(...facts.proseNotes.map(asSentence));
+export function notesOf(subject: Subject): string {
+  return sentences(...noteLines(subject).prose.map(asSentence));
 }
 
 /** The size in a sentence, where it is plainly a measurement or a volume. */

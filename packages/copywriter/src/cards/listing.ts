@@ -1,15 +1,24 @@
-import { type ListingRules, listingRules, listingText, type Marketplace } from '#contract';
+import {
+  type ListingRules,
+  listingRules,
+  listingText,
+  type ListRules,
+  type Marketplace,
+} from '#contract';
 
 import { fieldProblems, listProblems } from '../check/fields';
 import type { Wording } from '../grammar/pack';
 import { capitalise } from '../grammar/template';
 import { present, wordsIn } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
-import { detailsOf, flawsOf } from './details';
-import { searchTerms, takeWhileFitting } from './search-terms';
+import { detailsOf, flawsOf, noteLines } from './details';
+import { searchTerms, takeWhileFitting, widerTerms } from './search-terms';
 import { fittedTitle, otherNames } from './titles';
 
 const BRIEF_TAGS = 6;
+
+/** With no more bullets than this, material and size share one. */
+const FEW_BULLETS = 5;
 
 /** How many other names a title carries: buyers on Etsy and eBay search its every word. */
 const termsInTitle: Record<Marketplace, number> = { amazon: 0, etsy: 2, ebay: 2, shopify: 0 };
@@ -32,55 +41,72 @@ function spellOut(text: string, banned: RegExp | undefined, { signs }: Wording):
     .trim();
 }
 
-/** Breaks a long text between words, so that all of it is shown. */
-function wrap(text: string, limit: number): string[] {
-  const pieces = text.match(new RegExp(`\\S.{0,${limit - 1}}(?= |$)|\\S{${limit}}`, 'g'));
-  return pieces ?? [];
+/** Breaks a long text between words, so that all of it is shown and no last piece is too short. */
+function wrap(text: string, { limit, shortest = 1 }: ListRules): string[] {
+  const leavesEnough = `(?=$| .{${shortest}})`;
+  const betweenWords = `\\S.{${shortest - 1},${limit - 1}}${leavesEnough}`;
+  const insideWord = `\\S.{0,${limit - 1}}(?=$|.{${shortest + 1}})`;
+  return text.match(new RegExp(`${betweenWords}|${insideWord}`, 'g')) ?? [];
 }
 
-function bulletsFor(narrator: Narrator, rules: ListingRules, title: string): string[] {
+/** The seller's facts that neither the title nor the sentences have given. */
+function factBullets(narrator: Narrator, rules: ListRules, title: string): string[] {
+  const { facts } = narrator.subject;
+  const { name, brand, material, size, care } = detailsOf(narrator.subject);
+  const measured = present([material, size]);
+  return present([
+    !title.includes(facts.name) && !narrator.hasSaid('name') && name,
+    !title.includes(facts.brand) && !narrator.hasSaid('brand') && brand,
+    ...(rules.max > FEW_BULLETS ? measured : [measured.join('; ')]),
+    care,
+    ...noteLines(narrator.subject).prose,
+    ...facts.labelledNotes,
+  ]);
+}
+
+function bulletsFor(narrator: Narrator, listing: ListingRules, title: string): string[] {
   const { subject, voice, brief } = narrator;
-  const { facts, kind, family, lexicon } = subject;
+  const { facts, kind, family, lexicon, noun } = subject;
+  const rules = listing.bullets;
+  const isShort = (bullet: string) => bullet.length < (rules.shortest ?? 1);
   const tidy = (text: string) =>
-    capitalise(spellOut(text, rules.bullets.banned, lexicon.wording)).replace(/(?<!\.)\.$/, '');
-  const { name, brand, colour, material, size, care } = detailsOf(subject);
-  const [lead, pitch] = [
-    narrator.say(kind.lead),
-    narrator.pitch(voice.pitches.filter((line) => !line.includes('{shop}'))),
-  ];
-  const selling = [
-    pitch,
-    narrator.say(kind.tip),
+    capitalise(spellOut(text, rules.banned, lexicon.wording)).replace(/(?<!\.)\.$/, '');
+  const isAllowed = (bullet: string) =>
+    !isShort(bullet) &&
+    !listing.barred?.test(bullet) &&
+    fieldProblems('A bullet', bullet, rules, lexicon.grammar).length === 0;
+  const usable = (...parts: (string | false | undefined)[]) =>
+    present(parts).map(tidy).filter(isAllowed);
+
+  const [first, second] = narrator.varied(present([kind.lead, kind.reason]));
+  const lead = usable(narrator.say(first));
+  const selling = usable(
+    second && narrator.say(second),
+    narrator.pitch(voice.pitches),
     narrator.colourAdvice(),
     !facts.flawed && narrator.say(family.suits),
-  ];
-  const roomForAll = rules.bullets.max > rules.bullets.min * 2;
-  const measured = roomForAll ? [material, size] : [present([material, size]).join('; ')];
-  const stated = [
-    !title.includes(facts.name) && name,
-    !title.includes(facts.brand) && !narrator.hasSaid('brand') && brand,
-    ...measured,
-    care,
-    ...facts.proseNotes,
-    ...facts.labelledNotes,
-  ];
-  const usable = (parts: (string | false | undefined)[]) =>
-    present(parts)
-      .map(tidy)
-      .filter(
-        (bullet) => bullet.length >= (rules.bullets.shortest ?? 1) && !rules.barred?.test(bullet),
-      )
-      .filter(
-        (bullet) => fieldProblems('A bullet', bullet, rules.bullets, lexicon.grammar).length === 0,
-      );
+  );
+  const stated = usable(...factBullets(narrator, rules, title));
+  const colour = usable(detailsOf(subject).colour);
+  const disclosed = tidy(flawsOf(subject));
+  const flaws = wrap(
+    disclosed && isShort(disclosed) ? tidy(`${noun.text} – ${disclosed}`) : disclosed,
+    rules,
+  );
 
-  const flaws = wrap(tidy(flawsOf(subject)), rules.bullets.limit);
-  const optional = usable(selling).slice(0, brief ? 2 : undefined);
-  // Chosen by need (flaws, facts, then selling) and shown in reading order.
-  const needed = [...flaws, ...usable([lead]), ...usable(stated), ...optional, ...usable([colour])];
-  const kept = takeWhileFitting([...new Set(needed)], (taken) => withinCaps(taken, rules));
-  const order = [...usable([lead]), ...optional, ...usable([colour]), ...usable(stated), ...flaws];
-  return [...new Set(order)].filter((bullet) => kept.includes(bullet));
+  // Chosen by need, and shown in reading order.
+  const byNeed = [...new Set([...lead, ...stated, ...(brief ? [] : [...selling, ...colour])])];
+  const kept = takeWhileFitting(byNeed, (taken) => withinCaps([...taken, ...flaws], listing));
+  // A tip sells nothing, so it is a bullet only where the marketplace wants more than there are.
+  const spare = [...selling, ...colour, ...usable(narrator.say(kind.tip), narrator.hook())];
+  const toMinimum = spare
+    .filter((bullet) => !kept.includes(bullet))
+    .slice(0, Math.max(0, rules.min - kept.length - flaws.length));
+  const shown = [...kept, ...toMinimum];
+  return [
+    ...[...new Set([...lead, ...spare, ...stated])].filter((bullet) => shown.includes(bullet)),
+    ...flaws,
+  ];
 }
 
 function withinCaps(bullets: string[], { bullets: { max, total } }: ListingRules): boolean {
@@ -91,14 +117,15 @@ function tagsFor(narrator: Narrator, rules: ListingRules): string {
   const { grammar } = narrator.subject.lexicon;
   const singleWords = rules.tagSeparator === ' ';
   // Amazon's search terms are single words, each once, and no brand's name.
-  const terms = searchTerms(narrator, { withNames: !singleWords }).map((term) =>
-    term.replace(/’/g, "'"),
-  );
+  const terms = [
+    ...searchTerms(narrator, { withNames: !singleWords }),
+    ...widerTerms(narrator),
+  ].map((term) => term.replace(/’/g, "'"));
   const tags = singleWords
     ? [...new Set(terms.flatMap(wordsIn))].filter(
         (word) => word.length > 1 && !grammar.smallWords.includes(word),
       )
-    : terms;
+    : [...new Set(terms)];
   const fits = (taken: string[]) =>
     listProblems('tag', taken, rules.tags, grammar).length === 0 &&
     (!narrator.brief || taken.length <= BRIEF_TAGS);
@@ -113,7 +140,8 @@ export function* listing(narrator: Narrator, marketplace: Marketplace): Generato
     otherNames(narrator, ', ').slice(0, termsInTitle[marketplace]),
   );
   yield listingText({
-    title,
+    // A title that began with a dash would be read back as a bullet.
+    title: title.replace(/^[-*•–· ]+/, ''),
     bullets: bulletsFor(narrator, rules, title),
     tags: tagsFor(narrator, rules),
   });

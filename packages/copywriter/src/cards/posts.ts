@@ -30,67 +30,67 @@ function conditionPointer({ subject }: Narrator): string | false {
   return flawsOf(subject) !== '' && subject.lexicon.wording.seeCondition;
 }
 
+/** The last resort, for facts that no longer post could carry within the channel's rules. */
+function barest(narrator: Narrator): string {
+  return sentences(narrator.phrase('{noun}.', 'sentence'), conditionPointer(narrator));
+}
+
 export function* instagram(narrator: Narrator): Generator<string> {
-  const { subject, voice } = narrator;
-  const hook = narrator.setsScene && withEmoji(narrator, narrator.hook());
-  const caption = sentences(
-    narrator.pitch(voice.captions),
-    !narrator.brief &&
-      (narrator.colourAdvice() ??
-        (subject.facts.flawed ? undefined : narrator.say(subject.family.suits))),
+  const { subject, voice, chance, brief } = narrator;
+  const hook = narrator.setsScene && narrator.hook();
+  const framed = () => narrator.pitch(voice.captions);
+  const own = () => narrator.say(subject.kind.caption ?? []) ?? framed();
+  const caption = narrator.varied([own, framed])[0]();
+  const aside = narrator.rewriting && !brief && chance.toss() && narrator.colourAdvice();
+  // Only the first line shows until the reader taps.
+  const [first, second] = hook && chance.toss() ? [hook, caption] : [caption, hook];
+  const opening = paragraphs(
+    withEmoji(narrator, first),
+    lines(headingOf(narrator), sentences(second, aside)),
   );
   const { material, size } = detailsOf(subject);
-  const details = lines(!narrator.hasSaidMaterial && material, size);
+  const details = lines(!narrator.hasSaidMaterial && material, size, flawsOf(subject));
   const call = narrator.say(voice.linkCalls);
-  const body = lines(headingOf(narrator), caption);
-  const notes = !narrator.brief && notesOf(subject);
-  for (const tagCount of [narrator.brief ? 3 : 5, 0]) {
-    yield paragraphs(
-      hook,
-      body,
-      notes,
-      lines(details, flawsOf(subject)),
-      call,
-      hashtags(narrator, tagCount),
-    );
-  }
-  yield paragraphs(hook, caption, flawsOf(subject), call);
-  yield paragraphs(hook, caption, conditionPointer(narrator), call);
+  const post = paragraphs(opening, !brief && notesOf(subject), details, call);
+  yield paragraphs(post, hashtags(narrator, brief ? 3 : 5));
+  yield post;
+  yield paragraphs(opening, flawsOf(subject), call);
+  yield barest(narrator);
 }
 
 export function* tiktok(narrator: Narrator): Generator<string> {
   const { subject, voice, uses, tone } = narrator;
-  const listed = narrator.brief ? uses.slice(0, 2) : uses;
-  const head = narrator.say(listed.length > 0 ? voice.listHeads : voice.intros);
-  const list = listed.map(
-    (use) =>
-      `${listMarks[tone]} ${narrator.phrase(subject.lexicon.wording.listItem, 'sentence', { use })}`,
+  const head = narrator.say(uses.length > 0 ? voice.listHeads : voice.intros);
+  const item = (use: string) =>
+    narrator.phrase(subject.lexicon.wording.listItem, 'sentence', { use });
+  const list = lines(
+    sentences(emojiFor(narrator), head),
+    ...uses.map((use) => `${listMarks[tone]} ${item(use)}`),
   );
-  const body = lines(sentences(emojiFor(narrator), head), ...list);
   const call = !narrator.brief && narrator.say(voice.linkCalls);
-  for (const tagCount of [narrator.brief ? 2 : 4, 0]) {
-    yield lines(
-      headingOf(narrator),
-      body,
-      detailsOf(subject).size,
-      flawsOf(subject),
-      call,
-      hashtags(narrator, tagCount),
-    );
-  }
-  yield lines(body, conditionPointer(narrator), call);
+  const post = lines(headingOf(narrator), list, detailsOf(subject).size, flawsOf(subject), call);
+  yield lines(post, hashtags(narrator, narrator.brief ? 2 : 4));
+  yield post;
+  yield barest(narrator);
+}
+
+function oneThought(narrator: Narrator): string | undefined {
+  const { subject, voice, brief, setsScene } = narrator;
+  const quip = () => narrator.say(subject.kind.quip ?? subject.kind.lead);
+  const intro = () => narrator.say(voice.intros);
+  const withHook = () => sentences(setsScene && narrator.hook(), narrator.pitch(voice.captions));
+  const withTip = () => sentences(intro(), narrator.say(subject.kind.tip));
+  return narrator.varied(brief ? [quip, intro] : [quip, withHook, withTip])[0]();
 }
 
 export function* x(narrator: Narrator): Generator<string> {
   const { subject, voice, chance, tone } = narrator;
-  const thought =
-    narrator.brief && chance.toss() ? narrator.say(voice.intros) : narrator.say(subject.kind.lead);
+  const thought = oneThought(narrator);
   const heading = headingOf(narrator);
   const closer =
     narrator.setsScene && tone !== 'plain' && withEmoji(narrator, narrator.say(voice.closers));
   const size = sizeSentence(narrator);
   const tags = hashtags(narrator, narrator.brief ? chance.pick([0, 1]) : chance.pick([2, 2, 3]));
-  const shortest = narrator.phrase('{noun}.', 'sentence');
   // The flaws in full come before any selling; only when they cannot fit does the post point to them.
   for (const disclosed of [flawsOf(subject), conditionPointer(narrator)]) {
     yield lines(heading, sentences(thought, size, disclosed || closer, tags));
@@ -100,24 +100,21 @@ export function* x(narrator: Narrator): Generator<string> {
       narrator.phrase('{query}.', 'sentence', { material: undefined, brand: undefined }),
       disclosed,
     );
-    yield sentences(shortest, disclosed);
   }
+  yield barest(narrator);
 }
 
 export function* facebook(narrator: Narrator): Generator<string> {
   const { subject, voice } = narrator;
   const question = narrator.say(subject.family.question);
-  const pitch = narrator.pitch(voice.pitches, 2);
+  const pitch = narrator.pitch(
+    narrator.rewriting ? [...voice.captions, ...voice.pitches] : voice.captions,
+  );
   const size = sizeSentence(narrator);
   const material = !narrator.hasSaidMaterial && detailsOf(subject).material;
   const tip = !narrator.brief && narrator.say(subject.kind.tip);
   const story = lines(headingOf(narrator), sentences(pitch, tip, size));
   const notes = !narrator.brief && notesOf(subject);
-  yield paragraphs(
-    question,
-    story,
-    notes,
-    lines(material, flawsOf(subject)),
-    withEmoji(narrator, narrator.say(voice.replyCalls)),
-  );
+  const invitation = withEmoji(narrator, sentences(question, narrator.say(voice.replyCalls)));
+  yield paragraphs(story, notes, lines(material, flawsOf(subject)), invitation);
 }

@@ -34,10 +34,18 @@ export function searchTerms(narrator: Narrator, { withNames = true } = {}): stri
     withNames && facts.name,
     ...chance.shuffle([...family.terms, gift]),
     ...forUses,
-    kind.uses.length === 0 &&
-      narrator.phrase('{buyQuery}', 'asWritten', { noun: untranslated ?? noun.text }),
   ]);
   return [...new Set(terms.map((term) => term.toLowerCase().replace(/,/g, '')))];
+}
+
+/** Short terms that fill the tags that the closer ones were too long for. */
+export function widerTerms(narrator: Narrator): string[] {
+  const { kind, lexicon } = narrator.subject;
+  const article = new RegExp(`^(${lexicon.grammar.smallWords.join('|')})[ ']`);
+  return present([
+    ...kind.terms.slice(0, 2).map((term) => narrator.phrase('{termQuery}', 'asWritten', { term })),
+    ...kind.uses.map((use) => use.replace(article, '')),
+  ]).map((term) => term.toLowerCase());
 }
 
 /** As many of the items, in order, as `fits` allows. */
@@ -50,7 +58,8 @@ export function takeWhileFitting(items: string[], fits: (taken: string[]) => boo
 
 export function* keywords(narrator: Narrator): Generator<string> {
   const rules = cardRules.keywords;
-  const terms = searchTerms(narrator).filter((term) => !rules.banned?.test(term));
+  const [closest, ...others] = searchTerms(narrator).filter((term) => !rules.banned?.test(term));
+  const terms = [closest, ...narrator.varied(others)];
   const fits = (taken: string[]) =>
     countField(taken.join(', '), rules).used <= rules.limit &&
     (!narrator.brief || taken.length <= BRIEF_KEYWORDS);
@@ -67,7 +76,8 @@ export function hashtags(narrator: Narrator, count: number): string {
     untranslated ?? noun.text,
     community[0],
     facts.brand || shop,
-    chance.pick(kind.terms),
+    !untranslated && narrator.phrase('{hashtag}', 'asWritten'),
+    kind.terms[0],
     ...community.slice(1),
   ];
   const tags = present(names)

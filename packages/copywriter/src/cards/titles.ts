@@ -2,7 +2,7 @@ import { cardRules, type FieldRules } from '#contract';
 
 import { fieldProblems } from '../check/fields';
 import { printedLabel } from '../facts/labels';
-import { present, runTogether, wordsIn } from '../grammar/words';
+import { present, runTogether, sharesWord, wordsIn } from '../grammar/words';
 import { type Narrator, typed } from '../plan/narrator';
 import { sizeLabel } from './details';
 import { takeWhileFitting } from './search-terms';
@@ -76,7 +76,9 @@ export function fittedTitle(narrator: Narrator, rules: FieldRules, endings: stri
   const fits = (title: string) =>
     fieldProblems('The title', title, rules, lexicon.grammar).length === 0;
   // The lexicon gives the use that buyers search for first.
-  const use = chance.pick([kind.uses[0], ...kind.uses]);
+  const use = narrator
+    .varied(kind.uses)
+    .find((words) => !sharesWord(words, noun.text, lexicon.grammar));
   const options = sacrifices
     .slice(brief ? chance.pick([0, 1, 2, 3, 4]) : 0)
     .map((parts) => productTitle(narrator, parts, use));
@@ -108,8 +110,8 @@ export function otherNames(
     const [spelled, noun] = [term, known.join('')].map(runTogether);
     return spelled.startsWith(noun.slice(0, -1)) && spelled.length <= noun.length + 2;
   };
-  return narrator.chance
-    .shuffle(terms)
+  return narrator
+    .varied(terms)
     .filter((term) => repeats(term) < wordsIn(term).length && !isInflection(term))
     .sort((a, b) => Math.sign(repeats(a)) - Math.sign(repeats(b)))
     .map((term) => separator + narrator.phrase('{term}', 'title', { term }));
@@ -120,7 +122,15 @@ export function* seoTitle(narrator: Narrator): Generator<string> {
   const { shop, facts, kind, family } = subject;
   const signature = shop && shop !== facts.brand && !brief ? ` | ${shop}` : '';
   const names = otherNames(narrator, ' – ', kind.terms.length > 0 ? kind.terms : family.terms);
-  const endings = chance.pick([[], names.slice(0, 1), names.slice(0, 1), names.slice(1, 2)]);
+  // A first title takes another name only if it repeats no word.
+  const said = `${subject.noun.text} ${kind.uses[0]}`;
+  const fresh =
+    kind.terms.length > 0
+      ? names.filter((name) => !sharesWord(name, said, subject.lexicon.grammar))
+      : [];
+  const endings = narrator.rewriting
+    ? chance.pick([[], ...names.map((name) => [name])])
+    : fresh.slice(0, 1);
   const title = fittedTitle(narrator, cardRules.seoTitle, endings);
   yield title + signature;
   yield fittedTitle(narrator, cardRules.seoTitle, []) + signature;

@@ -22,7 +22,8 @@ export function cardBrief(type: CardType, marketplace: Marketplace): string {
     instagram: `An Instagram caption: a first line that stands alone, a short paragraph, and at most ${instagram.maxHashtags} hashtags.`,
     tiktok: `A TikTok caption of a few short lines, with at most ${tiktok.maxHashtags} hashtags.`,
     x: `A post for X: one thought, at most ${x.limit} characters with its hashtags.`,
-    facebook: 'A Facebook post that opens with a question and invites a reply, with no hashtags.',
+    facebook:
+      'A Facebook post that says what the product is for and ends with a question, with no hashtags.',
     marketplace: listingBrief(marketplace),
   }[type];
 }

@@ -17,6 +17,11 @@ export interface KindEntry {
   names: string[];
   uses: string[];
   lead: string;
+  /** More on why to want it, for the description and the listing. */
+  reason?: string;
+  /** For Instagram and X, so that neither repeats another card. */
+  caption?: string;
+  quip?: string;
   tip: string;
   terms: string[];
 }
@@ -51,7 +56,10 @@ function readTable<Entry>(
 
 const listIn = (cell: string) => cell.split(', ').filter(Boolean);
 
-function readKind([head, uses, lead, tip, terms]: string[], forms: string[]): KindEntry {
+function readKind(
+  [head, uses, lead, tip, terms, reason, caption, quip]: string[],
+  forms: string[],
+): KindEntry {
   const [, spelled, mark, uncountable] = /^(.+) (\w+)(\*?)$/.exec(head) ?? [];
   const names = spelled.split('/');
   const noun = {
@@ -60,7 +68,17 @@ function readKind([head, uses, lead, tip, terms]: string[], forms: string[]): Ki
     plural: mark.endsWith('p'),
     countable: !uncountable,
   };
-  return { noun, names, uses: listIn(uses), lead, tip, terms: listIn(terms) };
+  return {
+    noun,
+    names,
+    uses: listIn(uses),
+    lead,
+    reason,
+    caption,
+    quip,
+    tip,
+    terms: listIn(terms),
+  };
 }
 
 function readFamily(cells: string[]): FamilyEntry {

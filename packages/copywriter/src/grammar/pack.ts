@@ -34,8 +34,8 @@ export interface Grammar {
     /** For a product whose {name} already says what it is. */
     namedTitle: string;
     titleUse: string;
+    hashtag: string;
     giftQuery: string;
-    buyQuery: string;
     /** Joins the last two items of a list. */
     and: string;
     /** One material of a blend, from {amount} and {part}. */
@@ -122,6 +122,8 @@ export interface Wording {
   colon: string;
   measures: string;
   holds: string;
+  /** Lead into a seller's note that is not a sentence of its own. */
+  leadIns: { flaw: string; note: string };
   /** Stands in for flaws that are too long for a short post. */
   seeCondition: string;
   /** One line of a list of uses. */
@@ -154,7 +156,8 @@ export interface LanguagePack {
   families: string;
   /**
    * A line for each kind, and for `any`, `any clothing` and `any jewellery`:
-   * `id: noun/other names form | three uses | lead sentence with {it} | tip | search terms`.
+   * `id: noun/other names form | three uses | lead | tip | search terms | reason | caption | quip`.
+   * All the sentences but the tip name the product, and the last three may be left out.
    * A `*` after the form marks a noun that cannot be counted. Uses follow the word for "for".
    */
   kinds: string;

@@ -22,6 +22,12 @@ export function runTogether(text: string): string {
   return wordsIn(withoutAccents(text)).join('');
 }
 
+/** Whether two texts have a word in common, articles and the like aside. */
+export function sharesWord(one: string, other: string, { smallWords }: Grammar): boolean {
+  const others = wordsIn(other);
+  return wordsIn(one).some((word) => !smallWords.includes(word) && others.includes(word));
+}
+
 export function listOf(items: string[], { phrases }: Grammar): string {
   const last = items[items.length - 1];
   return items.length > 1 ? `${items.slice(0, -1).join(', ')} ${phrases.and} ${last}` : last;

@@ -33,19 +33,16 @@ describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
     });
   }
 
-  it('has every kind, each with a noun, three uses, a lead, a tip and search terms', () => {
+  it('has every kind, each with a noun, three uses, its sentences and search terms', () => {
     const entries = lexiconOf(code).kinds;
     const expected = [...kinds.map(({ id }) => id), 'any', 'any clothing', 'any jewellery'];
     expect(Object.keys(entries).sort()).toEqual(expected.sort());
     const unsound = kinds.filter(({ id }) => {
-      const { noun, uses, lead, tip, terms } = entries[id];
-      return (
-        noun.form < 0 ||
-        uses.length !== 3 ||
-        !/\{(it|this\w*|them)\}/.test(lead) ||
-        !tip ||
-        terms.length < 2
+      const { noun, uses, lead, reason = '', caption = '', quip = lead, tip, terms } = entries[id];
+      const namesProduct = [lead, reason, caption, quip].every((line) =>
+        /\{(it|this\w*|them)\}/.test(line),
       );
+      return noun.form < 0 || uses.length !== 3 || !namesProduct || !tip || terms.length < 2;
     });
     expect(unsound.map(({ id }) => id)).toEqual([]);
   });
@@ -59,7 +56,7 @@ describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
   it('claims nothing in the sentences of any kind or family', () => {
     const lexicon = lexiconOf(code);
     const problems = kinds.flatMap(({ id, family }) => {
-      const { lead, tip, uses } = lexicon.kinds[id];
+      const { lead, tip, uses, reason = '', caption = '', quip = '' } = lexicon.kinds[id];
       const { hooks, question, suits, terms, hashtags } = lexicon.families[family];
       const shared = [
         ...Object.values(hooks),
@@ -72,6 +69,7 @@ describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
         [
           lead,
           tip,
+          ...[reason, caption, quip].filter(Boolean),
           uses.join('; '),
           ...(id === kinds.find((kind) => kind.family === family).id ? shared : []),
         ],

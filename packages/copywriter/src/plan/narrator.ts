@@ -1,4 +1,4 @@
-import type { Steer, Tone } from '#contract';
+import type { CopyRequest, Tone } from '#contract';
 
 import type { Grammar, Voice } from '../grammar/pack';
 import { type Casing, fill, type Setting, type SlotValue } from '../grammar/template';
@@ -21,7 +21,7 @@ export class Narrator {
     readonly subject: Subject,
     readonly tone: Tone,
     readonly chance: Chance,
-    readonly steer?: Steer,
+    private readonly asked: Pick<CopyRequest, 'steer' | 'avoid'>,
   ) {
     this.voice = subject.lexicon.voices[tone];
     const { grammar } = subject.lexicon;
@@ -31,12 +31,17 @@ export class Narrator {
   }
 
   get brief(): boolean {
-    return this.steer === 'shorter';
+    return this.asked.steer === 'shorter';
+  }
+
+  /** A first version makes the best choice; a later one makes any good one, so as to differ. */
+  get rewriting(): boolean {
+    return Boolean(this.asked.avoid?.length);
   }
 
   /** Whether a card may open with a line that is not about the product itself. */
   get setsScene(): boolean {
-    return !this.brief && this.steer !== 'plainer';
+    return !this.brief && this.asked.steer !== 'plainer';
   }
 
   hasSaid(slot: string): boolean {
@@ -67,6 +72,11 @@ export class Narrator {
       'colour' in values ? { ...setting.phrases, colour: undefined } : setting.phrases;
     return fill(template, { ...setting, phrases, values: { ...setting.values, ...values } }, casing)
       ?.text;
+  }
+
+  /** In the order given, which is the best one, unless this is a rewrite. */
+  varied<Item>(items: readonly Item[]): Item[] {
+    return this.rewriting ? this.chance.shuffle(items) : [...items];
   }
 
   hook(): string | undefined {

@@ -68,6 +68,15 @@ const familyByName = new Map(
   ),
 );
 
+/** A first word that settles the family of whatever follows: a toy fire engine, a dog coat. */
+const familyByOwner = new Map<string, Family>([
+  ['toy', 'toys'],
+  ['dog', 'pets'],
+  ['cat', 'pets'],
+  ['pet', 'pets'],
+  ['baby', 'baby'],
+]);
+
 export interface Relative {
   family: Family;
   /** How many of the product's last words named it. */
@@ -77,6 +86,8 @@ export interface Relative {
 /** The family of the longest listed name that the product ends in. */
 export function findRelative(product: string): Relative | undefined {
   const words = wordsIn(product);
+  const owned = familyByOwner.get(words[0]) ?? (words.at(-1) === 'toy' ? 'toys' : undefined);
+  if (owned) return { family: owned, wordCount: words.length };
   for (let start = 0; start < words.length; start++) {
     const name = words.slice(start).join(' ');
     const family = familyByName.get(name) ?? familyByName.get(name.replace(/s$/, ''));

@@ -15,7 +15,7 @@ import {
   type Noun,
 } from '../grammar/lexicon';
 import { fill } from '../grammar/template';
-import { listOf, runTogether, wordsIn } from '../grammar/words';
+import { listOf, runTogether, sharesWord, wordsIn } from '../grammar/words';
 import { type Identity, identify } from './identify';
 import { type Traits, traitsOf } from './traits';
 
@@ -117,11 +117,7 @@ export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject
   const traits = traitsOf(family, identity.row);
   const facts = sortFacts(request.facts);
   const noun = nounFor(identity, kind, lexicon);
-  const nameWords = wordsIn(facts.name);
-  const inName = (name: string) =>
-    wordsIn(name).some(
-      (word) => !lexicon.grammar.smallWords.includes(word) && nameWords.includes(word),
-    );
+  const inName = (name: string) => sharesWord(name, facts.name, lexicon.grammar);
   return {
     lexicon,
     noun,

@@ -13,12 +13,12 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{a} für {use} und {use2}.',
-      'Für {use}, {use2} oder {use3}: {this}.',
+      'Wir haben {thisObject} für {use} ausgesucht.',
       'Im Bild: {this}, bereit für {use}.',
       '{name}: {a} für {use} und {use2}.',
     ],
     listHeads: [
-      'Wofür [eignet|eignen] sich {this}?',
+      'Drei gute Gründe für {thisObject}:',
       '{this} {ist} eine gute Wahl:',
       'Merk dir {thisObject}:',
     ],
@@ -30,7 +30,7 @@ export const voices: LanguagePack['voices'] = {
       'Erhältlich bei {shop}, Link in der Bio.',
     ],
     replyCalls: [
-      'Fragen? Schreib einen Kommentar oder eine Nachricht.',
+      'Schreib es in die Kommentare. Fragen beantworten wir gern per Nachricht.',
       'Zum Bestellen schick uns einfach eine Nachricht.',
       'Verrat es uns in den Kommentaren, und schreib uns, wenn du bestellen möchtest.',
       'Erhältlich bei {shop}. Bei Fragen schreib uns.',
@@ -115,7 +115,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{this}, ausgewählt für {use}.',
-      'Für {use}. Für {use2}. {this}.',
+      'Wir empfehlen {thisObject} für {use}.',
       '{name}: {a}, ausgewählt für {use}.',
     ],
     listHeads: [

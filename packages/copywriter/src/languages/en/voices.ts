@@ -11,18 +11,22 @@ export const voices: LanguagePack['voices'] = {
       '{it} {is} a good choice for {use}, {use2} or {use3}.',
       'Choose {them} for {use}, {use2} or {use3}.',
       '{it} work[s|] as well for {use} as for {use2}.',
-      'Keep {them} in mind for {use} or {use2}.',
+      'If you need something for {use} or {use2}, {it} fit[s|] the bill.',
       'For {use} or {use2}, {it} {is} an easy choice.',
-      'Here [is|are] {a} for {use}, {use2} and {use3}.',
+      'Whether it is for {use} or for {use2}, {it} fit[s|] right in.',
       'Meet {name}, {a}. Choose {object} for {use} or {use2}.',
     ],
     captions: [
       '{a} for {use} and {use2}.',
-      'For {use}, {use2} or {use3}: {this}.',
+      'We picked out {this} with {use} in mind.',
       'Pictured: {this}, ready for {use}.',
       '{name}: {a} for {use} and {use2}.',
     ],
-    listHeads: ['What {is} {this} for?', '{this}, good for:', 'Keep {this} in mind for:'],
+    listHeads: [
+      'Three reasons to choose {this}:',
+      'Where {this} fit[s|] in:',
+      '{this}, ready for:',
+    ],
     closers: [],
     linkCalls: [
       'Details at the link in our bio.',
@@ -32,10 +36,10 @@ export const voices: LanguagePack['voices'] = {
       'More from {shop} at the link in our bio.',
     ],
     replyCalls: [
-      'Any questions? Leave a comment or send us a message.',
-      'Message us to order, or ask us anything below.',
+      'Let us know below, and message us with any questions.',
+      'Comments are open, and you can message us to order.',
       'Tell us in the comments, and message us if you would like to order.',
-      'Available from {shop}. Message us with any questions.',
+      'Tell us below, and message {shop} if you would like to order.',
     ],
   },
   warm: {
@@ -110,14 +114,14 @@ export const voices: LanguagePack['voices'] = {
   luxurious: {
     intros: ['Presenting {this}.', 'A moment for {this}.'],
     pitches: [
-      '{it} {is} a considered choice for {use}, and equally so for {use2}.',
+      '{it} {is} a discerning choice for {use}, and equally so for {use2}.',
       'Reserve {them} for {use}, or enjoy {object} just as much for {use2}.',
       'For {use}, as for {use2}, {it} [brings|bring] a quiet distinction.',
       'Presenting {name}: {a}, chosen for {use} and {use2}.',
     ],
     captions: [
       '{this}, chosen with {use} in mind.',
-      'For {use}. For {use2}. {this}.',
+      'May we suggest {this} for {use}?',
       'Presenting {name}: {a} for {use}.',
     ],
     listHeads: ['{this}, reserved for:', '{this}, chosen for:', 'Presenting {this}, for:'],

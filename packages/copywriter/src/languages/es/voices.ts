@@ -13,7 +13,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{a} para {use} y {use2}.',
-      'Para {use}, {use2} o {use3}: {this}.',
+      'Hemos elegido {this} para {use}.',
       'En la foto, {this} para {use}.',
       '{name}: {a} para {use} y {use2}.',
     ],
@@ -30,7 +30,7 @@ export const voices: LanguagePack['voices'] = {
       'Encuéntra{lo} en {shop}, enlace en la bio.',
     ],
     replyCalls: [
-      '¿Alguna duda? Déjanos un comentario o un mensaje.',
+      'Te leemos en los comentarios, y resolvemos tus dudas por mensaje.',
       'Para hacer tu pedido, envíanos un mensaje.',
       'Cuéntanoslo en los comentarios y escríbenos si quieres hacer un pedido.',
       'Disponible en {shop}. Escríbenos si tienes dudas.',
@@ -115,7 +115,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{this}, elegid{o} para {use}.',
-      'Para {use}. Para {use2}. {this}.',
+      'Proponemos {this} para {use}.',
       'Presentamos {name}: {a} para {use}.',
     ],
     listHeads: [

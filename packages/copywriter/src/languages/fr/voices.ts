@@ -17,7 +17,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{a} pour {use} et {use2}.',
-      'Pour {use}, {use2} ou {use3} : {this}.',
+      'Nous avons retenu {this} pour {use}.',
       'En photo : {this}, pour {use}.',
       '{name} : {a} pour {use} et {use2}.',
     ],
@@ -34,7 +34,7 @@ export const voices: LanguagePack['voices'] = {
       'À retrouver chez {shop}, lien en bio.',
     ],
     replyCalls: [
-      'Une question ? Laissez un commentaire ou écrivez-nous.',
+      'Dites-le-nous en commentaire, et écrivez-nous pour toute question.',
       'Pour commander, envoyez-nous un message.',
       'Répondez en commentaire, et écrivez-nous pour commander.',
       'Disponible chez {shop}. Écrivez-nous pour toute question.',
@@ -119,7 +119,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{this}, choisi{e} pour {use}.',
-      'Pour {use}. Pour {use2}. {this}.',
+      'Nous vous proposons {this} pour {use}.',
       'Découvrez {name} : {a} pour {use}.',
     ],
     listHeads: [

@@ -13,7 +13,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{a} per {use} e {use2}.',
-      'Per {use}, {use2} o {use3}: {this}.',
+      'Abbiamo scelto {this} per {use}.',
       'In foto, {this} per {use}.',
       '{name}: {a} per {use} e {use2}.',
     ],
@@ -30,7 +30,7 @@ export const voices: LanguagePack['voices'] = {
       '{lo} trovi da {shop}, link in bio.',
     ],
     replyCalls: [
-      'Domande? Lascia un commento o scrivici.',
+      'Rispondi qui sotto, e scrivici per qualsiasi domanda.',
       'Per ordinare, mandaci un messaggio.',
       'Diccelo nei commenti, e scrivici se vuoi ordinare.',
       '[Disponibile|Disponibili] da {shop}. Scrivici per qualsiasi domanda.',
@@ -115,7 +115,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{this}, scelt{o} per {use}.',
-      'Per {use}. Per {use2}. {this}.',
+      'Proponiamo {this} per {use}.',
       'Presentiamo {name}: {a} per {use}.',
     ],
     listHeads: ['{this}, da riservare per:', '{this}, scelt{o} per:', 'Presentiamo {this}, per:'],

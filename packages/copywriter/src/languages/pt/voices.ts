@@ -13,7 +13,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{a} para {use} e {use2}.',
-      'Para {use}, {use2} ou {use3}: {this}.',
+      'Separamos {this} para {use}.',
       'Na foto, {this} para {use}.',
       '{name}: {a} para {use} e {use2}.',
     ],
@@ -30,7 +30,7 @@ export const voices: LanguagePack['voices'] = {
       'Você encontra na loja {shop}, link na bio.',
     ],
     replyCalls: [
-      'Ficou com dúvida? Deixe um comentário ou mande uma mensagem.',
+      'Responda aqui embaixo e mande uma mensagem se tiver dúvidas.',
       'Para fazer o pedido, mande uma mensagem.',
       'Conte nos comentários e mande uma mensagem se quiser pedir.',
       '[Disponível|Disponíveis] na loja {shop}. Qualquer dúvida, fale com a gente.',
@@ -115,7 +115,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{this}, escolhid{o} para {use}.',
-      'Para {use}. Para {use2}. {this}.',
+      'Sugerimos {this} para {use}.',
       'Apresentamos {name}: {a} para {use}.',
     ],
     listHeads: [

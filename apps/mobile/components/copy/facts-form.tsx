@@ -91,7 +91,7 @@ export function FactsForm({ project, product }: FactsFormProps) {
         {leftOut.length > 0 && (
           <Notice
             tone="warning"
-            message={`${listed(leftOut)} will be left out: EU law bans general green claims. Say what is specific, such as "recycled polyester".`}
+            message={`${listed(leftOut)} will be left out, in notes with its whole sentence. EU law bans general green claims.`}
           />
         )}
         {/* Last, since it arrives late and would push a field from under the finger. */}

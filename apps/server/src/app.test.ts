@@ -183,6 +183,20 @@ onBothDatabases((h) => {
     }
   });
 
+  test("a reply holds its schema's fields, and nothing else of the row", async () => {
+    const { seller, project } = await stockedShop(h);
+    for (const path of [
+      `/projects/${project.id}`,
+      `/projects/${project.id}/copy`,
+      '/credits',
+      '/catalogues',
+    ]) {
+      expect(JSON.stringify(await seller.get(path))).not.toMatch(
+        /"(position|folder|recipe|requestHash)"/,
+      );
+    }
+  });
+
   test('the API describes itself', async () => {
     const { paths } = await new Client(h.url).get('/openapi.json');
     expect(paths['/jobs'].post.security).toEqual([{ token: [] }]);

@@ -1,7 +1,8 @@
 import { and, eq, lt } from 'drizzle-orm';
 
-import { cardsOfOutput, cardTypes, copyParamsSchema } from '#contract';
+import { cardsOfOutput, cardTypes, copyParamsSchema, type CutoutShape } from '#contract';
 
+import { hashOf } from '../accounts/tokens';
 import { copyResults, jobs, type JobRow } from '../db/schema';
 import type { Output } from '../jobs/settle';
 import { getProduct } from '../products/products';
@@ -10,6 +11,11 @@ import type { Services } from '../services';
 import { findCards } from './cards';
 
 const VERSIONS_AVOIDED = 12;
+
+/** The same photo starts from the same cards, and two products of one kind and colour do not. */
+function seedOf({ footing }: CutoutShape): number {
+  return parseInt(hashOf(footing.join()).slice(0, 6), 16);
+}
 
 export async function writeCards(services: Services, job: JobRow): Promise<Output> {
   const { database, engine, settings } = services;
@@ -34,16 +40,16 @@ export async function writeCards(services: Services, job: JobRow): Promise<Outpu
         VERSIONS_AVOIDED,
       )
     : [];
+  const { reading, shape } = await getProduct(services, job);
   const request = {
-    reading: (await getProduct(services, job)).reading,
+    reading,
     facts: factsOf(await getProject(database, userId, projectId)),
     brand,
     types: cardTypes.filter((type) => chosen.includes(type)),
     language,
     marketplace,
     steer,
-    // A project's first cards are the command's, and each later job reads differently.
-    seed: await database.orm.$count(jobs, earlierJobs),
+    seed: seedOf(shape) + (await database.orm.$count(jobs, earlierJobs)),
     avoid: versions.map(({ text }) => text).reverse(),
   };
   const cards = await engine.text.writeCards(request, settings.largerModel);

@@ -59,7 +59,7 @@ export function startEngine({ largerModel }: { largerModel: boolean }): Engine {
     ),
     models: host<typeof models>(
       'models',
-      { concurrency: modelCalls },
+      { concurrency: modelCalls, niceness: 2 },
       {
         warmUp: { seconds: 300, priority: 2 },
         findProduct: { seconds: largerModel ? 420 : 120 },

@@ -108,10 +108,11 @@ onBothDatabases((h) => {
       language: 'pt',
     });
 
+    expect(writing.mock.calls[0][0].seed).toBe(Number(copyResults[0].text.split(' ')[1]) + 1);
     expect(writing.mock.calls[0][0]).toMatchObject({
       types: ['seoTitle'],
       steer: 'shorter',
-      seed: 1,
+
       avoid: [copyResults[0].text],
     });
     expect((await seller.get(`/projects/${project.id}/copy`)).copyResults).toMatchObject([

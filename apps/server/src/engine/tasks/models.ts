@@ -5,19 +5,17 @@ import { readLabel, type LargerModel } from '#copywriter';
 import {
   applyEdits,
   chooseStance,
-  cutOut,
   previewEdits,
   thumbnail,
   type Cutout,
   type StoredPhoto,
 } from '#imaging';
-import { loadReader } from '#models';
+import { loadCutter, loadReader } from '#models';
 
 import { productFiles, type Files } from '../../storage/files';
 import { recognise } from '../recognise';
 
 const CUTOUT_THUMBNAIL_SIDE = 1024;
-const WARM_UP_SIDE = 600;
 
 async function filesOf({ png }: Cutout, editState: Buffer): Promise<Files> {
   return {
@@ -32,16 +30,8 @@ export async function findProduct(photo: StoredPhoto, largerModel?: LargerModel)
   return { files: await filesOf(cutout, editState), shape: cutout.shape, reading, stance };
 }
 
-/** Loads the models, by cutting out a drawn ball, so that the first seller does not wait. */
 export async function warmUp(): Promise<void> {
-  const size = { width: WARM_UP_SIDE, height: WARM_UP_SIDE };
-  const ball = '<svg viewBox="0 0 4 4"><circle cx="2" cy="2" r="1" fill="#c33"/></svg>';
-  const jpeg = await sharp(Buffer.from(ball), { density: 10_800 })
-    .resize(size)
-    .flatten({ background: '#ddd' })
-    .jpeg()
-    .toBuffer();
-  await cutOut({ ...size, jpeg, alpha: null });
+  await loadCutter();
   await loadReader();
 }
 

@@ -50,7 +50,7 @@ const CLOSE_CROP_FILL = 0.87;
 /** In plate heights: a deep base comes forward, but not off the front of a plinth. */
 const MOST_FORWARD = 0.05;
 /** Columns whose lowest point is within this share of the long side are part of the base. */
-const BASE_BAND = 0.15;
+const BASE_BAND = 0.2;
 
 /** The most of a square frame that a product takes. */
 const rooms: Record<CameraAngle, Size> = {

@@ -27,7 +27,11 @@ export function correctReading(assetId: string, data: ReadingCorrection) {
   return request(readyProductSchema, { method: 'PATCH', url: `/assets/${assetId}/reading`, data });
 }
 
+/** The server reads labels after all other work, and allows that two minutes. */
+const LABEL_TIMEOUT_MS = 120_000;
+
 export async function readLabel(assetId: string) {
   const url = `/assets/${assetId}/label`;
-  return (await request(labelTextSchema, { method: 'POST', url })).labelText;
+  return (await request(labelTextSchema, { method: 'POST', url, timeout: LABEL_TIMEOUT_MS }))
+    .labelText;
 }

@@ -8,6 +8,7 @@ import {
   findLanguage,
   languageNotOffered,
   Refusal,
+  type Size,
 } from '#contract';
 import { parseFacts } from '#copywriter';
 import { takeIn } from '#imaging';
@@ -25,6 +26,12 @@ interface CopyOptions {
   seed: number;
   json?: boolean;
 }
+
+/**
+ * Two red mugs should not get the same text. Rough proportions tell most products apart and,
+ * unlike the file's bytes, stay the same when a photo is saved in another format.
+ */
+const proportionsOf = ({ width, height }: Size) => Math.round((40 * width) / (width + height));
 
 function readable(photo: string, cards: Card[]): string {
   const blocks = cards.map(({ type, text }) => `[${type}]\n${text}\n`);
@@ -44,13 +51,14 @@ export async function copy(photos: string[], options: CopyOptions): Promise<void
     console.error(`Printed as typed, not translated: ${untranslated.join(', ')}`);
   }
   const brand = brandSchema.parse({ toneWords: options.tone?.split(/[,;\n]/) });
-  const request = { facts, brand, language, marketplace, seed: options.seed };
+  const request = { facts, brand, language, marketplace, types: [...cardTypes] };
 
   await forEachPhoto(photos, async (bytes, index) => {
     const found = await recognise(await takeIn(bytes), largerModel);
     const { product, category, colours } = found.reading;
     const reading = { product, category, colours };
-    const cards = await writeCards({ ...request, reading, types: [...cardTypes] }, largerModel);
+    const seed = options.seed + proportionsOf(found.cutout.shape);
+    const cards = await writeCards({ ...request, reading, seed }, largerModel);
     const photo = photos[index];
     return options.json ? JSON.stringify({ photo, reading, cards }) : readable(photo, cards);
   });

@@ -11,7 +11,7 @@ import { fetchModelsWithProgress } from './model-progress';
 import { outputPaths } from './output-paths';
 
 /** One photo is decoded or written while another is in a model. */
-const PHOTOS_AT_ONCE = 2;
+export const PHOTOS_AT_ONCE = 2;
 
 function causeOf(error: unknown): string {
   const { errno = 0, message } = error as NodeJS.ErrnoException;
@@ -25,6 +25,7 @@ const readPhoto = (path: string) => buffer(createReadStream(path, { end: photoLi
 export async function forEachPhoto(
   photos: string[],
   work: (bytes: Buffer, index: number) => Promise<string>,
+  concurrency = PHOTOS_AT_ONCE,
 ): Promise<void> {
   await fetchModelsWithProgress();
   const attempt = async (photo: string, index: number) => {
@@ -35,7 +36,10 @@ export async function forEachPhoto(
     }
   };
   let done = 0;
-  for await (const outcome of pMapIterable(photos, attempt, { concurrency: PHOTOS_AT_ONCE })) {
+  for await (const outcome of pMapIterable(photos, attempt, {
+    concurrency,
+    backpressure: Infinity,
+  })) {
     const progress = photos.length > 1 ? `[${++done}/${photos.length}] ` : '';
     if (outcome.result === undefined) {
       console.error(`${progress}${outcome.photo}: ${outcome.cause}`);
@@ -49,13 +53,17 @@ export async function forEachPhoto(
 
 export async function writeForEachPhoto(
   photos: string[],
-  { folder, extension }: { folder: string; extension: string },
+  { folder, extension, atOnce }: { folder: string; extension: string; atOnce?: number },
   make: (bytes: Buffer, photo: string) => Promise<Buffer>,
 ): Promise<void> {
   await mkdir(folder, { recursive: true });
   const paths = outputPaths(photos, folder, extension);
-  await forEachPhoto(photos, async (bytes, index) => {
-    await writeFile(paths[index], await make(bytes, photos[index]));
-    return paths[index];
-  });
+  await forEachPhoto(
+    photos,
+    async (bytes, index) => {
+      await writeFile(paths[index], await make(bytes, photos[index]));
+      return paths[index];
+    },
+    atOnce,
+  );
 }

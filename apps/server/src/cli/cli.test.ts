@@ -16,12 +16,16 @@ afterAll(() => rmSync(cwd, { recursive: true }));
 const run = (args, env = {}) =>
   execa(join(root, 'bin/product-photo.js'), args, { cwd, env, reject: false });
 
-it('cuts out what it can, names each photo that fails, and exits with 1', async () => {
+it.each([
+  ['one process', []],
+  ['several', ['gone-2.jpg', 'gone-3.jpg']],
+])('cuts out what it can in %s, and names each photo that fails', async (_where, more) => {
   writeFileSync(join(cwd, 'notes.jpg'), 'not a photo');
   const wall = { width: 900, height: 900, channels: 3, background: '#ccc' };
   await sharp({ create: wall }).toFile(join(cwd, 'wall.jpg'));
 
-  const photos = ['notes.jpg', 'gone.jpg', 'wall.jpg', 'bottle.jpg'];
+  const photos = ['notes.jpg', 'gone.jpg', 'wall.jpg', 'bottle.jpg', ...more];
+  rmSync(join(cwd, 'cut'), { recursive: true, force: true });
   const { exitCode, stderr } = await run(['cutout', ...photos, '--out', 'cut']);
 
   expect(exitCode).toBe(1);

@@ -1,0 +1,1 @@
+export { cutOutFile } from '#imaging';

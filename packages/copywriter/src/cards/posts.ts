@@ -1,6 +1,6 @@
 import type { Tone } from '#contract';
 
-import { lines, paragraphs, present, sentences } from '../grammar/words';
+import { lines, paragraphs, sentences } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
 import { detailsOf, flawsOf, headingOf, notesOf, sizeSentence } from './details';
 import { hashtags } from './search-terms';

@@ -157,7 +157,7 @@ export interface LanguagePack {
   /**
    * A line for each kind, and for `any`, `any clothing` and `any jewellery`:
    * `id: noun/other names form | three uses | lead | tip | search terms | reason | caption | quip`.
-   * All the sentences but the tip name the product, and the last three may be left out.
+   * All the sentences but the tip name the product. The `any` lines stop after their terms.
    * A `*` after the form marks a noun that cannot be counted. Uses follow the word for "for".
    */
   kinds: string;

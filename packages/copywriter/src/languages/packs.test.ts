@@ -38,7 +38,7 @@ describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
     const expected = [...kinds.map(({ id }) => id), 'any', 'any clothing', 'any jewellery'];
     expect(Object.keys(entries).sort()).toEqual(expected.sort());
     const unsound = kinds.filter(({ id }) => {
-      const { noun, uses, lead, reason = '', caption = '', quip = lead, tip, terms } = entries[id];
+      const { noun, uses, lead, reason = '', caption = '', quip = '', tip, terms } = entries[id];
       const namesProduct = [lead, reason, caption, quip].every((line) =>
         /\{(it|this\w*|them)\}/.test(line),
       );

@@ -1,28 +1,27 @@
-import { maskOf, planeOf, ramp, sumOf, type Mask, type Plane } from '../../pixels/plane';
+import { emptyPlane, maskOf, planeOf, ramp, type Mask, type Plane } from '../../pixels/plane';
 import { meanOver, paint, regionsOf, type Region } from '../../pixels/regions';
-import { boxBlur } from '../../pixels/resample';
+import { boxBlur, resample } from '../../pixels/resample';
 import { density, groundDensity } from './local-colours';
-import type { Tones } from './palette';
 import type { Terrain } from './terrain';
 import type { Sides } from './unmix';
 
-const T = (globalThis as any).T ?? {};
 /** A colour that is rarer than this on the ground nearby is not the ground. */
-const GROUND_DENSITY = T.gd ?? 1e-6;
+const GROUND_DENSITY = 1e-6;
+/** Every deep shadow is about this dark, so black on a black ground is no sign of a gap. */
+const BLACK = 28;
+/** Among leaves, a colour must also be this much as usual on the ground as inside the outline. */
+const GROUND_ODDS = 0.35;
 /** Mean steps in brightness from pixel to pixel: a plain surface, and twigs or hair. */
-const BUSY = { from: T.b0 ?? 6, to: T.b1 ?? 10 };
-const STRONG_STEP = 20;
-const BUSY_REACH_CELLS = 5;
-/** The outliner is less firm than this in a fringe of hair. */
-const FRINGE_FIRMNESS = T.ff ?? 0.6;
-const LOOP_LIKENESS = T.ll ?? 0.3;
-const MIN_LOOP_CELLS = 6;
+const BUSY = { from: 5, to: 8 };
+const FRINGE_STANDING = 0.8;
+/** Ground between strands is usual in a necklace, so a slender product needs less proof of it. */
+const LOOP = { likeness: 0.3, minCells: 6, slenderCells: 16, slenderLikeness: 0.18 };
 /** A mesh is many small holes that take much of a product, which is framed all round. */
 const MESH = {
   holes: 30,
   share: 0.18,
-  largestShare: 0.12,
-  rimShare: 0.06,
+  largestShare: 0.22,
+  rimShare: 0.12,
   firmness: 0.7,
   rimCells: 2.5,
 };
@@ -30,31 +29,32 @@ const MESH = {
 export interface Gaps {
   /** Pixels inside the outline that look like the ground showing through. */
   seen: Mask;
-  /** From 0 to 1: how readily ground may show at each pixel. */
+  /** From 0 to 1, on the outliner's grid: how readily the ground may show. */
   openness: Plane;
   isMesh: boolean;
 }
 
-function busyness({ values, width, height }: Tones, cell: number): Float32Array {
-  const steps = planeOf({ width, height }, (at) => {
-    if (at < width) return 0;
-    const own = values[at * 3];
-    const step = Math.abs(own - values[(at - 1) * 3]) + Math.abs(own - values[(at - width) * 3]);
-    return Math.min(step, STRONG_STEP);
-  });
-  return boxBlur(steps, Math.round(cell * BUSY_REACH_CELLS)).data;
+/** Whether the product's own colours surround a hole, as they do not a leg that matches the floor. */
+function isEnclosed({ pixels }: Region, alike: Mask, depth: Plane): boolean {
+  const sides = { product: 0, open: 0 };
+  for (const at of pixels) {
+    for (const next of [at - 1, at + 1, at - alike.width, at + alike.width]) {
+      if (!alike.data[next]) sides.product++;
+      else if (depth.data[next] <= 1) sides.open++;
+    }
+  }
+  return sides.product > sides.open;
 }
 
 /** A print in the ground's colour differs in that the outliner is less firm on it. */
-function isMeshOf(holes: Region[], alike: Mask, terrain: Terrain): boolean {
-  const { depth, firmness } = terrain;
+function isMeshOf(holes: Region[], alike: Mask, depth: Plane, firmness: Plane): boolean {
   const sum = { area: 0, holes: 0, rim: 0, rimHoles: 0, firmness: 0 };
-  for (let at = 0; at < depth.length; at++) {
-    if (depth[at] <= 1) continue;
+  for (let at = 0; at < depth.data.length; at++) {
+    if (depth.data[at] <= 1) continue;
     sum.area++;
     sum.holes += alike.data[at];
-    sum.firmness += alike.data[at] * firmness[at];
-    if (depth[at] > MESH.rimCells) continue;
+    sum.firmness += alike.data[at] * firmness.data[at];
+    if (depth.data[at] > MESH.rimCells) continue;
     sum.rim++;
     sum.rimHoles += alike.data[at];
   }
@@ -72,36 +72,41 @@ function isMeshOf(holes: Region[], alike: Mask, terrain: Terrain): boolean {
  * on a white ground, so it counts only among leaves or hair, in a mesh, or inside a loop.
  */
 export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): Gaps {
-  const { depth, firmness, ragged, cell } = terrain;
-  const likelier = maskOf(terrain, () => false);
-  const alike = maskOf(terrain, (at) => {
-    if (depth[at] <= 0) return false;
-    const asGround = groundDensity(ground.around(at), tones, at);
-    if (asGround < GROUND_DENSITY) return false;
-    likelier.data[at] = Number(asGround > (T.lr ?? 0.8) * density(product.around(at), tones, at));
-    return true;
-  });
+  const { width, height, cellAt, furry, leafy, standing } = terrain;
+  // Every other pixel of every other row is enough to tell what kind of place this is.
+  const half = { width: Math.ceil(width / 2), height: Math.ceil(height / 2) };
+  const pixelOf = (at: number) => 2 * (Math.floor(at / half.width) * width + (at % half.width));
+  const depth = planeOf(half, (at) => terrain.depth[pixelOf(at)]);
+  const asGround = (pixel: number) =>
+    tones.values[pixel * 3] < BLACK ? 0 : groundDensity(ground.around(pixel), tones, pixel);
+  const alike = maskOf(half, (at) => depth.data[at] > 0 && asGround(pixelOf(at)) > GROUND_DENSITY);
 
-  const holes = regionsOf(alike).filter(({ pixels }) => pixels.length > cell * cell);
-  const isMesh = isMeshOf(holes, alike, terrain);
-  const loops = maskOf(terrain, () => false);
-  const groundLikeness = { ...terrain, data: terrain.groundLikeness };
-  for (const hole of holes) {
-    const isLarge = hole.pixels.length > MIN_LOOP_CELLS * cell * cell;
-    const isDeep = meanOver({ ...terrain, data: depth }, hole) > 1;
-    if (isLarge && isDeep && meanOver(groundLikeness, hole) > LOOP_LIKENESS) paint(loops, hole, 1);
+  const cellArea = (terrain.cell / 2) ** 2;
+  const holes = regionsOf(alike).filter(({ pixels }) => pixels.length > cellArea);
+  const isMesh = isMeshOf(holes, alike, depth, resample(terrain.firmness, half));
+
+  const groundLikeness = resample(terrain.groundLikeness, half);
+  const isSlender = terrain.thickness.data.every((cells) => cells < LOOP.slenderCells);
+  const minLikeness = isSlender ? LOOP.slenderLikeness : LOOP.likeness;
+  const loops = emptyPlane(furry);
+  for (const hole of regionsOf(maskOf(half, (at) => alike.data[at] > 0 && depth.data[at] > 1))) {
+    if (hole.pixels.length < LOOP.minCells * cellArea) break;
+    if (meanOver(groundLikeness, hole) < minLikeness || !isEnclosed(hole, alike, depth)) continue;
+    paint(loops, { pixels: hole.pixels.map((at) => cellAt[pixelOf(at)]) }, 1);
   }
 
-  const nearLoop = boxBlur(loops, Math.ceil(cell)).data;
-  const busy = busyness(tones, cell);
-  const openness = planeOf(terrain, (at) => {
-    if (nearLoop[at] > 1e-3 || (isMesh && depth[at] > 1)) return 1;
-    return ragged[at] * (terrain.standing[at] < FRINGE_FIRMNESS ? 1 : ramp(busy[at], BUSY));
+  const busy = terrain.busy.data;
+  const nearLoop = boxBlur(loops, 1).data.map((share) => Number(share > 1e-3));
+  const openness = planeOf(furry, (at) => {
+    if (isMesh || nearLoop[at]) return 1;
+    const inFringe = standing.data[at] < FRINGE_STANDING ? furry.data[at] : 0;
+    return Math.max(inFringe, leafy.data[at] * ramp(busy[at], BUSY));
   });
-  const seen = maskOf(
-    terrain,
-    (at) =>
-      loops.data[at] > 0 || (openness.data[at] > 0.5 && (isMesh ? alike : likelier).data[at] > 0),
-  );
+  const seen = maskOf(terrain, () => false);
+  for (let at = 0; at < cellAt.length; at++) {
+    if (openness.data[cellAt[at]] < 0.5 || terrain.depth[at] <= 0) continue;
+    const usual = isMesh || nearLoop[cellAt[at]] ? 0 : density(product.around(at), tones, at);
+    seen.data[at] = Number(asGround(at) > Math.max(GROUND_DENSITY, GROUND_ODDS * usual));
+  }
   return { seen, openness, isMesh };
 }

@@ -2,10 +2,9 @@ import { clamp, type Plane } from '../../pixels/plane';
 import { conjugateGradient } from '../../pixels/solve';
 import type { Raster } from '../../types';
 
-const T = (globalThis as any).T ?? {};
 /** Colour differences below about the root of this, out of 255, are taken for noise. */
-const FLATNESS = T.eps ?? 3;
-const STEPS = T.steps ?? 20;
+const FLATNESS = 3;
+const STEPS = 20;
 const WINDOW = 9;
 /** Pixels that share a 3 x 3 window lie within 5 x 5 of each other. */
 const TAPS = 25;

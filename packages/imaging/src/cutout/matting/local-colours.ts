@@ -1,17 +1,18 @@
 import { clamp, type Mask } from '../../pixels/plane';
 import { PALETTE_SIZE, type Tones } from './palette';
 
-const T = (globalThis as any).T ?? {};
 const CELL = 16;
 /** Count, three sums and the sum of squares. */
 const MOMENTS = 5;
 const STRIDE = PALETTE_SIZE * MOMENTS;
 const RADII = [1, 3, 9, 1000];
 /** How quickly a sample's say falls with its distance. */
-const FALLOFF = T.fo ?? 3;
+const FALLOFF = 3;
 const MIN_SHARE = 0.003;
 /** Sensor noise and JPEG loss, as a variance. */
-const NOISE = T.noise ?? 5;
+const NOISE = 5;
+/** A swatch's samples understate its spread, since its neighbours take the outer ones. */
+const SPREAD_MARGIN = 1.5;
 
 /** One of the colours that the product, or the ground, has around a place. */
 export interface Blob {
@@ -95,7 +96,7 @@ export class LocalColours {
         sums[at + 3] / count,
       ];
       const spread = sums[at + 4] / count - brightness ** 2 - warmth ** 2 - green ** 2;
-      const variance = (Math.max(spread, 0) / 3) * (T.vs ?? 1.5) + NOISE;
+      const variance = (Math.max(spread, 0) / 3) * SPREAD_MARGIN + NOISE;
       const scale = 2 * Math.PI * variance;
       blobs.push({
         share,
@@ -132,8 +133,8 @@ export function density(blobs: Blob[], { values }: Tones, at: number): number {
 }
 
 /** The product shades the ground next to it, down to about this share of its light. */
-const DEEPEST_SHADE = T.sh ?? 0.55;
-const SHADED_SHARE = T.ss ?? 0.3;
+const DEEPEST_SHADE = 0.55;
+const SHADED_SHARE = 0.3;
 const SHADED_BLOBS = 3;
 
 /** `density`, allowing also for the same colours in shadow. */

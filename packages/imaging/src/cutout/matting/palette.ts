@@ -2,10 +2,9 @@ import type { Size } from '#contract';
 
 import type { Raster } from '../../types';
 
-const T = (globalThis as any).T ?? {};
-export const PALETTE_SIZE = T.K ?? 32;
+export const PALETTE_SIZE = 32;
 /** Shading changes brightness far more than hue, so brightness counts for less. */
-const BRIGHTNESS_WEIGHT = T.bw ?? 0.35;
+const BRIGHTNESS_WEIGHT = 0.35;
 const SAMPLES = 3000;
 const ROUNDS = 4;
 

@@ -10,6 +10,7 @@ interface Level {
 
 /** How much a coarser level counts where a finer one has samples of its own. */
 const BORROWED_WEIGHT = 0.3;
+const WELL_SAMPLED = 3;
 
 const halfOf = ({ width, height }: { width: number; height: number }): Level => {
   const size = { width: Math.ceil(width / 2), height: Math.ceil(height / 2) };
@@ -37,6 +38,10 @@ function fill(level: Level): Level {
   for (let y = 0, at = 0; y < height; y++) {
     const otherY = beside(y, height);
     for (let x = 0; x < width; x++, at += 4) {
+      if (data[at + 3] >= WELL_SAMPLED) {
+        for (let band = 0; band < 3; band++) data[at + band] /= data[at + 3];
+        continue;
+      }
       const otherX = beside(x, width);
       const own = parentOf(x, y);
       const across = parentOf(otherX, y);
@@ -67,7 +72,8 @@ export function sideColours(picture: Raster, alpha: Plane, side: 'product' | 'gr
       const share = side === 'product' ? alpha.data[at] : 1 - alpha.data[at];
       // Only nearly pure pixels say what the colour is.
       if (share < 0.75) continue;
-      const weight = (4 * share - 3) ** 3;
+      const purity = 4 * share - 3;
+      const weight = purity * purity * purity;
       const to = ((y >> 1) * level.width + (x >> 1)) * 4;
       for (let band = 0; band < 3; band++)
         level.data[to + band] += weight * picture.data[at * 3 + band];
@@ -76,5 +82,3 @@ export function sideColours(picture: Raster, alpha: Plane, side: 'product' | 'gr
   }
   return fill(level);
 }
-
-export type SideColours = ReturnType<typeof sideColours>;

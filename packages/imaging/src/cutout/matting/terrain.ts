@@ -1,6 +1,7 @@
 import type { Size } from '#contract';
 
 import {
+  emptyPlane,
   maskAbove,
   maskOf,
   meanOf,
@@ -13,74 +14,144 @@ import {
 import { distanceTo } from '../../pixels/regions';
 import { boxBlur, resample } from '../../pixels/resample';
 import type { Outlines } from '../tracing/logits';
+import type { Tones } from './palette';
 
-const T = (globalThis as any).T ?? {};
-/** Cells that smoothing would move, for each cell of the outline: a clean edge, and leaves. */
-const RAGGED = { from: T.r0 ?? 0.13, to: T.r1 ?? 0.24 };
-const RAGGED_REACH_CELLS = 22;
+/** Cells that smoothing would move, for each cell along the outline: a clean edge, and leaves. */
+const LEAFY = { from: 0.125, to: 0.175 };
+/** The outliner's firmness just inside the outline: at a hard edge, and in a fringe of hair. */
+const FURRY = { from: 0.54, to: 0.38 };
+const JUST_INSIDE = { from: 1.5, to: 3 };
 /** Chains and straps have rough outlines too, but cover little of the space around them. */
 const BULKY = { from: 0.15, to: 0.3 };
-const BULK_REACH_CELLS = 12;
-const FIRMNESS_REACH_CELLS = T.frc ?? 9;
-/** Far from any edge, the outline's mean raggedness stands in, with this weight. */
-const MEAN_WEIGHT = 0.3;
+/** Radii, in cells, of the neighbourhoods over which these are measured. */
+const REACH = { edge: 14, bulk: 12, firmness: 9, busy: 5 };
+/** Fur or leaves along less of the outline than this are taken for a buckle or a doubt. */
+const COMMON = { from: 0.06, to: 0.2 };
+const TEXTURED = { from: 1, to: 2.5 };
+const STRONG_STEP = 20;
+/** Far from any edge, the whole outline's mean stands in, with this weight. */
+const MEAN_WEIGHT = 0.4;
+/** A smaller gap than this between the ground's and the product's logits means little. */
+const MIN_GROUND_SPAN = 6;
 
-/** What the traced outline says about each pixel of the picture. */
+/** What the traced outline says about the picture. The planes are on the outliner's grid. */
 export interface Terrain extends Size {
   /** The side of one of the outliner's cells, in pixels. */
   cell: number;
-  /** Cells to the outline: positive inside, negative outside. */
+  /** The cell that each pixel lies in. */
+  cellAt: Int32Array;
+  /** For each pixel, the cells to the outline: positive inside, negative outside. */
   depth: Float32Array;
-  /** The outliner's logit as a share of its usual one inside the product. */
-  firmness: Float32Array;
-  standing: Float32Array;
-  /** From 0 where the outline nearby is smooth to 1 where it is like fur or leaves. */
-  ragged: Float32Array;
-  /** From 0 for the usual product to 1 for the usual ground, when the outliner is asked for the ground. */
-  groundLikeness: Float32Array;
+  /** The greatest depth in and next to each cell, which is small in a strap or a leg. */
+  thickness: Plane;
+  /** The outliner's logit, as a share of its usual one on the product. */
+  firmness: Plane;
+  /** The same, as a share of the highest ones nearby. It is low in a fringe, but not on a strap. */
+  standing: Plane;
+  /** From 0 to 1: how much the outline nearby is like that of fur, and of leaves. */
+  furry: Plane;
+  leafy: Plane;
+  /** The mean step in brightness from one pixel to the next. */
+  busy: Plane;
+  /** When the outliner is asked for the ground: 0 as on the product, 1 as on the ground. */
+  groundLikeness: Plane;
 }
 
-function signedDepth(mask: Mask, unit: number): Plane {
-  const [inward, outward] = [distanceTo(mask, 0).data, distanceTo(mask, 1).data];
-  return planeOf(mask, (at) => (mask.data[at] ? inward[at] - 0.5 : 0.5 - outward[at]) / unit);
+function signedDepth(mask: Mask, unit = 1): Float32Array {
+  const [depth, outward] = [distanceTo(mask, 0).data, distanceTo(mask, 1).data];
+  for (let at = 0; at < depth.length; at++) {
+    depth[at] = (mask.data[at] ? depth[at] - 0.5 : 0.5 - outward[at]) / unit;
+  }
+  return depth;
 }
 
-function raggedness(mask: Mask): Plane {
+/** The sum of `values` around each cell, over the number of `counted` cells there. */
+function localMean(values: Plane | Mask, counted: Mask): Float32Array {
+  const [sums, counts] = [values, counted].map((cells) => {
+    const usual = MEAN_WEIGHT * meanOf(cells) + 1e-6;
+    return boxBlur(boxBlur(cells, REACH.edge), REACH.edge).data.map((value) => value + usual);
+  });
+  return sums.map((sum, at) => sum / counts[at]);
+}
+
+function busyness({ values, width }: Tones, cellAt: Int32Array, grid: Size): Plane {
+  const steps = emptyPlane(grid);
+  const perPixel = steps.data.length / cellAt.length;
+  for (let at = width; at < cellAt.length; at++) {
+    const own = values[at * 3];
+    const step = Math.abs(own - values[(at - 1) * 3]) + Math.abs(own - values[(at - width) * 3]);
+    steps.data[cellAt[at]] += Math.min(step, STRONG_STEP) * perPixel;
+  }
+  return boxBlur(steps, REACH.busy);
+}
+
+function edgeKinds(mask: Mask, firmness: Plane, busy: Plane): Pick<Terrain, 'furry' | 'leafy'> {
+  const depth = signedDepth(mask);
   const smoothed = boxBlur(boxBlur(mask, 2), 2).data;
   const moved = maskOf(mask, (at) => smoothed[at] > 0.5 !== mask.data[at] > 0);
-  const depth = signedDepth(mask, 1).data;
-  const edge = maskOf(mask, (at) => Math.abs(depth[at]) < 0.6);
-  const [movedNear, edgeNear] = [moved, edge].map((cells) => {
-    const usual = MEAN_WEIGHT * meanOf(cells);
-    return boxBlur(cells, RAGGED_REACH_CELLS).data.map((share) => share + usual);
-  });
-  const bulk = boxBlur(mask, BULK_REACH_CELLS).data;
-  return planeOf(
-    mask,
-    (at) => ramp(movedNear[at] / (edgeNear[at] + 1e-6), RAGGED) * ramp(bulk[at], BULKY),
+  const roughness = localMean(
+    moved,
+    maskOf(mask, (at) => Math.abs(depth[at]) < 0.6),
   );
+  const ring = maskOf(mask, (at) => depth[at] >= JUST_INSIDE.from && depth[at] <= JUST_INSIDE.to);
+  const ringFirmness = localMean(
+    planeOf(mask, (at) => ring.data[at] * Math.min(firmness.data[at], 1)),
+    ring,
+  );
+  const bulk = boxBlur(mask, REACH.bulk).data;
+  const whereCommon = (valueAt: (at: number) => number) => {
+    const { data } = planeOf(mask, (at) => valueAt(at) * ramp(bulk[at], BULKY));
+    const common = ramp(
+      meanOf(planeOf(mask, (at) => ring.data[at] * data[at])) / (meanOf(ring) + 1e-6),
+      COMMON,
+    );
+    return planeOf(mask, (at) => data[at] * common);
+  };
+  return {
+    furry: whereCommon((at) => ramp(ringFirmness[at], FURRY) * ramp(busy.data[at], TEXTURED)),
+    leafy: whereCommon((at) => ramp(roughness[at], LEAFY)),
+  };
 }
 
-export function terrainOf({ width, height }: Size, { logits, ground }: Outlines): Terrain {
+function cellsOf({ width, height }: Size, grid: Size): Int32Array {
+  const cellAt = new Int32Array(width * height);
+  for (let y = 0, at = 0; y < height; y++) {
+    const row = Math.floor(((y + 0.5) * grid.height) / height) * grid.width;
+    for (let x = 0; x < width; x++)
+      cellAt[at++] = row + Math.floor(((x + 0.5) * grid.width) / width);
+  }
+  return cellAt;
+}
+
+function thicknessOf(depth: Float32Array, cellAt: Int32Array, grid: Size): Plane {
+  const deepest = emptyPlane(grid).data;
+  for (let at = 0; at < depth.length; at++) {
+    if (depth[at] > deepest[cellAt[at]]) deepest[cellAt[at]] = depth[at];
+  }
+  const widen = (cells: Float32Array, step: number) =>
+    cells.map((own, at) => Math.max(own, cells[at - step] ?? 0, cells[at + step] ?? 0));
+  return { width: grid.width, height: grid.height, data: widen(widen(deepest, 1), grid.width) };
+}
+
+export function terrainOf(tones: Tones, { logits, ground }: Outlines): Terrain {
+  const { width, height } = tones;
   const size = { width, height };
   const cell = Math.sqrt((width * height) / logits.data.length);
   const mask = maskAbove(logits, 0);
-  const [cubes, squares] = [3, 2].map(
-    (power) =>
-      boxBlur(
-        planeOf(logits, (at) => Math.max(logits.data[at], 0) ** power),
-        FIRMNESS_REACH_CELLS,
-      ).data,
-  );
   const usualLogit =
     quantile(
       logits.data.filter((logit) => logit > 0),
       0.6,
     ) || 1;
-  const firmness = resample(
-    planeOf(logits, (at) => logits.data[at] / usualLogit),
-    size,
+  const firmness = planeOf(logits, (at) => logits.data[at] / usualLogit);
+  const [squares, cubes] = [2, 3].map(
+    (power) =>
+      boxBlur(
+        planeOf(logits, (at) => Math.max(logits.data[at], 0) ** power),
+        REACH.firmness,
+      ).data,
   );
+
   const onProduct = quantile(
     ground.data.filter((_, at) => mask.data[at]),
     0.3,
@@ -89,23 +160,20 @@ export function terrainOf({ width, height }: Size, { logits, ground }: Outlines)
     ground.data.filter((_, at) => !mask.data[at]),
     0.7,
   );
-  const span = Math.max(2, onGround - onProduct);
+  const cellAt = cellsOf(size, logits);
+  const depth = signedDepth(maskAbove(resample(logits, size), 0), cell);
+  const busy = busyness(tones, cellAt, logits);
+  const span = Math.max(MIN_GROUND_SPAN, onGround - onProduct);
   return {
     ...size,
+    ...edgeKinds(mask, firmness, busy),
+    busy,
     cell,
-    depth: signedDepth(maskAbove(firmness, 0), cell).data,
-    firmness: firmness.data,
-    standing: resample(
-      planeOf(
-        logits,
-        (at) => (logits.data[at] * (squares[at] + 1e-3)) / (Math.max(cubes[at], 0) + 1e-3),
-      ),
-      size,
-    ).data,
-    ragged: resample(raggedness(mask), size).data,
-    groundLikeness: resample(
-      planeOf(ground, (at) => (ground.data[at] - onProduct) / span),
-      size,
-    ).data,
+    cellAt,
+    depth,
+    thickness: thicknessOf(depth, cellAt, logits),
+    firmness,
+    standing: planeOf(logits, (at) => (logits.data[at] * squares[at]) / (cubes[at] + 1e-3)),
+    groundLikeness: planeOf(ground, (at) => (ground.data[at] - onProduct) / span),
   };
 }

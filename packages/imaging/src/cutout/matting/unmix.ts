@@ -2,12 +2,11 @@ import { clamp } from '../../pixels/plane';
 import { density, falloff, groundDensity, type LocalColours } from './local-colours';
 import type { Tones } from './palette';
 
-const T = (globalThis as any).T ?? {};
 /** Only the commonest colours of each side are tried as the two parts of a blend. */
-const BLENDED_BLOBS = T.nb ?? 4;
+const BLENDED_BLOBS = 4;
 /** The density of a colour that neither side has shown. */
-const UNSEEN = T.unseen ?? 1e-7;
-const BLEND_ODDS = T.mix ?? 0.7;
+const UNSEEN = 1e-7;
+const BLEND_ODDS = { hard: 1, fur: 4 };
 
 export interface Sides {
   tones: Tones;
@@ -24,9 +23,15 @@ export interface Opacity {
  * Weighs three accounts of a pixel's colour: all product, all ground, or a blend of one colour of
  * each. `logOdds` is how far the outline alone favours the product.
  */
-export function unmix({ tones, product, ground }: Sides, at: number, logOdds: number): Opacity {
+export function unmix(
+  { tones, product, ground }: Sides,
+  at: number,
+  logOdds: number,
+  furry: number,
+): Opacity {
   const [fronts, backs] = [product.around(at), ground.around(at)];
   const lean = Math.exp(logOdds / 2);
+  const blendOdds = BLEND_ODDS.hard + furry * (BLEND_ODDS.fur - BLEND_ODDS.hard);
   const solid = lean * (density(fronts, tones, at) + UNSEEN);
   let total = solid + (groundDensity(backs, tones, at) + UNSEEN) / lean;
   let sum = solid;
@@ -49,7 +54,7 @@ export function unmix({ tones, product, ground }: Sides, at: number, logOdds: nu
       const miss = seen - 2 * alpha * along + alpha * alpha * contrast;
       const variance = alpha * ahead.variance + (1 - alpha) * behind.variance;
       const spread = 2 * Math.PI * variance;
-      const odds = BLEND_ODDS * (alpha * Math.min(lean, 1) + (1 - alpha) * Math.min(1 / lean, 1));
+      const odds = blendOdds * (alpha * Math.min(lean, 1) + (1 - alpha) * Math.min(1 / lean, 1));
       const weight =
         (odds * ahead.share * behind.share * falloff(miss, variance)) /
         (spread * Math.sqrt(contrast + spread));

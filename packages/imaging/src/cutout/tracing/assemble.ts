@@ -3,10 +3,9 @@ import type { Outline } from '#models';
 import { planeOf, type Plane } from '../../pixels/plane';
 import { joined, less, SURE, UNSURE } from './logits';
 
-const T = (globalThis as any).T ?? {};
 /** A cell is worth having when the belief in it is above this. */
-const BREAK_EVEN = T.th ?? 0.42;
-const COST_OF_UNSURE_CELL = T.ku ?? 0.35;
+const BREAK_EVEN = 0.42;
+const COST_OF_UNSURE_CELL = 0.35;
 const GOOD_QUALITY = 0.9;
 const COST_OF_POOR_QUALITY = 0.4;
 /** A further step must gain this share of the product's area. */

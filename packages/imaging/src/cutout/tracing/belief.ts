@@ -16,14 +16,11 @@ import { gridOf } from '../view';
 import { SURE } from './logits';
 import { spreadPrompt } from './prompts';
 
-const T = (globalThis as any).T ?? {};
 const GROUND_POINTS = 8;
 /** Of the model's four readings, this is the widest: it follows the ground into loops. */
 const WIDEST_READING = 1;
 /** What is left of the belief in a place that belongs with the product but is not prominent. */
 const BASE_BELIEF = 0.35;
-/** The belief in a place that neither model has claimed, such as the plain base of a product. */
-const OPEN_MIND = T.om ?? 0;
 
 /** What is known of each cell of the outline's grid before any outline is chosen. */
 export interface Evidence {
@@ -78,7 +75,7 @@ export async function weighEvidence(
   const smooth = boxBlur(ground, 1).data;
   const belief = planeOf(grid, (at) => {
     const standing = BASE_BELIEF + (1 - BASE_BELIEF) * clamp(prominence.data[at] / 0.8);
-    return Math.max(chance.data[at] * standing, OPEN_MIND) * sigmoid(-smooth[at]);
+    return chance.data[at] * standing * sigmoid(-smooth[at]);
   });
   return { belief, ground, chance, prominence };
 }

@@ -1,4 +1,4 @@
-import type { Embedding } from '#models';
+import type { Embedding, Outline } from '#models';
 
 import {
   boundsOf,
@@ -13,40 +13,84 @@ import { distanceTo } from '../../pixels/regions';
 import { readingsOf, SURE } from './logits';
 import { pointPrompt } from './prompts';
 
-/** All as shares of the outline's width or height. */
-const HOOK = { maxSpan: 0.2, maxInk: 0.09, minHeight: 0.025, maxHeight: 0.22, offCentre: 0.12 };
-const SHOULDERS = { drop: 0.2, minSpan: 0.55 };
-/** The hanger's body is a small part, all of it near the neck. */
-const BODY = { maxShare: 0.04, maxDrop: 0.16, below: 3, minQuality: 0.5 };
+/** As shares of the outline's width or height. */
+const HOOK = { maxSpan: 0.2, minHeight: 0.025, maxHeight: 0.22, offCentre: 0.12 };
+const STEM = { maxSpan: 0.05, curl: 2.5 };
+const GARMENT = {
+  shoulderDrop: 0.2,
+  shoulderSpan: 0.55,
+  minHeight: 0.8,
+  sleeves: 1.25,
+  waist: 0.75,
+};
+/** The hanger's body is a small, wide part, all of it near the neck. */
+const BODY = { maxShare: 0.04, maxDrop: 0.16, cellsBelow: 4, minQuality: 0.7, minAspect: 1.8 };
+const SLIVER_CELLS = 2;
+
+interface Neck {
+  x: number;
+  y: number;
+  /** The row that a hanger's body cannot pass. */
+  lowest: number;
+  /** What stands above the stem curls like a hook, as a fruit's stalk does not. */
+  curls: boolean;
+}
 
 function rowOf({ data, width }: Mask, y: number) {
   const row = data.subarray(y * width, (y + 1) * width);
   const [first, last] = [row.indexOf(1), row.lastIndexOf(1)];
   const ink = row.reduce((sum, cell) => sum + cell, 0);
-  return { span: last - first + 1, centre: (first + last) / 2, ink };
+  return { y, span: first < 0 ? 0 : last - first + 1, x: Math.round((first + last) / 2), ink };
 }
 
-/** Where a thin hook, standing alone above broad shoulders, joins them. */
-function neckOf(mask: Mask) {
+/** Where one thin stem, standing alone above broad shoulders, joins them. */
+function neckOf(mask: Mask): Neck | null {
   const bounds = boundsOf(mask);
   if (!bounds) return null;
   const { left, top, width, height } = bounds;
 
-  let y = top;
-  let stem = { span: 0, centre: 0, ink: 0 };
-  for (; y < top + height; y++) {
-    const row = rowOf(mask, y);
-    if (row.span > HOOK.maxSpan * width || (row.ink > HOOK.maxInk * width && y > top + 3)) break;
-    if (row.ink > 0) stem = row;
-  }
-  const rise = (y - top) / height;
+  const rows = Array.from({ length: height }, (_, step) => rowOf(mask, top + step));
+  const narrow = rows.slice(
+    0,
+    Math.max(
+      0,
+      rows.findIndex(({ span }) => span > HOOK.maxSpan * width),
+    ),
+  );
+  const stem = narrow.findLast(({ span }) => span > 0 && span <= STEM.maxSpan * width) ?? rows[0];
+
+  const rise = stem.y + 1 - top;
+  const sleeves = Math.max(...rows.slice(0, height / 2).map(({ span }) => span));
+  // A wire hook is often too thin to be traced, and then only a shirt's shape gives it away.
+  const hasSleeves = sleeves > GARMENT.sleeves * rows[Math.floor(GARMENT.waist * height)].span;
   const isHook =
-    rise > HOOK.minHeight &&
-    rise < HOOK.maxHeight &&
-    Math.abs(stem.centre - left - width / 2) < HOOK.offCentre * width;
-  const shoulders = rowOf(mask, Math.round(y + SHOULDERS.drop * height));
-  const isGarment = shoulders.ink > SHOULDERS.minSpan * width && height > 0.8 * width;
-  return isHook && isGarment ? { x: Math.round(stem.centre), y, height } : null;
+    (rise > HOOK.minHeight * height || hasSleeves) &&
+    rise < HOOK.maxHeight * height &&
+    Math.abs(stem.x - left - width / 2) < HOOK.offCentre * width;
+  const shoulders = rows[rise + Math.round(GARMENT.shoulderDrop * height)];
+  const isGarment =
+    shoulders?.ink > GARMENT.shoulderSpan * width && height > GARMENT.minHeight * width;
+  if (!isHook || !isGarment) return null;
+
+  const curls =
+    rise > HOOK.minHeight * height &&
+    narrow.slice(0, rise).some(({ span }) => span > STEM.curl * stem.span);
+  return { x: stem.x, y: stem.y + 1, lowest: stem.y + BODY.maxDrop * height, curls };
+}
+
+async function bodyAt(neck: Neck, embedding: Embedding, mask: Mask): Promise<Outline | undefined> {
+  const point = pointPrompt((neck.y + BODY.cellsBelow) * mask.width + neck.x, mask, 'inside');
+  const areaOf = (reading: Outline) => sumOf(maskAbove(reading, 0));
+  const fitting = (await readingsOf(embedding, [point])).filter((reading) => {
+    const bounds = boundsOf(reading);
+    if (!bounds || bounds.width < BODY.minAspect * bounds.height) return false;
+    return (
+      bounds.top + bounds.height < neck.lowest &&
+      reading.quality > BODY.minQuality &&
+      areaOf(reading) < BODY.maxShare * sumOf(mask)
+    );
+  });
+  return fitting.sort((a, b) => areaOf(b) - areaOf(a)).at(0);
 }
 
 /** Takes away a clothes hanger: its hook, and what shows of its body inside the collar. */
@@ -54,34 +98,18 @@ export async function withoutHanger(embedding: Embedding, logits: Plane): Promis
   const mask = maskAbove(logits, 0);
   const neck = neckOf(mask);
   if (!neck) return logits;
+  const found = await bodyAt(neck, embedding, mask);
+  if (!found && !neck.curls) return logits;
 
-  const { width } = mask;
-  const point = pointPrompt((neck.y + BODY.below) * width + neck.x, mask, 'inside');
-  const body = (await readingsOf(embedding, [point]))
-    .map((reading) => ({ reading, part: maskAbove(reading, 0) }))
-    .filter(({ reading, part }) => {
-      const bounds = boundsOf(part);
-      if ((globalThis as any).T?.log)
-        console.log('  hanger', neck, bounds, reading.quality, sumOf(part) / sumOf(mask));
-      const isNearNeck = bounds && bounds.top + bounds.height < neck.y + BODY.maxDrop * neck.height;
-      return (
-        isNearNeck && reading.quality > BODY.minQuality && sumOf(part) < BODY.maxShare * sumOf(mask)
-      );
-    })
-    .sort((a, b) => sumOf(b.part) - sumOf(a.part))
-    .at(0);
-  if (!body) return logits;
-
+  const body = found ?? planeOf(logits, () => -2 * SURE);
+  const fromBody = distanceTo(maskAbove(body, 0), 1).data;
+  const firstKept = (neck.y + SLIVER_CELLS) * mask.width;
   const garment = maskOf(
     mask,
-    (at) => mask.data[at] > 0 && at >= neck.y * width && body.reading.data[at] < -1,
+    (at) => mask.data[at] > 0 && at >= firstKept && fromBody[at] >= SLIVER_CELLS,
   );
-  const fromBody = distanceTo(body.part, 1).data;
-  const fromGarment = distanceTo(
-    maskOf(mask, (at) => garment.data[at] > 0 && fromBody[at] > 1.5),
-    1,
-  ).data;
+  const fromGarment = distanceTo(garment, 1).data;
   return planeOf(logits, (at) =>
-    Math.min(logits.data[at], fromGarment[at] > 2 ? -SURE / 2 : -body.reading.data[at]),
+    Math.min(logits.data[at], fromGarment[at] > SLIVER_CELLS ? -SURE / 2 : -body.data[at]),
   );
 }

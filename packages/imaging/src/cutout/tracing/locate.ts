@@ -8,6 +8,7 @@ import { findProduct } from '../finding/find';
 import { CUTOUT_SIDE, noProduct } from '../finish';
 import { boundsInPhoto, frameAround, viewOf } from '../frames';
 import { embed, readPart } from '../view';
+import { firmUp } from './firm-up';
 import { withoutHanger } from './hanger';
 import type { Outlines } from './logits';
 import { withoutProps } from './props';
@@ -50,7 +51,8 @@ export async function locate(photo: StoredPhoto): Promise<Located> {
   const tracing = await trace(first.embedding, finding, view);
   if (!tracing) throw noProduct();
 
-  const alone = await withoutProps(first.embedding, tracing, { finding, view });
+  const subject = await withoutProps(first.embedding, tracing, { finding, view });
+  const alone = await firmUp(first.embedding, subject, tracing);
   const verdict = await judge(first.sharper, tracing, alone, finding);
   if (verdict === 'nothing') throw noProduct();
   const doubtful = verdict === 'doubtful';

@@ -9,16 +9,18 @@ import {
   type Mask,
   type Plane,
 } from '../../pixels/plane';
-import { regionMask, regionsOf, withoutSpecks } from '../../pixels/regions';
+import { distanceTo, regionMask, regionsOf, withoutSpecks } from '../../pixels/regions';
 import type { Finding } from '../finding/find';
 import { assemble } from './assemble';
 import { weighEvidence, type Evidence } from './belief';
-import { readingsOf } from './logits';
+import { withFaintParts } from './faint-parts';
+import { readingsOf, UNSURE } from './logits';
 import { boxPrompt, spreadPrompt } from './prompts';
 
 const LIKELY = 0.45;
 const SURELY_PRODUCT = 0.6;
 const SURELY_GROUND = 0.25;
+const RIM_CELLS = 2;
 const CORRECTIONS = 4;
 /** Shares of the product's area: a fault worth a point, and one worth a box as well. */
 const SMALL_FAULT = 0.015;
@@ -33,7 +35,12 @@ export interface Tracing extends Evidence {
 function worstFault(logits: Plane, { data: belief }: Plane, asked: Mask) {
   const largest = (isWrong: (at: number) => boolean) =>
     regionsOf(maskOf(logits, (at) => !asked.data[at] && isWrong(at))).at(0);
-  const missed = largest((at) => logits.data[at] <= 0 && belief[at] > SURELY_PRODUCT);
+  const away = distanceTo(maskAbove(logits, 0), 1).data;
+  const fadesOut = (at: number) =>
+    away[at] > RIM_CELLS && logits.data[at] > -UNSURE && belief[at] > SURELY_GROUND;
+  const missed = largest(
+    (at) => logits.data[at] <= 0 && (belief[at] > SURELY_PRODUCT || fadesOut(at)),
+  );
   const extra = largest((at) => logits.data[at] > 0 && belief[at] < SURELY_GROUND);
   return (missed?.pixels.length ?? 0) >= (extra?.pixels.length ?? 0) ? missed : extra;
 }
@@ -60,7 +67,6 @@ export async function trace(
   const hollow = maskOf(belief, (at) => chance.data[at] > 0.5 && ground.data[at] > 0.5);
   await ask(box);
   await ask(box, spreadPrompt(likely, 4, 'inside'), spreadPrompt(hollow, 2, 'outside'));
-  if ((globalThis as any).T?.pts) await ask(spreadPrompt(likely, 6, 'inside'));
   let logits = assemble(pool, belief, area);
 
   const asked = maskOf(belief, () => false);
@@ -76,5 +82,5 @@ export async function trace(
       asked.data[at] = Number(readings.some(({ data }) => data[at] > 0));
     logits = assemble(pool, belief, area);
   }
-  return { ...evidence, logits };
+  return { ...evidence, logits: withFaintParts(logits, pool, evidence) };
 }

@@ -1,47 +1,74 @@
-import { maskAbove, maskOf, sumOf, quantile, meanOf, type Plane } from '../../pixels/plane';
-import { distanceTo, regionsOf } from '../../pixels/regions';
-import { boxBlur } from '../../pixels/resample';
+import {
+  maskAbove,
+  maskOf,
+  meanOf,
+  quantile,
+  sumOf,
+  type Mask,
+  type Plane,
+} from '../../pixels/plane';
+import type { Raster } from '../../types';
+import type { Finding } from '../finding/find';
 import { stretch } from '../view';
+import type { Tracing } from './trace';
 
-export async function judge(picture, tracing, logits, finding) {
-  if (!(globalThis as any).T?.log) return 'sound';
-  const mask = maskAbove(logits, 0);
-  const area = sumOf(mask);
-  const { width, height } = mask;
-  const { data } = await stretch(picture, mask);
+/** Steps in colour, out of 255, across the outline: none to speak of, and white on white. */
+const STEP = { none: 7, faint: 14 };
+/** Unsure cells for each step of the outline's length. A crisp outline has under one. */
+const UNSURE_WIDTH = { doubtful: 2.5, inFeaturelessPhoto: 2 };
+/** Likely cells that the outline left out, as a share of its area. */
+const MISSED = { doubtful: 0.12, nothing: 1 };
+const LIKELY = 0.6;
+/** Thin things leave this much of their frame empty, and always seem to miss some of it. */
+const THIN_SHARE = 0.12;
+const PROPS_SHARE = 0.1;
+
+export type Verdict = 'sound' | 'doubtful' | 'nothing';
+
+/** The change in colour across each step of the outline. */
+function stepsAcross({ data: inside, width, height }: Mask, { data }: Raster): Float32Array {
+  const change = (a: number, b: number) =>
+    Math.max(...[0, 1, 2].map((band) => Math.abs(data[a * 3 + band] - data[b * 3 + band])));
   const steps: number[] = [];
-  const all: number[] = [];
-  const diff = (a, b) =>
-    Math.max(...[0, 1, 2].map((k) => Math.abs(data[a * 3 + k] - data[b * 3 + k])));
-  for (let y = 2; y < height - 2; y++)
-    for (let x = 2; x < width - 2; x++) {
-      const at = y * width + x;
-      for (const s of [1, width]) {
-        const d = () => Math.max(diff(at - s, at + s), diff(at, at + 2 * s));
-        if (mask.data[at] !== mask.data[at + s]) steps.push(d());
-        else if (at % 13 === 0 && !mask.data[at]) all.push(d());
+  for (let y = 1; y < height - 2; y++) {
+    for (let at = y * width + 1; at < (y + 1) * width - 2; at++) {
+      for (const next of [1, width]) {
+        if (inside[at] === inside[at + next]) continue;
+        steps.push(Math.max(change(at - next, at + next), change(at, at + 2 * next)));
       }
     }
-  const unsure = sumOf(maskOf(mask, (at) => Math.abs(logits.data[at]) < 1));
-  const likely = maskAbove(tracing.belief, 0.6);
+  }
+  return Float32Array.from(steps);
+}
+
+/**
+ * Whether there is a product at all, and whether the seller should check it. A refusal cannot be
+ * tapped away, so it takes an outline that follows no edge, or two models that plainly disagree.
+ */
+export async function judge(
+  picture: Raster,
+  tracing: Tracing,
+  logits: Plane,
+  finding: Finding,
+): Promise<Verdict> {
+  const mask = maskAbove(logits, 0);
+  const area = sumOf(mask);
+  const steps = stepsAcross(mask, await stretch(picture, mask));
+  const step = quantile(steps, 0.5);
+  if (step < STEP.none) return 'nothing';
+
+  const unsureWidth = sumOf(maskOf(mask, (at) => Math.abs(logits.data[at]) < 1)) / steps.length;
   const traced = maskAbove(tracing.logits, 0);
-  const missed = sumOf(maskOf(mask, (at) => likely.data[at] && !traced.data[at])) / area;
-  const extra = sumOf(maskOf(mask, (at) => tracing.belief.data[at] < 0.3 && mask.data[at])) / area;
-  const dull =
-    sumOf(maskOf(mask, (at) => tracing.prominence.data[at] < 0.65 && mask.data[at])) / area;
-  const parts = regionsOf(mask).filter((r) => r.pixels.length > 0.03 * area).length;
-  const f = (v) => v.toFixed(2);
-  (globalThis as any).V =
-    `step ${quantile(Float32Array.from(steps), 0.5)}/${quantile(Float32Array.from(all), 0.5)} uns ${f(unsure / steps.length)} mis ${f(missed)} ext ${f(extra)} dull ${f(dull)} rem ${f(1 - area / sumOf(traced))} n${parts} w${+finding.isWeak} a${f(meanOf(mask))} L${f(
-      quantile(
-        logits.data.filter((v) => v > 0),
-        0.5,
-      ),
-    )} G${f(
-      quantile(
-        tracing.ground.data.filter((v, at) => !mask.data[at]),
-        0.5,
-      ),
-    )}`;
-  return 'sound';
+  const left = maskOf(mask, (at) => tracing.belief.data[at] > LIKELY && !traced.data[at]);
+  const missed = sumOf(left) / sumOf(traced);
+  const isVague = unsureWidth > UNSURE_WIDTH.inFeaturelessPhoto;
+  if (missed > MISSED.nothing * (isVague ? 1 : 3) || (isVague && step < STEP.faint))
+    return 'nothing';
+
+  const isDoubtful =
+    finding.isWeak ||
+    unsureWidth > UNSURE_WIDTH.doubtful ||
+    (missed > MISSED.doubtful && meanOf(mask) > THIN_SHARE) ||
+    area < (1 - PROPS_SHARE) * sumOf(traced);
+  return isDoubtful ? 'doubtful' : 'sound';
 }

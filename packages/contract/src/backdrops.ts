@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { CameraAngle } from './product';
+
 export const backdropGroups = ['colour', 'concept', 'location'] as const;
 export type BackdropGroup = (typeof backdropGroups)[number];
 
@@ -12,7 +14,7 @@ export interface Backdrop {
   /** Words in a brand's visual notes that ask for this backdrop. */
   cues: string[];
   /** How wide the plate looks, in a set with things whose size everyone knows. */
-  spanCm?: number;
+  spanCm?: Partial<Record<CameraAngle, number>>;
 }
 
 function colour(id: string, name: string, swatch: string): Backdrop {
@@ -46,10 +48,16 @@ export const backdrops: readonly Backdrop[] = [
   set('concept', 'linen', 'Linen', '#ddd2c0', 'fabric soft natural cosy cozy boho'),
   set('concept', 'concrete', 'Concrete', '#b0aeaa', 'industrial brutalist modern streetwear'),
   set('concept', 'slate', 'Slate', '#2e3134', 'dark moody black dramatic noir'),
-  { ...set('location', 'cafe', 'Café', '#8a6a4c', 'coffee bistro parisian vintage'), spanCm: 52 },
+  {
+    ...set('location', 'cafe', 'Café', '#8a6a4c', 'coffee bistro parisian vintage'),
+    spanCm: { eyeLevel: 52, above: 52, flatLay: 52 },
+  },
   set('location', 'garden', 'Garden', '#7f9a54', 'botanical plants organic outdoor nature'),
   set('location', 'coast', 'Coast', '#8fc0cf', 'beach sea ocean coastal summer mediterranean'),
-  set('location', 'loft', 'Loft', '#d8cdbd', 'home interior apartment homely lifestyle'),
+  {
+    ...set('location', 'loft', 'Loft', '#d8cdbd', 'home interior apartment homely lifestyle'),
+    spanCm: { above: 70 },
+  },
 ];
 
 const backdropIds = backdrops.map(({ id }) => id);

@@ -89,6 +89,11 @@ describe('layoutStudio', () => {
     fc.assert(property, { seed: 2 });
   });
 
+  it('looks down on a wide product cut off at the top, which would hang in the air', () => {
+    expect(lay(shapeOf(1000, 500, { cutEdges: ['top'] })).angle).toBe('above');
+    expect(lay(shapeOf(500, 1000, { cutEdges: ['top'] })).angle).toBe('eyeLevel');
+  });
+
   it('stands a range on one baseline at one height, whatever the photos measure', () => {
     const [first, second] = [shapeOf(400, 1000), shapeOf(1100, 2400)].map(
       (shape) => lay(shape).product,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { backdropIdSchema, findBackdrop, WHITE_BACKDROP, type Backdrop } from './backdrops';
+import { backdropIdSchema, findBackdrop, WHITE_BACKDROP } from './backdrops';
 import { hexColourSchema } from './brand';
 import {
   aspectRatioSchema,
@@ -10,6 +10,7 @@ import {
   type Size,
 } from './frames';
 import { cameraAngleSchema, type CameraAngle, type CutoutShape, type Stance } from './product';
+import { angleThatGrounds, bleedOff, closeCropScales } from './studio-layout-bleed';
 
 export const studioLookSchema = z.object({
   backdrop: backdropIdSchema.default(WHITE_BACKDROP),
@@ -44,9 +45,6 @@ export const PLATE_BASELINE = 0.76;
 const MARKETPLACE_FILL = 0.85;
 const LARGER_THAN_LIFE = { most: 2, leastShare: 0.34 };
 const SHARP_ENLARGEMENT = 2;
-/** A cut side goes this far out of the frame, so that its soft edge goes with it. */
-const BLEED = 0.012;
-const CLOSE_CROP_FILL = 0.87;
 /** In plate heights: a deep base comes forward, but not off the front of a plinth. */
 const MOST_FORWARD = 0.05;
 /** Columns whose lowest point is within this share of the long side are part of the base. */
@@ -71,7 +69,7 @@ export function layoutStudio(
   look: StudioLook,
   frame: Size = stillSizes[look.aspectRatio],
 ): StudioLayout {
-  const angle = look.angle ?? stance.angle;
+  const angle = look.angle ?? angleThatGrounds(shape, stance, frame);
   const placement = look.placement ?? untouchedPlacement;
   const backdrop = findBackdrop(look);
   const onWhite = backdrop.id === WHITE_BACKDROP;
@@ -88,7 +86,8 @@ export function layoutStudio(
   const fit = Math.min(
     (room.width * frame.width) / turned.width,
     (room.height * frame.height) / turned.height,
-    (believableShare(backdrop, stance) * plateSide) / Math.max(shape.width, shape.height),
+    (believableShare(backdrop.spanCm?.[angle], stance) * plateSide) /
+      Math.max(shape.width, shape.height),
   );
   const stands = !onWhite && angle !== 'flatLay';
   const baseline =
@@ -135,7 +134,7 @@ function roomInSet(angle: CameraAngle, crop: Box, { sizeCm }: Stance): Size {
 }
 
 /** The most of the plate that a product can take before it looks like a giant of its kind. */
-function believableShare({ spanCm }: Backdrop, { sizeCm }: Stance): number {
+function believableShare(spanCm: number | undefined, { sizeCm }: Stance): number {
   if (!spanCm) return Infinity;
   return Math.max(LARGER_THAN_LIFE.leastShare, (LARGER_THAN_LIFE.most * sizeCm) / spanCm);
 }
@@ -166,31 +165,4 @@ function dropBelowCentre(shape: CutoutShape, degrees: number): number {
     return x * Math.sin(turn) + (lowest - 0.5) * shape.height * Math.cos(turn);
   });
   return Math.max(...drops);
-}
-
-/**
- * A product that hangs off one side of the frame grows until it fills the frame like a close crop.
- * One that is cut on two opposite sides must span it. `ground` is the row that it stands on, if any.
- */
-function closeCropScales({ cutEdges, width, height }: CutoutShape, frame: Size, ground?: number) {
-  const across = cutEdges.filter((edge) => edge === 'left' || edge === 'right').length;
-  const down = cutEdges.length - across;
-  const spanning = Math.max(
-    across === 2 ? frame.width / width : 0,
-    down === 2 ? frame.height / height : 0,
-  );
-  const standsOn = cutEdges.includes('bottom') ? undefined : ground;
-  const headroom = cutEdges.includes('top') ? 1 + 2 * BLEED : CLOSE_CROP_FILL;
-  const tallest = standsOn ? standsOn * headroom : frame.height * CLOSE_CROP_FILL;
-  const filling = Math.min((CLOSE_CROP_FILL * frame.width) / width, tallest / height);
-  return { least: (1 + 2 * BLEED) * spanning, filling };
-}
-
-function bleedOff(box: Box, { cutEdges }: CutoutShape, frame: Size): Box {
-  let { x, y } = box;
-  if (cutEdges.includes('left')) x = Math.min(x, -BLEED * frame.width);
-  if (cutEdges.includes('right')) x = Math.max(x, (1 + BLEED) * frame.width - box.width);
-  if (cutEdges.includes('top')) y = Math.min(y, -BLEED * frame.height);
-  if (cutEdges.includes('bottom')) y = Math.max(y, (1 + BLEED) * frame.height - box.height);
-  return { ...box, x, y };
 }

@@ -11,7 +11,7 @@ from kit.materials import Texture, textured
 from kit.shapes import mesh, sheet
 from sets import stone, vista
 from sets.dressing import floor
-from sets.stage import Stage, View
+from sets.stage import Stage, View, open_lens
 
 DEEP_WATER = "#63a5b0"
 
@@ -31,15 +31,15 @@ def _surf(start: float) -> Texture:
     net = np.minimum(*(np.abs(noise(size, seed, (14, 170), 1.9, 1.5)) for seed in (63, 64)))
     lip = np.exp(-np.maximum(past_edge, 0) / 0.03)
     second_wave = np.exp(-(((past_edge - 0.38 + 0.04 * scallops) / 0.06) ** 2))
-    body = 0.9 * lip + 0.45 * second_wave + 0.12 * np.exp(-out / 0.3)
+    body = 1.3 * lip + 0.65 * second_wave + 0.2 * np.exp(-out / 0.3)
     bubbles = noise(size, 65, (120, 700), 0.4)
-    foam = water * ramp(body * (1 + 0.3 * bubbles) - net, -0.04, 0.4) * ramp(out, 1.1, 0.7)
+    foam = water * ramp(body * (1 + 0.3 * bubbles) - net, -0.1, 0.75) * ramp(out, 1.1, 0.7)
     swell = noise(size, 66, (10, 60), 1.4, stretch=2)
 
     colour = shade(sand.colour, -0.13 * wet)
     colour = paint(colour, "#a5d0c6", water * (0.15 + 0.8 * ramp(past_edge, -0.03, 0.2)))
     colour = paint(colour, DEEP_WATER, ramp(past_edge + 0.03 * swell, 0.08, 0.75))
-    relief = sand.relief * (1 - wet) + water * (0.0007 * swell + 0.0012 * foam)
+    relief = sand.relief * (1 - wet) + water * (0.0007 * swell + 0.00025 * foam)
     return replace(
         sand, colour=paint(colour, "#fdfdfb", foam), relief=relief, roughness=0.9 - 0.6 * wet
     )
@@ -57,14 +57,14 @@ def build(view: View) -> Stage:
     if view.eye_level:
         sea = vista.panorama("sunset", 172, 52, view.axis_row)
         below_horizon = ramp(coordinates(vista.SIDE)[1], 1 - view.axis_row, 0.9 - view.axis_row)
-        grade = paint(np.array([0.66, 0.8, 0.86]), np.array([0.62, 0.98, 1.08]), below_horizon)
-        vista.hang(view, sea * grade, 0.009)
+        grade = paint(np.array([0.5, 0.61, 0.66]), np.array([0.58, 0.88, 1]), below_horizon)
+        vista.hang(view, sea * grade, 0.011)
         _dune()
         sun = Sun(62, 33, 3, colour="#fff6ea")
         sun.leaves((-0.5, -0.3, 0), (1, -0.25, 0), 0.36, PALM)
         return Stage(sun, 1)
 
-    start, turn = (0.19, 38) if view.flat else (0.66, -4)
+    start, turn = (0.22, 38) if view.flat else (0.7, 0)
     floor(textured(stone.sand(), turn=-turn))
     corners = [(-2, start), (2, start), (2, start + 1.19), (-2, start + 1.19)]
     surf = textured(_surf(start), turn=-turn)
@@ -75,5 +75,6 @@ def build(view: View) -> Stage:
     if view.flat:
         sun.leaves((0.52, -0.47, 0), (-1, 0.5, 0), 0.36, PALM)
     else:
+        open_lens(2.6)
         sun.leaves((-0.5, -0.2, 0), (1, -0.5, 0), 0.3, PALM)
     return Stage(sun, 1)

@@ -18,6 +18,7 @@ WALL_SIDE = 1024
 SCOUT_SIDE = 96
 VISIBLE_CHANGE = 0.06
 SEAM = 0.02
+ALL_IN_FOCUS = 16
 NEAREST = 0.5
 """Depth is stored as NEAREST / depth in 16 bits, which is linear across a plane and packs well."""
 
@@ -106,7 +107,7 @@ def render_draft(view: View, folder: Path, quality: Quality) -> None:
 
 
 def render_plate(stage: Stage, view: View, folder: Path, quality: Quality) -> None:
-    if view.flat:
+    if bpy.context.scene.camera.data.dof.aperture_fstop >= ALL_IN_FOCUS:
         # With all in focus the denoiser's guides are clean, and filtering them blurs the grain.
         bpy.context.scene.cycles.denoising_prefilter = "NONE"
     _hide_props(stage, hidden=True)

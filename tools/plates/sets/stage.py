@@ -73,3 +73,8 @@ def place_camera(view: View) -> Any:
     camera.rotation_euler = (math.radians(90 - view.tilt), 0, 0)
     bpy.context.scene.collection.objects.link(camera)
     return camera
+
+
+def open_lens(f_stop: float) -> None:
+    """Throws what is nearer or further than the product out of focus."""
+    bpy.context.scene.camera.data.dof.aperture_fstop = f_stop

@@ -1,0 +1,47 @@
+import type { Size } from './frames';
+import type { CameraAngle, CutoutShape, Stance } from './product';
+import type { Box } from './studio-layout';
+
+/** A cut side goes this far out of the frame, so that its soft edge goes with it. */
+const BLEED = 0.012;
+const CLOSE_CROP_FILL = 0.87;
+/** At eye level the ground starts about this far down the frame. */
+const GROUND_FROM = 0.7;
+
+/** A wide product that hangs from the top of the frame can only stand where the ground is high. */
+export function angleThatGrounds(shape: CutoutShape, { angle }: Stance, frame: Size): CameraAngle {
+  const hangs = shape.cutEdges.includes('top') && !shape.cutEdges.includes('bottom');
+  const reach = (CLOSE_CROP_FILL * frame.width * shape.height) / shape.width;
+  return angle === 'eyeLevel' && hangs && reach < GROUND_FROM * frame.height ? 'above' : angle;
+}
+
+/**
+ * A product that hangs off one side of the frame grows until it fills the frame like a close crop.
+ * One that is cut on two opposite sides must span it. `ground` is the row that it stands on, if any.
+ */
+export function closeCropScales(
+  { cutEdges, width, height }: CutoutShape,
+  frame: Size,
+  ground?: number,
+) {
+  const across = cutEdges.filter((edge) => edge === 'left' || edge === 'right').length;
+  const down = cutEdges.length - across;
+  const spanning = Math.max(
+    across === 2 ? frame.width / width : 0,
+    down === 2 ? frame.height / height : 0,
+  );
+  const standsOn = cutEdges.includes('bottom') ? undefined : ground;
+  const headroom = cutEdges.includes('top') ? 1 + 2 * BLEED : CLOSE_CROP_FILL;
+  const tallest = standsOn ? standsOn * headroom : frame.height * CLOSE_CROP_FILL;
+  const filling = Math.min((CLOSE_CROP_FILL * frame.width) / width, tallest / height);
+  return { least: (1 + 2 * BLEED) * spanning, filling };
+}
+
+export function bleedOff(box: Box, { cutEdges }: CutoutShape, frame: Size): Box {
+  let { x, y } = box;
+  if (cutEdges.includes('left')) x = Math.min(x, -BLEED * frame.width);
+  if (cutEdges.includes('right')) x = Math.max(x, (1 + BLEED) * frame.width - box.width);
+  if (cutEdges.includes('top')) y = Math.min(y, -BLEED * frame.height);
+  if (cutEdges.includes('bottom')) y = Math.max(y, (1 + BLEED) * frame.height - box.height);
+  return { ...box, x, y };
+}

@@ -160,6 +160,10 @@ describe("the seller's facts", () => {
     expect(facebook).toContain('Good to know: fits a car holder.');
   });
 
+  it('count as not given when they are a dash or n/a', () => {
+    expect(cardsFor('ring', { facts: { care: '-', brand: 'N/A' } })).toEqual(cardsFor('ring'));
+  });
+
   it('point to a flaw that X has no room for', () => {
     const { x } = cardsFor('boots', { facts: { condition: `${flaw}. `.repeat(7) } });
     expect(x).toContain('condition notes');

@@ -47,10 +47,13 @@ function toneFor({ brand, steer }: CopyRequest): Tone {
 function* checkedDrafts(type: CardType, request: CopyRequest, subject: Subject): Generator<string> {
   const { reading, seed, marketplace } = request;
   const tone = toneFor(request);
+  const verdicts = new Map<string, boolean>();
   for (let draft = 0; draft < MOST_DRAFTS; draft++) {
     const chance = new Chance([seed, draft, type, subject.noun.text, reading.colours].join());
     for (const text of composers[type](new Narrator(subject, tone, chance, request), marketplace)) {
-      if (problemsOf({ type, text }, request, subject).length === 0) {
+      if (!verdicts.has(text))
+        verdicts.set(text, problemsOf({ type, text }, request, subject).length === 0);
+      if (verdicts.get(text)) {
         yield text;
         break;
       }

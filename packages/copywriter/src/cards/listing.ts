@@ -41,12 +41,19 @@ function spellOut(text: string, banned: RegExp | undefined, { signs }: Wording):
     .trim();
 }
 
-/** Breaks a long text between words, so that all of it is shown and no last piece is too short. */
+/** The share of a bullet to fill before breaking early, at the end of a clause. */
+const FULL_ENOUGH = 0.75;
+
+/** Breaks a long text over bullets, so that all of it is shown and no last piece is too short. */
 function wrap(text: string, { limit, shortest = 1 }: ListRules): string[] {
   const leavesEnough = `(?=$| .{${shortest}})`;
+  const whole = `\\S.{0,${limit - 1}}$`;
+  const afterClause = `\\S.{${Math.round(limit * FULL_ENOUGH)},${limit - 1}}(?<=[.,;!?])${leavesEnough}`;
   const betweenWords = `\\S.{${shortest - 1},${limit - 1}}${leavesEnough}`;
   const insideWord = `\\S.{0,${limit - 1}}(?=$|.{${shortest + 1}})`;
-  return text.match(new RegExp(`${betweenWords}|${insideWord}`, 'g')) ?? [];
+  return (
+    text.match(new RegExp([whole, afterClause, betweenWords, insideWord].join('|'), 'g')) ?? []
+  );
 }
 
 /** The seller's facts that neither the title nor the sentences have given. */

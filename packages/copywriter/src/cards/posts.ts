@@ -76,7 +76,9 @@ export function* tiktok(narrator: Narrator): Generator<string> {
 
 function oneThought(narrator: Narrator): string | undefined {
   const { subject, voice, brief, setsScene } = narrator;
-  const quip = () => narrator.say(subject.kind.quip ?? subject.kind.lead);
+  // A quip is too light for a luxurious voice.
+  const { lead, quip: joke = lead } = subject.kind;
+  const quip = () => narrator.say(narrator.tone === 'luxurious' ? lead : joke);
   const intro = () => narrator.say(voice.intros);
   const withHook = () => sentences(setsScene && narrator.hook(), narrator.pitch(voice.captions));
   const withTip = () => sentences(intro(), narrator.say(subject.kind.tip));

@@ -84,22 +84,20 @@ function ownWords(text: string, { facts, shop, untranslated, noun, kind }: Subje
     ...labelledNotes,
     ...proseNotes,
   ]);
-  // Masking a size of "M" would take letters out of every other word.
-  const isDistinctive = (words: string) => /[^\p{L}\p{N} ]/u.test(words) || words.length > 3;
-  const names = present([noun.text, untranslated, brand, shop, ...kind.terms]).map(runTogether);
+  const names = present([untranslated, brand, shop, ...kind.terms]).map(runTogether);
+  const isName = (tag: string) => names.includes(tag) || tag.startsWith(runTogether(noun.text));
   const untagged = text.replace(/#[^\s#]+/g, (tag) =>
-    names.includes(runTogether(tag)) ? SELLERS_WORDS : tag,
+    isName(runTogether(tag)) ? SELLERS_WORDS : tag,
   );
   return typed
-    .filter(isDistinctive)
     .sort((a, b) => b.length - a.length)
     .reduce((rest, words) => rest.replace(asTyped(words), SELLERS_WORDS), untagged);
 }
 
-/** Matches the seller's words in any case, with or without their last full stop. */
+/** Matches the seller's words whole and in any case, with or without their last full stop. */
 function asTyped(words: string): RegExp {
   const escaped = words.replace(/(?<=[^.])\.$/, '').replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-  return new RegExp(escaped, 'giu');
+  return new RegExp(`(?<![\\wÀ-ÿ-])${escaped}(?![\\wÀ-ÿ-])`, 'gi');
 }
 
 function wordingProblems(own: string, request: CopyRequest, subject: Subject): string[] {
@@ -138,13 +136,16 @@ function wordingProblems(own: string, request: CopyRequest, subject: Subject): s
   ]);
 }
 
+/** Where a long flaw carries on into the next bullet. */
+const runOnBullet = /\n• (?=\p{Ll})/gu;
+
 export function problemsOf(card: Card, request: CopyRequest, subject: Subject): string[] {
   const limits = limitProblems(card, request.marketplace, subject);
   if (limits.length > 0 && card.text.trim() === '') return limits;
   return [
     ...limits,
     ...flawProblems(card, subject, flawsStated(subject)),
-    ...wordingProblems(ownWords(card.text, subject), request, subject),
+    ...wordingProblems(ownWords(card.text.replace(runOnBullet, ' '), subject), request, subject),
   ];
 }
 

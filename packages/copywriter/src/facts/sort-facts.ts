@@ -35,17 +35,20 @@ function withoutGreenSentences(note: string): string {
   return withoutGreenWords(kept.join(' '));
 }
 
+/** Sellers fill a field that does not apply with a dash or "n/a". */
+const ifGiven = (text: string) => (/^(n\/a|[^\p{L}\p{N}]*)$/iu.test(text) ? '' : text);
+
 export function sortFacts(facts: Facts): SortedFacts {
-  const notes = present(tidyLines(facts.notes).map(withoutGreenSentences));
+  const notes = present(tidyLines(facts.notes).map(withoutGreenSentences).map(ifGiven));
   const flawNotes = notes.filter((note) => !namesColour(note) && tellsOfFlaw(note));
   const others = notes.filter((note) => !flawNotes.includes(note));
   return {
-    name: facts.name,
-    brand: facts.brand,
-    material: withoutGreenWords(facts.material),
-    size: withoutGreenWords(facts.size),
-    condition: withoutGreenWords(facts.condition),
-    care: withoutGreenSentences(facts.care),
+    name: ifGiven(facts.name),
+    brand: ifGiven(facts.brand),
+    material: ifGiven(withoutGreenWords(facts.material)),
+    size: ifGiven(withoutGreenWords(facts.size)),
+    condition: ifGiven(withoutGreenWords(facts.condition)),
+    care: ifGiven(withoutGreenSentences(facts.care)),
     flawNotes,
     labelledNotes: others.filter((note) => readLabelled(note)),
     proseNotes: others.filter((note) => !readLabelled(note)),

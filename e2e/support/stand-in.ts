@@ -46,7 +46,8 @@ export async function startStandIn() {
       },
     };
   }
-  throw new Error('The server ended before it was ready.');
+  const { exitCode, signal } = await server;
+  throw new Error(`The server ended before it was ready (${signal ?? `status ${exitCode}`}).`);
 }
 
 export type StandIn = Awaited<ReturnType<typeof startStandIn>>;

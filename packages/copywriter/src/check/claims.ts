@@ -74,6 +74,7 @@ const implied: Record<string, string[]> = {
   'stainless steel': ['steel', 'metal'],
   'sterling silver': ['silver'],
   'gold-plated brass': ['plated', 'brass'],
+  suede: ['leather'],
   stoneware: ['ceramic'],
   porcelain: ['ceramic'],
   oak: ['wood'],

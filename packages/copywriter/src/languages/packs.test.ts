@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { copyLanguages, families, kinds, listingParts, tones } from '#contract';
+import { copyLanguages, families, kinds, knownMaterials, listingParts, tones } from '#contract';
 
 import { checkCard } from '../check/check-card';
 import { lexiconOf } from '../grammar/lexicon';
@@ -101,6 +101,19 @@ describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
       );
     });
     expect(bare.map(({ id }) => id)).toEqual([]);
+  });
+
+  it('can name every material that it translates', () => {
+    const { materials } = lexiconOf(code).wording;
+    const unnamed = knownMaterials.filter((material) => {
+      const { description } = cardsFor('bag', {
+        language: code,
+        types: ['description'],
+        facts: { material },
+      });
+      return !description.includes(materials[material]);
+    });
+    expect(unnamed).toEqual([]);
   });
 
   it('gives each kind a lead sentence of its own', () => {

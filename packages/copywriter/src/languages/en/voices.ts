@@ -18,7 +18,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{a} for {use} and {use2}.',
-      'We picked out {this} with {use} in mind.',
+      'We picked out {this} for {use} and {use2}.',
       'Pictured: {this}, ready for {use}.',
       '{name}: {a} for {use} and {use2}.',
     ],

@@ -44,7 +44,7 @@ export async function previewEdits(
   const editor = await Editor.open(photo, editState);
   const { overview, state } = editor;
   const { alpha } = painted(wholeOf(photo), overview, state, await editor.changesFor(edits));
-  const bytes = new Uint8Array(alpha.data.length);
+  const bytes = Buffer.alloc(alpha.data.length);
   for (let at = 0; at < bytes.length; at++) bytes[at] = Math.round(alpha.data[at] * 255);
   return openRaster(overview)
     .joinChannel(bytes, { raw: { width: alpha.width, height: alpha.height, channels: 1 } })
@@ -70,10 +70,10 @@ function withFineEdges(picture: Raster, { alpha, touched }: Canvas): Plane {
 
 /** A photo's own transparency stays as sharp as it came, less whatever the edits took away. */
 function fade(pixels: Raster, before: Plane, after: Plane): Raster {
-  const lost = resample(
-    planeOf(after, (at) => clamp(1 - (after.data[at] + 1e-3) / (before.data[at] + 1e-3))),
-    pixels,
-  );
+  // Blurred, so that the loss also covers the faint edge that only the full-size alpha has.
+  const [was, is] = [before, after].map((alpha) => boxBlur(alpha, 2).data);
+  const share = planeOf(after, (at) => (was[at] > 1e-4 ? clamp(1 - is[at] / was[at]) : 0));
+  const lost = resample(share, pixels);
   lost.data.forEach(
     (share, at) => (pixels.data[at * 4 + 3] = Math.round(pixels.data[at * 4 + 3] * (1 - share))),
   );

@@ -19,8 +19,7 @@ interface Rounded {
   values: Int8Array;
 }
 
-const LEVELS = ['coarse', 'middle', 'fine'] as const;
-type Level = (typeof LEVELS)[number];
+type Level = 'coarse' | 'middle' | 'fine';
 type Stored = Omit<EditState, 'embedding'> & {
   embedding: (Omit<Embedding, Level> & Record<Level, Rounded>) | null;
 };

@@ -2,7 +2,7 @@ import { emptyPlane, maskOf, planeOf, ramp, type Mask, type Plane } from '../../
 import { meanOver, paint, regionsOf, type Region } from '../../pixels/regions';
 import { boxBlur, resample } from '../../pixels/resample';
 import { density, groundDensity } from './local-colours';
-import type { Terrain } from './terrain';
+import { FRINGE_STANDING, type Terrain } from './terrain';
 import type { Sides } from './unmix';
 
 /** A colour that is rarer than this on the ground nearby is not the ground. */
@@ -13,7 +13,6 @@ const BLACK = 28;
 const GROUND_ODDS = 0.35;
 /** Mean steps in brightness from pixel to pixel: a plain surface, and twigs or hair. */
 const BUSY = { from: 5, to: 8 };
-const FRINGE_STANDING = 0.8;
 /** Ground between strands is usual in a necklace, so a slender product needs less proof of it. */
 const LOOP = { likeness: 0.3, minCells: 6, slenderCells: 16, slenderLikeness: 0.18 };
 /** A mesh is many small holes that take much of a product, which is framed all round. */

@@ -8,6 +8,8 @@ import { sideColours } from './side-colours';
 /** Below about the root of this contrast, colour says nothing of where the edge is. */
 const MIN_CONTRAST = 900;
 const NEARLY = 1 / 255;
+/** Spill is taken out in full from a pixel that is one part in this many transparent. */
+const DESPILL = 8;
 /** Enlarging softens an edge, so it is steepened by this much for each time that it is enlarged. */
 const STEEPENING = { perTime: 0.08, maxTimes: 3 };
 
@@ -43,7 +45,7 @@ function edgePainter(sharper: Raster, { picture, alpha }: Matte, result: Uint8Cl
   const readBlurred = enlarger(picture, 3, sharper);
   const readFront = enlarger(sideColours(picture, alpha, 'product'), 4, sharper);
   const readBack = enlarger(sideColours(picture, alpha, 'ground'), 4, sharper);
-  const [blurred, front, back] = [0, 1, 2].map(() => new Float32Array(3));
+  const [blurred, front, back, own] = [0, 1, 2, 3].map(() => new Float32Array(3));
   const steepness =
     1 + STEEPENING.perTime * Math.min(width / picture.width - 1, STEEPENING.maxTimes);
 
@@ -61,10 +63,17 @@ function edgePainter(sharper: Raster, { picture, alpha }: Matte, result: Uint8Cl
     const onEdge = Math.min(1, 8 * rough * (1 - rough));
     const share = clamp(0.5 + (rough + (onEdge * detail) / contrast - 0.5) * steepness);
     result[at * 4 + 3] = share * 255;
+
+    // What the blend leaves unexplained is the product's own detail, unless it leans to the ground.
+    let spill = 0;
     for (let band = 0; band < 3; band++) {
-      const seen = source[at * 3 + band];
-      const blend = back[band] + share * (front[band] - back[band]);
-      result[at * 4 + band] = share > 1 - NEARLY ? seen : front[band] + share * (seen - blend);
+      own[band] = source[at * 3 + band] - back[band] - share * (front[band] - back[band]);
+      spill += (own[band] * (back[band] - front[band])) / contrast;
+    }
+    spill = Math.max(spill, 0) * Math.min(1, DESPILL * (1 - share));
+    for (let band = 0; band < 3; band++) {
+      const clean = front[band] + share * (own[band] - spill * (back[band] - front[band]));
+      result[at * 4 + band] = share > 1 - NEARLY ? source[at * 3 + band] : clean;
     }
   };
 }

@@ -132,24 +132,29 @@ export function density(blobs: Blob[], { values }: Tones, at: number): number {
   return sum;
 }
 
-/** The product shades the ground next to it, down to about this share of its light. */
-const DEEPEST_SHADE = 0.55;
+/** The product shades the ground next to it, down to about these shares of its light. */
+export const SHADE = { soft: 0.55, contact: 0.1 };
 const SHADED_SHARE = 0.3;
 const SHADED_BLOBS = 3;
 
 /** `density`, allowing also for the same colours in shadow. */
-export function groundDensity(blobs: Blob[], tones: Tones, at: number): number {
+export function groundDensity(
+  blobs: Blob[],
+  tones: Tones,
+  at: number,
+  deepest = SHADE.soft,
+): number {
   const { values } = tones;
   let sum = density(blobs, tones, at);
   for (let index = 0; index < Math.min(blobs.length, SHADED_BLOBS); index++) {
     const { brightness, warmth, green, variance, share } = blobs[index];
-    const light = clamp(values[at * 3] / (brightness + 1e-3), DEEPEST_SHADE, 1);
+    const light = clamp(values[at * 3] / (brightness + 1e-3), deepest, 1);
     const distance =
       (values[at * 3] - light * brightness) ** 2 +
       (values[at * 3 + 1] - light * warmth) ** 2 +
       (values[at * 3 + 2] - light * green) ** 2;
     const spread = 2 * Math.PI * variance;
-    const range = (1 - DEEPEST_SHADE) * brightness + Math.sqrt(spread);
+    const range = (1 - SHADE.soft) * brightness + Math.sqrt(spread);
     sum += (SHADED_SHARE * share * falloff(distance, variance)) / (spread * range);
   }
   return sum;

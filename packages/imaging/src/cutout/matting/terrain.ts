@@ -11,7 +11,7 @@ import {
   type Mask,
   type Plane,
 } from '../../pixels/plane';
-import { distanceTo } from '../../pixels/regions';
+import { distanceTo, paint, regionsOf } from '../../pixels/regions';
 import { boxBlur, resample } from '../../pixels/resample';
 import type { Outlines } from '../tracing/logits';
 import type { Tones } from './palette';
@@ -27,6 +27,7 @@ const BULKY = { from: 0.15, to: 0.3 };
 const REACH = { edge: 14, bulk: 12, firmness: 9, busy: 5 };
 /** Fur or leaves along less of the outline than this are taken for a buckle or a doubt. */
 const COMMON = { from: 0.06, to: 0.2 };
+export const FRINGE_STANDING = 0.8;
 const TEXTURED = { from: 1, to: 2.5 };
 const STRONG_STEP = 20;
 /** Far from any edge, the whole outline's mean stands in, with this weight. */
@@ -133,6 +134,19 @@ function thicknessOf(depth: Float32Array, cellAt: Int32Array, grid: Size): Plane
   return { width: grid.width, height: grid.height, data: widen(widen(deepest, 1), grid.width) };
 }
 
+function standingOf(logits: Plane): Plane {
+  const [squares, cubes] = [2, 3].map((power) => {
+    const raised = planeOf(logits, (at) => Math.max(logits.data[at], 0) ** power);
+    return boxBlur(raised, REACH.firmness).data;
+  });
+  const standing = planeOf(logits, (at) => (logits.data[at] * squares[at]) / (cubes[at] + 1e-3));
+  // The logits dip on a toy's eyes and nose too, but those do not reach the outline.
+  for (const dip of regionsOf(maskAbove(standing, FRINGE_STANDING), 0)) {
+    if (dip.pixels.every((at) => logits.data[at] > 0)) paint(standing, dip, 1);
+  }
+  return standing;
+}
+
 export function terrainOf(tones: Tones, { logits, ground }: Outlines): Terrain {
   const { width, height } = tones;
   const size = { width, height };
@@ -144,13 +158,6 @@ export function terrainOf(tones: Tones, { logits, ground }: Outlines): Terrain {
       0.6,
     ) || 1;
   const firmness = planeOf(logits, (at) => logits.data[at] / usualLogit);
-  const [squares, cubes] = [2, 3].map(
-    (power) =>
-      boxBlur(
-        planeOf(logits, (at) => Math.max(logits.data[at], 0) ** power),
-        REACH.firmness,
-      ).data,
-  );
 
   const onProduct = quantile(
     ground.data.filter((_, at) => mask.data[at]),
@@ -173,7 +180,7 @@ export function terrainOf(tones: Tones, { logits, ground }: Outlines): Terrain {
     depth,
     thickness: thicknessOf(depth, cellAt, logits),
     firmness,
-    standing: planeOf(logits, (at) => (logits.data[at] * squares[at]) / (cubes[at] + 1e-3)),
+    standing: standingOf(logits),
     groundLikeness: planeOf(ground, (at) => (ground.data[at] - onProduct) / span),
   };
 }

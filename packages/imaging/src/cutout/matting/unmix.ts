@@ -1,5 +1,5 @@
 import { clamp } from '../../pixels/plane';
-import { density, falloff, groundDensity, type LocalColours } from './local-colours';
+import { density, falloff, groundDensity, SHADE, type LocalColours } from './local-colours';
 import type { Tones } from './palette';
 
 /** Only the commonest colours of each side are tried as the two parts of a blend. */
@@ -7,6 +7,7 @@ const BLENDED_BLOBS = 4;
 /** The density of a colour that neither side has shown. */
 const UNSEEN = 1e-7;
 const BLEND_ODDS = { hard: 1, fur: 4 };
+const CLEARLY_OUTSIDE = -0.3;
 
 export interface Sides {
   tones: Tones;
@@ -32,8 +33,10 @@ export function unmix(
   const [fronts, backs] = [product.around(at), ground.around(at)];
   const lean = Math.exp(logOdds / 2);
   const blendOdds = BLEND_ODDS.hard + furry * (BLEND_ODDS.fur - BLEND_ODDS.hard);
+  // Outside a hard outline, even a very dark pixel is likelier the shadow where the product rests.
+  const deepest = logOdds < CLEARLY_OUTSIDE && furry === 0 ? SHADE.contact : SHADE.soft;
   const solid = lean * (density(fronts, tones, at) + UNSEEN);
-  let total = solid + (groundDensity(backs, tones, at) + UNSEEN) / lean;
+  let total = solid + (groundDensity(backs, tones, at, deepest) + UNSEEN) / lean;
   let sum = solid;
   let squares = solid;
 

@@ -1,3 +1,4 @@
+import type { Size } from '#contract';
 import type { Embedding, Outline } from '#models';
 
 import {
@@ -5,6 +6,7 @@ import {
   maskAbove,
   maskOf,
   planeOf,
+  scaleBox,
   sumOf,
   type Mask,
   type Plane,
@@ -44,7 +46,7 @@ function rowOf({ data, width }: Mask, y: number) {
 }
 
 /** Where one thin stem, standing alone above broad shoulders, joins them. */
-function neckOf(mask: Mask): Neck | null {
+function neckOf(mask: Mask, frame: Size): Neck | null {
   const bounds = boundsOf(mask);
   if (!bounds) return null;
   const { left, top, width, height } = bounds;
@@ -68,8 +70,10 @@ function neckOf(mask: Mask): Neck | null {
     rise < HOOK.maxHeight * height &&
     Math.abs(stem.x - left - width / 2) < HOOK.offCentre * width;
   const shoulders = rows[rise + Math.round(GARMENT.shoulderDrop * height)];
+  const inPhoto = scaleBox(bounds, mask, frame);
   const isGarment =
-    shoulders?.ink > GARMENT.shoulderSpan * width && height > GARMENT.minHeight * width;
+    shoulders?.ink > GARMENT.shoulderSpan * width &&
+    inPhoto.height > GARMENT.minHeight * inPhoto.width;
   if (!isHook || !isGarment) return null;
 
   const curls =
@@ -94,9 +98,13 @@ async function bodyAt(neck: Neck, embedding: Embedding, mask: Mask): Promise<Out
 }
 
 /** Takes away a clothes hanger: its hook, and what shows of its body inside the collar. */
-export async function withoutHanger(embedding: Embedding, logits: Plane): Promise<Plane> {
+export async function withoutHanger(
+  embedding: Embedding,
+  logits: Plane,
+  frame: Size,
+): Promise<Plane> {
   const mask = maskAbove(logits, 0);
-  const neck = neckOf(mask);
+  const neck = neckOf(mask, frame);
   if (!neck) return logits;
   const found = await bodyAt(neck, embedding, mask);
   if (!found && !neck.curls) return logits;

@@ -56,7 +56,7 @@ export async function locate(photo: StoredPhoto): Promise<Located> {
   const verdict = await judge(first.sharper, tracing, alone, finding);
   if (verdict === 'nothing') throw noProduct();
   const doubtful = verdict === 'doubtful';
-  const logits = await withoutHanger(first.embedding, alone);
+  const logits = await withoutHanger(first.embedding, alone, first.frame);
 
   const frame = betterFrame(logits, first.frame, photo);
   if (!frame) return { ...first, logits, ground: tracing.ground, doubtful };

@@ -7,6 +7,25 @@ import { boxBlur } from '../../pixels/resample';
 export const UNSURE = 1.5;
 export const SURE = 10;
 
+const BORDER_CELLS = 2;
+
+/** The model shies from the picture's border, which would fray a product that the border cuts. */
+function toTheBorder({ data, width, height }: Plane): void {
+  const carry = (border: number, inwards: number) => {
+    const inner = data[border + BORDER_CELLS * inwards];
+    if (inner < UNSURE) return;
+    for (let cell = 0; cell < BORDER_CELLS; cell++) data[border + cell * inwards] = inner;
+  };
+  for (let x = 0; x < width; x++) {
+    carry(x, width);
+    carry((height - 1) * width + x, -width);
+  }
+  for (let y = 0; y < height; y++) {
+    carry(y * width, 1);
+    carry((y + 1) * width - 1, -1);
+  }
+}
+
 /** Where the model is unsure of a whole area, it draws a chequerboard. This evens that out. */
 function settled(reading: Outline): Outline {
   const { data } = reading;
@@ -19,6 +38,7 @@ function settled(reading: Outline): Outline {
     const share = clamp(2 - strength[at] / UNSURE);
     return data[at] + share * (mean[at] - data[at]);
   });
+  toTheBorder(evened);
   return { ...evened, quality: reading.quality };
 }
 

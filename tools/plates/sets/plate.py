@@ -35,7 +35,7 @@ def _picture(pixels: Field) -> Image.Image:
 
 
 def _resized(picture: Image.Image, side: int) -> Field:
-    return np.asarray(np.flipud(picture.resize((side, side), Image.Resampling.BOX)) / 255)
+    return np.flipud(np.asarray(picture.resize((side, side), Image.Resampling.BOX)) / 255)
 
 
 def _shade_share(stage: Stage, lit: Image.Image) -> Image.Image:

@@ -44,7 +44,7 @@ class View:
         return 0, -DISTANCE * math.cos(pitch), DISTANCE * math.sin(pitch)
 
 
-# The eye-level row is PLATE_BASELINE of packages/contract; a test there holds the two together.
+# The eye-level row must stay equal to PLATE_BASELINE in packages/contract.
 VIEWS = (
     View("eyeLevel", 9, 0, 0.76, 7),
     View("above", 35, 35, 0.7, 8),

@@ -12,4 +12,3 @@ export const creditPacks = [
   { id: 'credits_60', credits: 60 },
   { id: 'credits_200', credits: 200 },
 ] as const;
-export type CreditPack = (typeof creditPacks)[number];

@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { type Font, openSync } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 import { type BrandFont, Refusal } from '#contract';
 
@@ -31,7 +32,7 @@ function fontPath(family: BrandFont, weight: Weight): string {
 const opened = new Map<BrandFont, Font>();
 
 function unprintable(text: string, family: BrandFont): string {
-  const font = opened.get(family) ?? (openSync(fontPath(family, 'bold')) as Font);
+  const font = opened.get(family) ?? (create(readFileSync(fontPath(family, 'bold'))) as Font);
   opened.set(family, font);
   // PDFKit sets words left to right, which would scramble a Hebrew sentence.
   const lacks = (letter: string) =>

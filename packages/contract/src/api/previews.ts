@@ -42,7 +42,6 @@ export const campaignPreviewSchema = previewSchema.extend({
     advice: z.string(),
   }),
 });
-export type CampaignPreview = z.infer<typeof campaignPreviewSchema>;
 
 export const plateSides = [256, 512, 1024] as const;
 

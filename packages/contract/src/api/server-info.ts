@@ -6,7 +6,6 @@ export const serverInfoSchema = z.object({
   largerModel: z.boolean().describe("Copy uses the operator's model, in any language"),
   costs: z.record(z.string(), z.number()),
 });
-export type ServerInfo = z.infer<typeof serverInfoSchema>;
 
 export const standInSwitchesSchema = z.object({
   delayMs: z.number().int().min(0).max(60_000).describe('Added to every API reply'),

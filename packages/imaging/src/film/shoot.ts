@@ -67,7 +67,7 @@ function* runsOf(source: VideoPlane, frame: VideoPlane, camera: Camera, nearness
 }
 
 /** A layer that is all at the subject's distance moves rigidly, so a product cannot warp. */
-const RIGID = Float32Array.of(1);
+const RIGID: Float32Array = Float32Array.of(1);
 
 /** Draws a layer over the frame, as the camera sees it. */
 export function shoot(layer: VideoPicture, frame: VideoPicture, camera: Camera, nearness = RIGID) {

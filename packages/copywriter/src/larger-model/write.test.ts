@@ -2,8 +2,16 @@ import { describe, expect, it } from 'vitest';
 
 import { cardTypes, factsSchema, listingParts, splitTags, type CopyRequest } from '#contract';
 
+import { cardBrief } from '../check/card-brief';
 import { writeCopy } from '../write-copy';
-import { answers, fails, misbehaviours, mockModel, says } from './testing/mock-model';
+import {
+  answers,
+  fails,
+  misbehaviours,
+  mockModel,
+  says,
+  type SeenRequest,
+} from './testing/mock-model';
 import { writeWithLargerModel } from './write';
 
 function requestFor(changes: Partial<CopyRequest> = {}): CopyRequest {
@@ -21,7 +29,7 @@ function requestFor(changes: Partial<CopyRequest> = {}): CopyRequest {
 
 const post = 'A blue mug for the first coffee of the day.';
 const good = answers({ x: post });
-const recordIn = (request: { body: any }) => JSON.parse(request.body.messages[1].content);
+const recordIn = (request: SeenRequest) => JSON.parse(request.body.messages[1].content);
 
 describe('a model that behaves', () => {
   it.each(['etsy', 'amazon'] as const)(
@@ -110,6 +118,7 @@ describe('text that fails the checks', () => {
     ['too much text', `${post} ${'Tea'.padEnd(300, 'a')}`, /280/],
     ['a loop', 'A blue mug mug mug mug mug mug', /repeats itself/],
     ['the version that is on show', 'An earlier blue mug.', /earlier version/],
+    ['its own instructions', cardBrief('x', 'etsy').replace(/\d/g, ''), /instructions/],
     ['nothing', ' ', /checks/],
   ])('is refused after a second try at %s', async (_, x, cause) => {
     const { server, requests } = await mockModel(answers({ x }));

@@ -9,6 +9,7 @@ import {
   type ListRules,
 } from '#contract';
 
+import { cardBrief } from '../check/card-brief';
 import { checkCard } from '../check/check-card';
 import { converse, FailedAttempt, type LargerModel } from './chat';
 import { withOneRetry } from './retry';
@@ -16,6 +17,8 @@ import { productRecord, writingInstructions, type Rejection } from './write-prom
 
 /** A word or a phrase four times in a row. */
 const LOOP = /(\p{L}.{2,200}?)\1{3}/su;
+/** This much of a card's brief in the card shows that the model copied it. */
+const ECHO_LENGTH = 20;
 const TEMPERATURE = 0.7;
 /** Two attempts must end before a job is given up, at ten minutes. */
 const MAX_SECONDS = 280;
@@ -55,8 +58,10 @@ function cardText(field: Field, { marketplace }: CopyRequest): string {
 
 /** The faults of any card, and then those that only a model has. */
 function problemsOf(card: Card, request: CopyRequest): string[] {
+  const brief = cardBrief(card.type, request.marketplace).slice(0, ECHO_LENGTH);
   return [
     ...checkCard(card, request),
+    ...(card.text.includes(brief) ? ['It repeats the instructions.'] : []),
     ...(request.avoid?.includes(card.text) ? ['It repeats an earlier version.'] : []),
     ...(LOOP.test(`${card.text} `) ? ['It repeats itself.'] : []),
   ];

@@ -73,6 +73,8 @@ export async function startLlamaServer() {
   };
   const child = run({
     reject: false,
+    // Spinning threads crawl on a busy machine.
+    env: { OMP_WAIT_POLICY: 'passive' },
   })`${program('llama-server')} --model text.gguf --mmproj mmproj.gguf
     --host 127.0.0.1 --port ${port} --api-key ${server.apiKey!} --threads 2 --ctx-size 8192 --parallel 1`;
   const stop = async () => void (child.kill(), await child);

@@ -6,6 +6,16 @@ import { onTestFinished } from 'vitest';
 
 export type Behaviour = (response: ServerResponse) => void;
 
+export interface SeenRequest {
+  path?: string;
+  authorization?: string;
+  body: {
+    seed: number;
+    messages: { content: string }[];
+    response_format: { json_schema: { schema: { required: string[] } } };
+  };
+}
+
 const event = (body: object) => `data: ${JSON.stringify(body)}\n\n`;
 const piece = (content: string) => event({ choices: [{ delta: { content } }] });
 const ending = (reason: string) =>
@@ -48,10 +58,14 @@ export const misbehaviours = {
 
 /** A server on loopback that meets each request with the next behaviour, then repeats the last. */
 export async function mockModel(...behaviours: Behaviour[]) {
-  const requests: { path?: string; authorization?: string; body: any }[] = [];
+  const requests: SeenRequest[] = [];
   const http = createServer(async (request, response) => {
     const { url: path, headers } = request;
-    requests.push({ path, authorization: headers.authorization, body: await json(request) });
+    requests.push({
+      path,
+      authorization: headers.authorization,
+      body: (await json(request)) as SeenRequest['body'],
+    });
     behaviours[Math.min(requests.length, behaviours.length) - 1](response);
   });
   await new Promise<void>((listening) => http.listen(0, '127.0.0.1', listening));

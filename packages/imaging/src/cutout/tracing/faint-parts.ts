@@ -16,7 +16,7 @@ const MAX_GROUND_LOGIT = -0.5;
 /** Every outline has a faint rim this wide. A limb reaches well beyond it. */
 const RIM_CELLS = 1.5;
 const MIN_REACH_CELLS = 4;
-const MAX_HALF_WIDTH_CELLS = 4;
+const MAX_HALF_WIDTH_CELLS = 6;
 
 function overlap({ data: logits }: Plane, { data: mask }: Mask): number {
   let both = 0;

@@ -7,14 +7,10 @@ import { boxBlur } from '../../pixels/resample';
 export const UNSURE = 1.5;
 export const SURE = 10;
 
-const BORDER_CELLS = 2;
-
 /** The model shies from the picture's border, which would fray a product that the border cuts. */
 function toTheBorder({ data, width, height }: Plane): void {
   const carry = (border: number, inwards: number) => {
-    const inner = data[border + BORDER_CELLS * inwards];
-    if (inner < UNSURE) return;
-    for (let cell = 0; cell < BORDER_CELLS; cell++) data[border + cell * inwards] = inner;
+    if (data[border + inwards] > UNSURE) data[border] = data[border + inwards];
   };
   for (let x = 0; x < width; x++) {
     carry(x, width);

@@ -40,8 +40,10 @@ const LIMITS = { attached: 0.62, apart: 0.66, copyBehind: 0.75, leavingThePhoto:
 const MAX_CONTACT = 1.5;
 const ALIKE = 0.7;
 const UNLIKE = 0.5;
-/** Shares of the main object: a petal or crumb beside it, and a speck. */
+const TWIN = 0.85;
+/** Shares of the main object: a petal beside it, and a crumb. */
 const SMALL_SHARE = 0.2;
+const TINY_SHARE = 0.06;
 const SPECK_CELLS = 6;
 /** Straps, cords and chains are nowhere thicker than this many cells, and are never props. */
 const THIN_CELLS = 3.5;
@@ -87,7 +89,7 @@ async function mainObject(embedding: Embedding, traced: Mask, prominence: Plane)
   );
   if (readings.length === 0) return null;
   const belief = planeOf(core, (at) => core.data[at] || traced.data[at] * DULL_BELIEF);
-  const main = maskAbove(assemble(readings, belief, area), 0);
+  const main = withoutSpecks(maskAbove(assemble(readings, belief, area), 0), SMALL_SHARE);
   return sumOf(main) > MIN_MAIN_SHARE * area ? main : null;
 }
 
@@ -116,6 +118,7 @@ export async function withoutProps(
     const patches = patchesUnder(part, main, scene);
     const likeness = likenessOf(patches, ownPatches, scene.finding);
     const standing = meanOver(prominence, part) / meanOver(prominence, own);
+    const isTiny = pixels.length < TINY_SHARE * own.pixels.length;
     const isSmall = pixels.length < SMALL_SHARE * own.pixels.length;
     if (pixels.every((at) => thickness[at] < THIN_CELLS)) {
       return contact === 0 && (pixels.length < SPECK_CELLS || standing < LIMITS.apart / 2);
@@ -124,7 +127,7 @@ export async function withoutProps(
     const onEdge = patches.filter((patch) => patch < columns || (patch + 1) % columns <= 1);
     if (onEdge.length > 2 && likeness < ALIKE) return standing < LIMITS.leavingThePhoto;
     if (contact > 0) return likeness < ALIKE && standing < LIMITS.attached && contact < MAX_CONTACT;
-    if (isSmall && likeness < UNLIKE) return true;
+    if (isSmall && likeness < (isTiny ? TWIN : UNLIKE)) return true;
     return standing < (likeness > ALIKE ? LIMITS.copyBehind : LIMITS.apart);
   };
 

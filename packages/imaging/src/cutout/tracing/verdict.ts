@@ -7,6 +7,7 @@ import {
   type Mask,
   type Plane,
 } from '../../pixels/plane';
+import { regionsOf } from '../../pixels/regions';
 import type { Raster } from '../../types';
 import type { Finding } from '../finding/find';
 import { stretch } from '../view';
@@ -19,11 +20,19 @@ const UNSURE_WIDTH = { doubtful: 2.5, inFeaturelessPhoto: 2 };
 /** Likely cells that the outline left out, as a share of its area. */
 const MISSED = { doubtful: 0.12, nothing: 1 };
 const LIKELY = 0.6;
-/** Thin things leave this much of their frame empty, and always seem to miss some of it. */
+/** Thin things leave this much of their frame empty, and always seem broken or incomplete. */
 const THIN_SHARE = 0.12;
 const PROPS_SHARE = 0.1;
+const PIECE = { minShare: 0.015, pairShare: 0.6 };
 
 export type Verdict = 'sound' | 'doubtful' | 'nothing';
+
+/** One piece is a product and two of a size are a pair. Anything else may hold a prop. */
+function hasOddPieces(mask: Mask): boolean {
+  const [largest, ...others] = regionsOf(mask).map(({ pixels }) => pixels.length);
+  const pieces = others.filter((area) => area > PIECE.minShare * largest);
+  return pieces.length > 1 || pieces.some((area) => area < PIECE.pairShare * largest);
+}
 
 /** The change in colour across each step of the outline. */
 function stepsAcross({ data: inside, width, height }: Mask, { data }: Raster): Float32Array {
@@ -68,7 +77,7 @@ export async function judge(
   const isDoubtful =
     finding.isWeak ||
     unsureWidth > UNSURE_WIDTH.doubtful ||
-    (missed > MISSED.doubtful && meanOf(mask) > THIN_SHARE) ||
+    (meanOf(mask) > THIN_SHARE && (missed > MISSED.doubtful || hasOddPieces(mask))) ||
     area < (1 - PROPS_SHARE) * sumOf(traced);
   return isDoubtful ? 'doubtful' : 'sound';
 }

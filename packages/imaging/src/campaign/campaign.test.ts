@@ -19,6 +19,8 @@ import { drawings, drawProduct, MAIN } from './testing/drawn-products';
 
 const SMALL = { width: 256, height: 320 };
 const POSES = [0, 1, 2, 3, 4, 5];
+/** Close-ups, where the garment runs out of the frame. */
+const DETAIL_POSES = { top: [1, 4, 5], dress: [3] };
 
 async function sceneOf(drawing, params = {}, mood = {}) {
   const { category, ...product } = await drawProduct(drawing, 400);
@@ -45,7 +47,7 @@ const difference = (a, b) =>
   a.data.reduce((sum, value, at) => sum + Math.abs(value - b.data[at]), 0) / a.data.length;
 
 describe.each(fitStyles)('a product worn as %s', (style) => {
-  it('gives six different poses that show it whole and unmirrored, on every look', async () => {
+  it('gives six different poses that show it unmirrored and, close-ups aside, whole, on every look', async () => {
     for (const [seed, { id: look }] of modelLooks.entries()) {
       const scene = await sceneOf(drawings[style], { look, seed });
       const { cutout, stance, product, params } = scene;
@@ -57,7 +59,8 @@ describe.each(fitStyles)('a product worn as %s', (style) => {
         const main = mainPoints(subject);
         expect(main.length, `pose ${pose}`).toBeGreaterThan(20);
         const onEdge = ({ x, y }) => x * y === 0 || x === SMALL.width - 1 || y === SMALL.height - 1;
-        expect(main.filter(onEdge), `pose ${pose}`).toEqual([]);
+        const isDetail = DETAIL_POSES[style]?.includes(pose) ?? false;
+        expect(main.some(onEdge), `pose ${pose}`).toBe(isDetail);
         for (const earlier of subjects) expect(difference(subject, earlier)).toBeGreaterThan(8);
         subjects.push(subject);
       }

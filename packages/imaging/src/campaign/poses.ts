@@ -24,6 +24,15 @@ export interface Pose {
 
 const [top, dress] = [garment('top'), garment('dress')];
 
+/** Lets the product run out of the frame, which then only has to hold the middle of its top edge. */
+function inDetail(fitter: Fitter): Fitter {
+  return async (product, plate) => {
+    const { extent, dress: draw } = await fitter(product, plate);
+    const middle = { left: extent.left + extent.width / 2, top: extent.top, width: 0, height: 0 };
+    return { extent: middle, dress: draw };
+  };
+}
+
 /**
  * The first of each is the hero frame, and each next one differs most from those before it. Frames
  * that stop at the lips (1.6 m) lead, since they show the product largest.
@@ -64,7 +73,7 @@ const sequences = {
   held: [
     ['palm', onPalm, 1.04, 1.6],
     ['cradle', onPalm, 0.94, 1.42],
-    ['raised', onPalm, 1.14, 1.6],
+    ['raised', onPalm, 1.14, 1.53],
     ['palm', onPalm, 1.1, 1.46, 'mirrored'],
     ['cradle', onPalm, 0.86, 1.6, 'mirrored'],
     ['raised', onPalm, 0.98, 1.86, 'mirrored'],
@@ -75,7 +84,7 @@ const sequences = {
     ['raised', onPalm, 1.18, 1.52],
     ['palm', onPalm, 1.06, 1.6, 'mirrored'],
     ['cradle', onPalm, 0.92, 1.6, 'mirrored'],
-    ['raised', onPalm, 1.1, 1.84, 'mirrored'],
+    ['raised', onPalm, 0.97, 1.84, 'mirrored'],
   ],
   heldBulky: [
     ['cradle', onPalm, 0.86, 1.6],
@@ -83,7 +92,7 @@ const sequences = {
     ['raised', onPalm, 0.94, 1.88],
     ['cradle', onPalm, 0.94, 1.48, 'mirrored'],
     ['palm', onPalm, 1.04, 1.58],
-    ['raised', onPalm, 1.1, 1.84, 'mirrored'],
+    ['raised', onPalm, 0.97, 1.84, 'mirrored'],
   ],
   glasses: [
     ['face', glasses, 1.44, 1.76],
@@ -119,17 +128,17 @@ const sequences = {
   ],
   top: [
     ['top-front', top, 0.72, 1.6],
-    ['top-away', top, 0.63, 1.61],
+    ['top-away', inDetail(top), 1.08, 1.61],
     ['top-front', top, 0.66, 1.86, 'mirrored'],
-    ['top-away', top, 0.9, 1.58, 'mirrored'],
-    ['top-front', top, 0.9, 1.54],
-    ['top-front', top, 0.82, 1.84],
+    ['top-away', top, 0.63, 1.61, 'mirrored'],
+    ['top-front', inDetail(top), 1.16, 1.56],
+    ['top-front', inDetail(top), 1.04, 1.85],
   ],
   dress: [
     ['dress-front', dress, 0.44, 1.6],
     ['dress-away', dress, 0.2, 1.61],
     ['dress-front', dress, 0.3, 1.87, 'mirrored'],
-    ['dress-away', dress, 0.66, 1.58, 'mirrored'],
+    ['dress-away', inDetail(dress), 1, 1.61, 'mirrored'],
     ['dress-front', dress, 0.6, 1.85],
     ['dress-away', dress, 0.4, 1.61, 'mirrored'],
   ],

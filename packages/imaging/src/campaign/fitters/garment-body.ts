@@ -12,6 +12,7 @@ import { NECK_RISE } from './neckline';
 const ARMPIT_BELOW_SHOULDER = 0.17;
 const HALF_NECK = 0.07;
 const WIDEST_OPENING = 0.14;
+const SHOULDER_GAP = 0.018;
 const HALF_TRUNK = 0.26;
 const EASE = 1.1;
 const SLIMMEST = 0.78;
@@ -65,9 +66,10 @@ function tuckedIn({ worn, top, size, trunk, hem, cuffs }: GarmentCut, toFrame: M
     const side = point.x < top.x ? 0 : 1;
     const across = Math.abs(point.x - top.x) * size;
     if (!cuffs[side] || across < openings[side]) return 1;
-    return Number(
-      across < WIDEST_OPENING && point.y > (worn.columns[Math.floor(point.x)]?.start ?? 0) + 1,
-    );
+    // Where the cloth reaches the shoulder, the neck's slope and any hair above it stay too.
+    const cloth = worn.columns[Math.floor(point.x)]?.start ?? hem;
+    const meetsShoulder = (cloth - top.y) * size < SHOULDER_GAP;
+    return Number(across < WIDEST_OPENING && (meetsShoulder || point.y > cloth + 1));
   };
 }
 

@@ -30,6 +30,7 @@ export const glasses: Fitter = (product, plate) => {
 /** Beads and hooks this many outline pixels apart still belong to one earring. */
 const JOINING_RADIUS = 2;
 const EARRING = [0.02, 0.06] as const;
+const POST_DEPTH = 0.004;
 const STUD = [0.008, 0.012] as const;
 /** With the temples this far apart on the plate, the face is seen from the front. */
 const BOTH_EARS_SPAN = 0.12;
@@ -59,7 +60,8 @@ export const earrings: Fitter = async (pair, plate) => {
   const { outline, fill, centre } = earring;
   const isStud = fill > 0.6 && outline.height < 1.2 * outline.width && pair.metres < 0.03;
   const size = isStud ? lifeScale(earring, ...STUD) : lifeScale(earring, ...EARRING);
-  const post = isStud ? centre : apexOf(earring);
+  const apex = apexOf(earring);
+  const post = isStud ? centre : { ...apex, y: apex.y + POST_DEPTH / size };
   const seesBoth = distance(plate.at('templeL'), plate.at('templeR')) > BOTH_EARS_SPAN;
   const lobes = seesBoth ? [plate.at('lobeL'), plate.at('lobeR')] : [plate.at('lobeL')];
   const places = lobes.map((pivot) => ({ onPlate: pin(post, pivot, size), pivot }));

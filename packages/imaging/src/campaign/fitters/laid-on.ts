@@ -1,5 +1,6 @@
 import type { Matrix } from 'transformation-matrix';
 
+import { growBox } from '../../pixels/plane';
 import { extentOf, ramp, type Point } from '../geometry';
 import { masked, type Field } from '../patch';
 import type { Product } from '../product';
@@ -12,6 +13,8 @@ export interface Place {
   pivot: Point;
 }
 
+/** Metres. The hand in front is kept clear of the product's shadow as far as that falls. */
+const SHADOW_REACH = 0.09;
 const OF_FINGERS: Shadow = { across: 0.003, down: 0.004, softness: 0.005, strength: 0.45 };
 
 /**
@@ -34,8 +37,11 @@ export function laidOn(
       ]);
       const keep = inFront?.(stage);
       const front: Field | undefined =
-        keep && masks && ((x, y) => ramp(0.3, 0.6, masks.front(x, y)) * keep(x, y));
-      const hands = front ? copies.map((copy) => masked(figure, front, copy)) : [];
+        keep && masks && ((x, y) => ramp(0.42, 0.52, masks.front(x, y)) * keep(x, y));
+      const reach = SHADOW_REACH * stage.pixelsPerMetre;
+      const hands = front
+        ? copies.map((copy) => masked(figure, front, growBox(copy, reach, stage.frame)))
+        : [];
       for (const copy of copies) {
         stage.cast(copy, figure, ...shadows);
         for (const hand of hands) stage.cast(hand, copy, OF_FINGERS);

@@ -2,7 +2,7 @@ import { applyToPoint, inverse } from 'transformation-matrix';
 
 import { clamp } from '../../pixels/plane';
 import { between, distance, extentOf, pin, ramp, type Point } from '../geometry';
-import { masked, opacityOf, type Field, type Mover } from '../patch';
+import { channelOf, masked, opacityOf, type Mover, type Patch } from '../patch';
 import { covers, lifeScale, type Product } from '../product';
 import type { Shadow } from '../shadow';
 import type { Fitter, Stage } from '../stage';
@@ -14,6 +14,8 @@ const ON_SKIN: Shadow = { across: 0.0014, down: 0.0014, softness: 0.0013, streng
 const LOOP_WIDTH = [0.07, 0.14] as const;
 const LONGEST_DROP = 0.24;
 const CHAIN_CLIMB = 0.026;
+/** Darker than this share of the neck is hair hanging behind it. */
+const DARKEST_SKIN = 0.55;
 const FADE = 0.003;
 /** Strands gather into this share of the half neck before they go behind it. */
 const GATHERED = 0.15;
@@ -41,10 +43,13 @@ function openingOf({ rows, outline }: Product): Opening {
 }
 
 /** Climbs from the base of the neck to its outline, which is where a chain disappears. */
-function edgeOfNeck(stage: Stage, base: Point, outward: number, skin: Field): Point {
+function edgeOfNeck(stage: Stage, base: Point, outward: number, figure: Patch): Point {
   const end = stage.locate(base);
+  const [red, opacity] = [channelOf(figure, 0), opacityOf(figure)];
+  const darkest = DARKEST_SKIN * red(end.x, end.y);
+  const isSkin = ({ x, y }: Point) => opacity(x, y) > 0.5 && red(x, y) > darkest;
   const highest = end.y - CHAIN_CLIMB * stage.pixelsPerMetre;
-  while (end.y > highest && skin(end.x, end.y) > 0.5) {
+  while (end.y > highest && isSkin(end)) {
     end.x += 0.6 * outward;
     end.y -= 1;
   }
@@ -100,7 +105,9 @@ export const necklace: Fitter = (product, plate) => {
     async dress(stage) {
       const figure = await stage.figure();
       const skin = opacityOf(figure);
-      const [left, right] = bases.map((base, side) => edgeOfNeck(stage, base, side * 2 - 1, skin));
+      const [left, right] = bases.map((base, side) =>
+        edgeOfNeck(stage, base, side * 2 - 1, figure),
+      );
       const toFrame = stage.adjusted(pin(opening, hangs, size), hangs);
       const ends = [left, right].map((end) => applyToPoint(inverse(toFrame), end));
       const chain = await stage.draw(product, toFrame, draping(ends, opening, outline.height));

@@ -8,6 +8,7 @@ import type { Fitter } from '../stage';
 
 const STEEPEST_SOLE = 0.35;
 const ABOVE_ANKLE = 0.025;
+const CALF_BEHIND_KNEE = 0.04;
 const ON_ANKLE = { across: 0, down: -0.002, softness: 0.006, strength: 0.55 };
 
 /** A shoe's heel is its taller end. */
@@ -52,7 +53,8 @@ export const shoes: Fitter = (product, plate) => {
     const turn = bearing(heel, toe) - bearing(sole.heel, sole.toe);
     const onPlate = pin(sole.heel, heel, size, turn);
     const [ankle, knee] = [plate.at(`ankle${side}`), plate.at(`knee${side}`)];
-    return { heel, onPlate, shaft: alongShin(onPlate, ankle, knee) };
+    const calf = { ...knee, x: knee.x + Math.sign(heel.x - toe.x) * CALF_BEHIND_KNEE };
+    return { heel, onPlate, shaft: alongShin(onPlate, ankle, calf) };
   });
   return {
     extent: extentOf(product.outline, ...feet.map(({ onPlate }) => onPlate)),

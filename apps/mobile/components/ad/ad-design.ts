@@ -7,7 +7,6 @@ import {
   type AdCardDraft,
   type AdLayout,
   type Brand,
-  type JobTool,
   type Size,
 } from '#contract';
 
@@ -41,16 +40,16 @@ export function visibleAccent({ cardColour, accentColour }: AdLayout): string {
   return standsOut ? accentColour : inkOn(cardColour);
 }
 
-/** A Studio picture has room above the product; in others the top may hold a face. */
-export function startingDesign(productName: string, brand: Brand, madeBy?: JobTool): AdDesign {
+/** The card starts at the bottom, which in a Studio picture is empty ground. */
+export function startingDesign(productName: string, brand: Brand): AdDesign {
   return {
     headline: productName,
     badge: '',
     cta: 'Shop now',
     layout: {
       x: 0,
-      y: madeBy === 'studio' ? 0 : 1,
-      width: 0.56,
+      y: 1,
+      width: 0.5,
       fontFamily: brand.fontFamily,
       cardColour: brand.colours[1] ?? PAPER,
       accentColour: brand.colours[0] ?? RED,

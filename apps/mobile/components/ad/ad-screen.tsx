@@ -72,8 +72,7 @@ function AdEditor({ project, pictureId, earlier }: AdEditorProps) {
   const guard = useLeaveGuard(changed !== exported);
 
   const picture = pictures.assets.find(({ id }) => id === chosenId) ?? project.sourceAsset;
-  const madeBy = project.jobs.find(({ id }) => id === picture.jobId)?.tool;
-  const design = changed ?? earlier ?? startingDesign(project.name, brand, madeBy);
+  const design = changed ?? earlier ?? startingDesign(project.name, brand);
   const { draft, errors, problem } = checkDesign(design, picture.id);
   const loaded = loadedId === picture.id;
 

@@ -1,4 +1,7 @@
-import twitterText from 'twitter-text';
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- the app's compiler finds it no other way
+/// <reference path="./parse-tweet.d.ts" />
+// The package's index loads twice as many modules.
+import parseTweet from 'twitter-text/dist/parseTweet.js';
 
 import type { CardType, Marketplace } from './copy';
 
@@ -107,8 +110,7 @@ export interface Count {
 export function countField(text: string, { limit, unit }: FieldRules): Count {
   const composed = text.normalize('NFC');
   if (unit === 'bytes') return { used: new TextEncoder().encode(composed).length, limit, unit };
-  const used =
-    unit === 'weighted' ? twitterText.parseTweet(composed).weightedLength : composed.length;
+  const used = unit === 'weighted' ? parseTweet(composed).weightedLength : composed.length;
   return { used, limit, unit: 'characters' };
 }
 

@@ -71,6 +71,27 @@ describe('the product', () => {
     expect(cardsFor('rucksack').seoTitle).toMatch(/^Red Rucksack/);
   });
 
+  it.each([
+    ['en', 'orange juice', /^Orange Juice/],
+    ['fr', 'apple juice', /^Jus de pomme/],
+    ['de', 'red wine', /^Rotwein/],
+    ['es', 'a pair of cowboy boots', /^Botas camperas rojas/],
+    ['fr', 'salt and pepper shakers', /^Salières et poivrières rouges/],
+  ] as const)('keeps a variety in %s: %s', (language, product, title) => {
+    expect(cardsFor(product, { language }).seoTitle).toMatch(title);
+  });
+
+  it('is not called by its brand when the label was misread as the product', () => {
+    const brand = 'Fernleaf';
+    expect(cardsFor('fernleaf', { facts: { brand } }).description).toContain('item from Fernleaf');
+    const named = cardsFor('fernleaf', { facts: { brand, name: 'Night serum' } });
+    expect(named.description).toContain('serum from Fernleaf');
+  });
+
+  it('takes no use in its title when its name has one', () => {
+    expect(cardsFor('coffee mug').seoTitle).not.toContain(' for ');
+  });
+
   it('is not named by the colour of its packaging', () => {
     expect(everyCard('perfume', { colours: ['pink'] })).not.toMatch(/pink/i);
   });
@@ -195,6 +216,18 @@ describe("the seller's facts", () => {
       facts: { material: '80% Wool, 20% nylon' },
     });
     expect(description).toContain('80% laine et 20% nylon');
+  });
+
+  it('list a blend instead of forcing it into a sentence', () => {
+    const material = '80% cotton, 20% polyester';
+    const { instagram } = cardsFor('beanie', { facts: { material } });
+    expect(instagram.match(/.*80%.*/g)).toEqual([`Material: ${material}`]);
+  });
+
+  it("label a garment's size with the word for it", () => {
+    const asked = { language: 'it', facts: { size: 'M' } };
+    expect(cardsFor('hoodie', asked).description).toContain('Taglia: M');
+    expect(cardsFor('vase', asked).description).toContain('Misura: M');
   });
 
   it('have the signs that Amazon bans spelled out', () => {

@@ -5,10 +5,14 @@ import { asSentence, listOf, present, sentences } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
 import type { Subject } from '../plan/subject';
 
-function labelled({ lexicon: { wording } }: Subject, name: LabelName, value: string | undefined) {
+export function labelFor({ lexicon: { wording }, worn }: Subject, name: LabelName): string {
+  return (name === 'size' && worn && wording.wornSize) || printedLabel(name, wording);
+}
+
+function labelled(subject: Subject, name: LabelName, value: string | undefined) {
   if (!value) return undefined;
   const carriesLabel = readLabelled(value)?.name !== undefined;
-  return carriesLabel ? value : `${printedLabel(name, wording)}${wording.colon}${value}`;
+  return carriesLabel ? value : labelFor(subject, name) + subject.lexicon.wording.colon + value;
 }
 
 const sizePatterns: [LabelName, RegExp][] = [

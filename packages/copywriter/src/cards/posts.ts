@@ -30,6 +30,11 @@ function conditionPointer({ subject }: Narrator): string | false {
   return flawsOf(subject) !== '' && subject.lexicon.wording.seeCondition;
 }
 
+function detailLines({ subject, hasSaidMaterial }: Narrator): string {
+  const { material, size } = detailsOf(subject);
+  return lines(!hasSaidMaterial && material, size, flawsOf(subject));
+}
+
 /** The last resort, for facts that no longer post could carry within the channel's rules. */
 function barest(narrator: Narrator): string {
   return sentences(narrator.phrase('{noun}.', 'sentence'), conditionPointer(narrator));
@@ -45,11 +50,10 @@ export function* instagram(narrator: Narrator): Generator<string> {
   // Only the first line shows until the reader taps.
   const [first, second] = hook && chance.toss() ? [hook, caption] : [caption, hook];
   const opening = paragraphs(
-    withEmoji(narrator, first),
-    lines(headingOf(narrator), sentences(second, aside)),
+    lines(headingOf(narrator), withEmoji(narrator, first)),
+    sentences(second, aside),
   );
-  const { material, size } = detailsOf(subject);
-  const details = lines(!narrator.hasSaidMaterial && material, size, flawsOf(subject));
+  const details = detailLines(narrator);
   const call = narrator.say(voice.linkCalls);
   const post = paragraphs(opening, !brief && notesOf(subject), details, call);
   yield paragraphs(post, hashtags(narrator, brief ? 3 : 5));
@@ -112,11 +116,10 @@ export function* facebook(narrator: Narrator): Generator<string> {
   const pitch = narrator.pitch(
     narrator.rewriting ? [...voice.captions, ...voice.pitches] : voice.captions,
   );
-  const size = sizeSentence(narrator);
-  const material = !narrator.hasSaidMaterial && detailsOf(subject).material;
+  const details = detailLines(narrator);
   const tip = !narrator.brief && narrator.say(subject.kind.tip);
-  const story = lines(headingOf(narrator), sentences(pitch, tip, size));
+  const story = lines(headingOf(narrator), sentences(pitch, tip));
   const notes = !narrator.brief && notesOf(subject);
   const invitation = withEmoji(narrator, sentences(question, narrator.say(voice.replyCalls)));
-  yield paragraphs(story, notes, lines(material, flawsOf(subject)), invitation);
+  yield paragraphs(story, notes, details, invitation);
 }

@@ -6,6 +6,9 @@ import type { Narrator } from '../plan/narrator';
 const LONGEST_HASHTAG = 24;
 const BRIEF_KEYWORDS = 5;
 
+/** Nobody types a use of more words than this into a search box. */
+const LONGEST_SEARCHED_USE = 3;
+
 /** What buyers type to find the product, the closest matches first. */
 export function searchTerms(narrator: Narrator, { withNames = true } = {}): string[] {
   const { subject, chance } = narrator;
@@ -25,7 +28,9 @@ export function searchTerms(narrator: Narrator, { withNames = true } = {}): stri
     : [queryBy('colour'), queryBy('material'), noun.text, withNames && queryBy('brand')];
   const forUses = untranslated
     ? []
-    : narrator.uses.map((use) => narrator.phrase('{noun} {titleUse}', 'asWritten', { use }));
+    : narrator.uses
+        .filter((use) => use.split(' ').length <= LONGEST_SEARCHED_USE)
+        .map((use) => narrator.phrase('{noun} {titleUse}', 'asWritten', { use }));
   const gift =
     traits.gift && !facts.flawed && !untranslated && narrator.phrase('{giftQuery}', 'asWritten');
   const terms = present([
@@ -44,7 +49,8 @@ export function widerTerms(narrator: Narrator): string[] {
   const article = new RegExp(`^(${lexicon.grammar.smallWords.join('|')})[ ']`);
   return present([
     ...kind.terms.slice(0, 2).map((term) => narrator.phrase('{termQuery}', 'asWritten', { term })),
-    ...kind.uses.map((use) => use.replace(article, '')),
+    // One word, such as "work", finds nothing.
+    ...kind.uses.map((use) => use.replace(article, '')).filter((use) => use.includes(' ')),
   ]).map((term) => term.toLowerCase());
 }
 

@@ -1,10 +1,9 @@
 import { cardRules, type FieldRules } from '#contract';
 
 import { fieldProblems } from '../check/fields';
-import { printedLabel } from '../facts/labels';
 import { present, runTogether, sharesWord, wordsIn } from '../grammar/words';
 import { type Narrator, typed } from '../plan/narrator';
-import { sizeLabel } from './details';
+import { labelFor, sizeLabel } from './details';
 import { takeWhileFitting } from './search-terms';
 
 /** A size longer than this is a description, and stays out of titles. */
@@ -29,10 +28,11 @@ const sacrifices: Part[][] = [
 ];
 
 /** "Size M" or "Size 39", but "350 ml" as it is. */
-function sizeInTitle({ subject: { facts, lexicon } }: Narrator): string | undefined {
+function sizeInTitle({ subject }: Narrator): string | undefined {
+  const { facts } = subject;
   if (facts.size.length > LONGEST_TITLE_SIZE) return undefined;
   const bare = sizeLabel(facts.size) === 'size' && /^(\d?X*[SML]|[\d.,]+)$/i.test(facts.size);
-  return bare ? `${printedLabel('size', lexicon.wording)} ${facts.size}` : facts.size;
+  return bare ? `${labelFor(subject, 'size')} ${facts.size}` : facts.size;
 }
 
 function productTitle(
@@ -69,16 +69,23 @@ function productTitle(
   return narrator.phrase(named ? '{namedTitle}' : '{title}', 'title', values);
 }
 
+/** The use that buyers search for, unless the noun has one: no "coffee mug for afternoon tea". */
+function titleUse(narrator: Narrator): string | undefined {
+  const { kind, noun, lexicon } = narrator.subject;
+  const use = narrator.varied(kind.uses).at(0);
+  const [preposition] = wordsIn(lexicon.grammar.phrases.titleUse);
+  const saysItsUse =
+    wordsIn(noun.text).includes(preposition) || sharesWord(use ?? '', noun.text, lexicon.grammar);
+  return saysItsUse ? undefined : use;
+}
+
 /** The fullest title that the field takes, followed by those of the endings that still fit. */
 export function fittedTitle(narrator: Narrator, rules: FieldRules, endings: string[]): string {
   const { subject, chance, brief } = narrator;
-  const { lexicon, noun, untranslated, kind } = subject;
+  const { lexicon, noun, untranslated } = subject;
   const fits = (title: string) =>
     fieldProblems('The title', title, rules, lexicon.grammar).length === 0;
-  // The lexicon gives the use that buyers search for first.
-  const use = narrator
-    .varied(kind.uses)
-    .find((words) => !sharesWord(words, noun.text, lexicon.grammar));
+  const use = titleUse(narrator);
   const options = sacrifices
     .slice(brief ? chance.pick([0, 1, 2, 3, 4]) : 0)
     .map((parts) => productTitle(narrator, parts, use));
@@ -110,8 +117,11 @@ export function otherNames(
     const [spelled, noun] = [term, known.join('')].map(runTogether);
     return spelled.startsWith(noun.slice(0, -1)) && spelled.length <= noun.length + 2;
   };
+  // "Shoes – Footwear" names the aisle, not the product.
+  const aisle = terms === narrator.subject.family.terms ? [] : narrator.subject.family.terms;
   return narrator
     .varied(terms)
+    .filter((term) => !aisle.includes(term))
     .filter((term) => repeats(term) < wordsIn(term).length && !isInflection(term))
     .sort((a, b) => Math.sign(repeats(a)) - Math.sign(repeats(b)))
     .map((term) => separator + narrator.phrase('{term}', 'title', { term }));

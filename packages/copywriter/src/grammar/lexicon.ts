@@ -34,17 +34,18 @@ export interface FamilyEntry {
   hashtags: string[];
 }
 
-export interface Lexicon extends Omit<LanguagePack, 'kinds' | 'families'> {
+export interface Lexicon extends Omit<LanguagePack, 'kinds' | 'families' | 'narrower'> {
   language: CopyLanguage;
   kinds: Record<string, KindEntry>;
   families: Record<string, FamilyEntry>;
+  narrower: Map<string, Partial<Noun>>;
 }
 
 function readTable<Entry>(
   table: string,
   readRow: (cells: string[]) => Entry,
 ): Record<string, Entry> {
-  const rows = table.trim().split('\n');
+  const rows = table.split('\n').filter(Boolean);
   return Object.fromEntries(
     rows.map((row) => {
       const colon = row.indexOf(':');
@@ -93,6 +94,10 @@ function readFamily(cells: string[]): FamilyEntry {
   };
 }
 
+function readNarrower([text, mark]: string[], forms: string[]): Partial<Noun> {
+  return mark ? { text, form: forms.indexOf(mark), plural: mark.endsWith('p') } : { text };
+}
+
 const loaded = new Map<CopyLanguage, Lexicon>();
 
 export function lexiconOf(language: CopyLanguage): Lexicon {
@@ -102,6 +107,11 @@ export function lexiconOf(language: CopyLanguage): Lexicon {
     language,
     kinds: readTable(pack.kinds, (cells) => readKind(cells, pack.grammar.forms)),
     families: readTable(pack.families, readFamily),
+    narrower: new Map(
+      Object.entries(
+        readTable(pack.narrower ?? '', (cells) => readNarrower(cells, pack.grammar.forms)),
+      ),
+    ),
   };
   loaded.set(language, lexicon);
   return lexicon;

@@ -118,6 +118,8 @@ export type ClaimName = (typeof claimNames)[number];
 export interface Wording {
   /** The label as printed, then others that a seller may type, split by commas. */
   labels: Record<LabelName, string>;
+  /** The label of a garment's or a shoe's size, where that has a word of its own. */
+  wornSize?: string;
   /** What goes between a label and its value. */
   colon: string;
   measures: string;
@@ -161,4 +163,9 @@ export interface LanguagePack {
    * A `*` after the form marks a noun that cannot be counted. Uses follow the word for "for".
    */
   kinds: string;
+  /**
+   * `English name: noun` for names narrower than their kind, such as apple juice. The noun has the
+   * kind's form; `| form` gives another, where none of the kind's sentences fixes one.
+   */
+  narrower?: string;
 }

@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
-import { copyLanguages, families, kinds, knownMaterials, listingParts, tones } from '#contract';
+import {
+  copyLanguages,
+  families,
+  kinds,
+  knownMaterials,
+  listingParts,
+  findKind,
+  tones,
+} from '#contract';
 
 import { checkCard } from '../check/check-card';
 import { lexiconOf } from '../grammar/lexicon';
@@ -45,6 +53,10 @@ describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
       return noun.form < 0 || uses.length !== 3 || !namesProduct || !tip || terms.length < 2;
     });
     expect(unsound.map(({ id }) => id)).toEqual([]);
+  });
+
+  it('has narrower names only for products of a known kind', () => {
+    expect([...lexiconOf(code).narrower.keys()].filter((name) => !findKind(name))).toEqual([]);
   });
 
   it('has every family', () => {

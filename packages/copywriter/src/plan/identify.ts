@@ -19,6 +19,8 @@ export interface Identity {
   kind?: Kind;
   /** The English name that the kind was found by. */
   name: string;
+  /** The reading gave no noun, and `name` is the language's word for any product. */
+  unnamed?: boolean;
   /** Words that narrow the kind and that English text can keep, such as "floral". */
   modifiers: string[];
   /** The lexicon's row: the kind's id, or a general row. */
@@ -50,6 +52,10 @@ const unproven = new Set([
     'wooden woollen golden gray navy pearl diamond gemstone fur satin lace handmade vintage antique genuine real natural waterproof vegan eco friendly sustainable',
   ),
 ]);
+
+/** Here the colour names a variety, not how the product looks. */
+const colourVarieties =
+  /^(orange (juice|marmalade)|(red|white) wine|(green|black|white) tea|white chocolate)$/;
 
 const spelling = (name: string) => withoutAccents(name).toLowerCase().replace(/’/g, "'");
 
@@ -97,7 +103,9 @@ export function identify(
   const { kind, name } = match;
   if (relative && relative.wordCount > name.split(' ').length)
     return outsideTheKinds(product, relative.family);
-  const modifiers = match.modifiers.filter((word) => !unproven.has(word));
+  const modifiers = match.modifiers.filter(
+    (word) => !unproven.has(word) || colourVarieties.test(`${word} ${name}`),
+  );
   if (isAnotherThing(match, modifiers)) return outsideTheKinds(product, 'general');
   return { kind, name, modifiers, row: kind.id, family: kind.family };
 }

@@ -55,6 +55,8 @@ export class Narrator {
   /** One of the templates that can be filled, as a sentence. */
   say(templates: string | string[], colourCount = 1): string | undefined {
     const setting = this.setting(this.said.has('noun'), colourCount);
+    // Several shares would trip the sentence up, so they wait for the list of details.
+    if (/%.*%/.test(this.subject.material ?? '')) setting.values.blend = undefined;
     const options = this.chance
       .shuffle([templates].flat())
       .flatMap((template) => fill(template, setting, 'sentence') ?? []);

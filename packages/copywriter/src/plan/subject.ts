@@ -15,7 +15,7 @@ import {
   type Noun,
 } from '../grammar/lexicon';
 import { fill } from '../grammar/template';
-import { listOf, runTogether, sharesWord, wordsIn } from '../grammar/words';
+import { listOf, present, runTogether, sharesWord, wordsIn } from '../grammar/words';
 import { type Identity, identify } from './identify';
 import { type Traits, traitsOf } from './traits';
 
@@ -34,6 +34,8 @@ export interface Subject {
   material?: string;
   /** The seller's name for the product already says what it is. */
   nameSaysKind: boolean;
+  /** It is bought by a garment's or a shoe's size. */
+  worn: boolean;
   shop: string;
 }
 
@@ -59,8 +61,18 @@ function nameWithinKind(
   return agrees ? { text: name, countable: false } : noun;
 }
 
-function nounFor(identity: Identity, entry: KindEntry, { language, grammar }: Lexicon): Noun {
-  if (language !== READING_LANGUAGE) return entry.noun;
+function translatedNoun(
+  { kind, name, modifiers }: Identity,
+  entry: KindEntry,
+  lexicon: Lexicon,
+): Noun {
+  const names = kind ? [[...modifiers.slice(-1), name].join(' '), name] : [];
+  return { ...entry.noun, ...names.map((english) => lexicon.narrower.get(english)).find(Boolean) };
+}
+
+function nounFor(identity: Identity, entry: KindEntry, lexicon: Lexicon): Noun {
+  const { language, grammar } = lexicon;
+  if (language !== READING_LANGUAGE) return translatedNoun(identity, entry, lexicon);
   if (identity.kind) {
     const { text, countable } = nameWithinKind(identity, entry);
     return { ...entry.noun, countable, text: [...identity.modifiers, text].join(' ') };
@@ -109,9 +121,20 @@ function coloursToName(
   return isStatedMetal(colours[0]) ? [] : colours.filter((colour) => !isStatedMetal(colour));
 }
 
+/** A label can be misread as the product, and its brand is no noun: the seller's name may have one. */
+function identityOf({ reading, facts, brand }: CopyRequest, lexicon: Lexicon): Identity {
+  const identity = identify(reading, lexicon.language);
+  const brands = present([facts.brand, brand.name]).map(runTogether);
+  if (identity.kind || !brands.includes(runTogether(reading.product))) return identity;
+  const named = identify({ ...reading, product: facts.name ?? '' }, lexicon.language);
+  return named.kind
+    ? { ...named, modifiers: [] }
+    : { ...identity, name: lexicon.kinds[identity.row].noun.text, unnamed: true };
+}
+
 export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject {
   const lexicon = lexiconOf(language);
-  const identity = identify(request.reading, language);
+  const identity = identityOf(request, lexicon);
   const kind = lexicon.kinds[identity.row];
   const { family } = identity;
   const traits = traitsOf(family, identity.row);
@@ -121,7 +144,10 @@ export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject
   return {
     lexicon,
     noun,
-    untranslated: identity.kind || language === READING_LANGUAGE ? undefined : identity.name,
+    untranslated:
+      identity.kind || identity.unnamed || language === READING_LANGUAGE
+        ? undefined
+        : identity.name,
     kind,
     family: lexicon.families[family],
     traits,
@@ -129,6 +155,7 @@ export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject
     facts,
     material: materialInWords(facts.material, lexicon, noun),
     nameSaysKind: [noun.text, ...kind.names].some(inName),
+    worn: ['clothing', 'shoes'].includes(identity.kind?.category ?? request.reading.category),
     shop: request.brand.name,
   };
 }

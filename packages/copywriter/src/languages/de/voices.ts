@@ -31,7 +31,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     replyCalls: [
       'Schreib es in die Kommentare. Fragen beantworten wir gern per Nachricht.',
-      'Zum Bestellen schick uns einfach eine Nachricht.',
+      'Verrat es uns. Zum Bestellen genügt eine Nachricht.',
       'Verrat es uns in den Kommentaren, und schreib uns, wenn du bestellen möchtest.',
       'Erhältlich bei {shop}. Bei Fragen schreib uns.',
     ],
@@ -46,7 +46,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       'Wir haben eine Schwäche für {thisObject}, besonders für {use}.',
-      'Ein kleines Glück für {use} und {use2}: {this}.',
+      'Unser Liebling für {use}: {this}.',
       'Dürfen wir vorstellen? {name}, {a} für {use}.',
     ],
     listHeads: [
@@ -66,7 +66,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     replyCalls: [
       'Erzähl es uns in den Kommentaren, wir lesen so gern mit.',
-      'Schreib uns jederzeit, wir helfen dir gern.',
+      'Erzähl es uns, und bei Fragen helfen wir dir gern.',
       'Schreib uns, wir von {shop} helfen dir gern.',
     ],
   },
@@ -79,7 +79,7 @@ export const voices: LanguagePack['voices'] = {
       'Das ist {name}, {a} mit großen Plänen für {use}!',
     ],
     captions: [
-      '{this} [meldet|melden] sich zum Dienst, und zwar für {use}!',
+      '{this} [meldet|melden] sich zum Dienst. Zuständig für {use}!',
       'Aktueller Schwarm: {this}. Aktuelle Ausrede: Ist doch für {use}.',
       'Das ist {name}, {a} mit großen Plänen für {use}!',
     ],
@@ -108,8 +108,8 @@ export const voices: LanguagePack['voices'] = {
   luxurious: {
     intros: ['Wir präsentieren {thisObject}.', 'Ein Moment für {thisObject}.'],
     pitches: [
-      '{it} {ist} eine Wahl mit Bedacht, für {use} wie für {use2}.',
-      'Für {use} wie für {use2} [beweist|beweisen] {it} leisen Stil.',
+      '{it} {ist} eine schöne Wahl, für {use} wie für {use2}.',
+      'Für {use} wie für {use2} {ist} {it} eine stilvolle Wahl.',
       '{it} [empfiehlt|empfehlen] sich für {use} und nicht minder für {use2}.',
       'Wir präsentieren {name}: {a}, ausgewählt für {use} und {use2}.',
     ],
@@ -125,7 +125,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     closers: [
       'Ein stilles Vergnügen, ganz für dich.',
-      'Weil gute Entscheidungen Zeit brauchen dürfen.',
+      'Für alle, die mit Bedacht wählen.',
       'Für dich ausgewählt von {shop}.',
     ],
     linkCalls: [
@@ -134,25 +134,25 @@ export const voices: LanguagePack['voices'] = {
       'Zu entdecken bei {shop}, über den Link im Profil.',
     ],
     replyCalls: [
-      'Wir beraten dich gern persönlich per Nachricht.',
-      'Für Anfragen sind wir jederzeit per Nachricht erreichbar.',
+      'Wir sind gespannt. Persönlich beraten wir dich gern per Nachricht.',
+      'Verrate es uns gern. Anfragen beantworten wir per Nachricht.',
       '{shop} berät dich gern persönlich per Nachricht.',
     ],
   },
   bold: {
     intros: ['{this}. Mehr muss man nicht sagen.', '{this}. Punkt.'],
     pitches: [
-      'Für {use}. Für {use2}. {it} [liefert|liefern].',
+      'Für {use}. Für {use2}. {it} {ist} dabei.',
       'Für {use}. Für {use2}. Für {use3}. {it} {ist} bereit.',
       'Hol dir {thisObject} für {use}. Und für {use2} gleich mit.',
       'Das ist {name}. {a} für {use}.',
     ],
     captions: [
       '{this}. Für {use}. Für {use2}. Für dich.',
-      'Bereit für {use}. {this}.',
+      'Bereit für {use}: {this}.',
       '{name}. {a}. Alles für {use}.',
     ],
-    listHeads: ['{this}. Bereit:', 'Stopp. {this}:', '{this}. Eine Entscheidung:'],
+    listHeads: ['{this}. Bereit:', 'Stopp. Hol dir {thisObject}:', '{this}. Unsere Wahl:'],
     closers: ['Hol {object} dir.', 'Du bist dran.', 'Nicht lange überlegen.', 'Jetzt bei {shop}.'],
     linkCalls: [
       'Link in der Bio. Los.',
@@ -160,9 +160,9 @@ export const voices: LanguagePack['voices'] = {
       '{shop}. Link in der Bio. Los.',
     ],
     replyCalls: [
-      'Du willst {object}? Schreib uns.',
+      'Antworte hier. Bestell per Nachricht.',
       'Antworte hier. Dann hol {object} dir.',
-      'Du willst {object}? Schreib {shop}.',
+      'Antworte hier. Bestell bei {shop}.',
     ],
   },
 };

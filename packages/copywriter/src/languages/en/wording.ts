@@ -35,7 +35,7 @@ export const grammar: Grammar = {
     [/\b(you|we) will (?=\w)/gi, "$1'll "],
     [/\b(we) would (?=\w)/gi, "$1'd "],
   ],
-  titleCaseExcept: smallWords,
+  titleCaseExcept: [...smallWords, 'de'],
   smallWords,
 };
 
@@ -149,8 +149,8 @@ export const wording: Wording = {
     clear: [
       'clear',
       'clear',
-      'With no colour to clash, it is a look that goes with everything.',
-      'With no colour to clash, it is a look that suits any home.',
+      'There is no colour to clash with whatever you are wearing.',
+      'There is no colour to clash with what you already have.',
     ],
   },
   materials: Object.fromEntries(knownMaterials.map((name) => [name, name])) as Record<

@@ -31,7 +31,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     replyCalls: [
       'Te leemos en los comentarios, y resolvemos tus dudas por mensaje.',
-      'Para hacer tu pedido, envíanos un mensaje.',
+      'Te leemos. Para hacer tu pedido, envíanos un mensaje.',
       'Cuéntanoslo en los comentarios y escríbenos si quieres hacer un pedido.',
       'Disponible en {shop}. Escríbenos si tienes dudas.',
     ],
@@ -46,7 +46,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       'Tenemos debilidad por {this}, sobre todo para {use}.',
-      'Una pequeña alegría para {use} y {use2}: {this}.',
+      'Nuestra debilidad para {use}: {this}.',
       'Te presentamos {name}, {a} para {use}.',
     ],
     listHeads: [
@@ -56,7 +56,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     closers: [
       'Ojalá {lo} disfrutes tanto como nosotros.',
-      'Nos encantará saber que llega{n} a un buen hogar.',
+      'Creemos que te va{n} a encantar.',
       'Con cariño, todo el equipo de {shop}.',
     ],
     linkCalls: [
@@ -66,7 +66,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     replyCalls: [
       'Cuéntanoslo en los comentarios, nos encanta leerte.',
-      'Escríbenos cuando quieras, te ayudamos con mucho gusto.',
+      'Cuéntanos, y si tienes dudas te ayudamos con mucho gusto.',
       'Escríbenos, en {shop} te ayudamos con mucho gusto.',
     ],
   },
@@ -74,12 +74,12 @@ export const voices: LanguagePack['voices'] = {
     intros: ['¡Mira quién ha llegado: {this}!', '¡Atención, que viene{n} {this}!'],
     pitches: [
       '¿Buscas una excusa para llevarte {this}? Tenemos tres: {use}, {use2} y {use3}.',
-      '{it} ya se ha{n} apuntado para {use} y {use2}.',
+      'Dirás que {it} {es} solo para {use}, pero también vale{n} para {use2}.',
       'Oficialmente, {it} {es} para {use}. Entre tú y yo, también para {use2}.',
       '¡Te presentamos {name}, {a} con grandes planes para {use}!',
     ],
     captions: [
-      '¡{this}, a sus órdenes para {use}!',
+      '¡{this}, a tus órdenes para {use}!',
       'El flechazo del momento: {this}. La excusa del momento: {use}.',
       '¡Te presentamos {name}, {a} con grandes planes para {use}!',
     ],
@@ -108,9 +108,9 @@ export const voices: LanguagePack['voices'] = {
   luxurious: {
     intros: ['Presentamos {this}.', 'Un momento para {this}.'],
     pitches: [
-      '{it} {es} una elección meditada, tanto para {use} como para {use2}.',
-      'Tanto para {use} como para {use2}, {it} aporta{n} una distinción discreta.',
-      '{it} se impone{n} con naturalidad para {use}, y no menos para {use2}.',
+      '{it} {es} una elección cuidada, tanto para {use} como para {use2}.',
+      'Tanto para {use} como para {use2}, {it} {es} una elección con estilo.',
+      'Recomendamos {this} para {use}, y también para {use2}.',
       'Presentamos {name}: {a}, elegid{o} para {use} y {use2}.',
     ],
     captions: [
@@ -134,28 +134,28 @@ export const voices: LanguagePack['voices'] = {
       'Descúbre{lo} en {shop}, desde el enlace de nuestro perfil.',
     ],
     replyCalls: [
-      'Será un placer asesorarte por mensaje privado.',
-      'Para cualquier consulta, estamos a tu disposición por mensaje.',
+      'Cuéntanoslo. Será un placer asesorarte por mensaje privado.',
+      'Nos encantará leerte. Para cualquier consulta, escríbenos.',
       'En {shop} será un placer asesorarte por mensaje privado.',
     ],
   },
   bold: {
     intros: ['{this}. Sobran las palabras.', '{this}. Y punto.'],
     pitches: [
-      'Para {use}. Para {use2}. {it} cumple{n}.',
-      '{use}. {use2}. {use3}. {it} está{n} a punto.',
+      'Para {use}. Para {use2}. {it} no falla{n}.',
+      '{use}. {use2}. {use3}. {it} {es} la respuesta.',
       '¿{use}? ¿{use2}? {it} puede{n} con todo.',
       'Esto es {name}. {a} para {use}.',
     ],
     captions: [
       '{this}. Para {use}. Para {use2}. Para ti.',
-      '¿{use}? Resuelto. {this}.',
+      '¿{use}? Resuelto con {this}.',
       '{name}. {a}. Todo para {use}.',
     ],
     listHeads: [
       '{this}. A punto para:',
-      'Alto ahí. {this}. Para:',
-      '{this}. Una sola elección para:',
+      'Alto ahí. Elige {this} para:',
+      '{this}. Nuestra apuesta para:',
     ],
     closers: ['Haz{lo} tuy{o}.', 'Te toca.', 'Sin pensarlo dos veces.', 'Ya en {shop}.'],
     linkCalls: [
@@ -164,9 +164,9 @@ export const voices: LanguagePack['voices'] = {
       '{shop}. Enlace en la bio. Ya.',
     ],
     replyCalls: [
-      '¿{lo} quieres? Escríbenos.',
+      'Responde aquí. Para pedir, escríbenos.',
       'Responde aquí. Y haz{lo} tuy{o}.',
-      '¿{lo} quieres? Escribe a {shop}.',
+      'Responde aquí. Para pedir, escribe a {shop}.',
     ],
   },
 };

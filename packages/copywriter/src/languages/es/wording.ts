@@ -13,7 +13,7 @@ export const grammar: Grammar = {
     n: '[|n]',
     es: '[es|son]',
     a: '[un|una|unos|unas] {described}',
-    described: '{noun}< {brand}>< {colour}>< en {twoColours}>< de {material}>< de {blend}>',
+    described: '{noun}< {brand}>< {colour}>< de color {twoColours}>< de {material}>< de {blend}>',
     twoColours: '{firstName} y {secondName}',
     query: '{noun}< {brand}>< {colour}>< de {material}>',
     title: '{noun}< {brand}>< {name}>< {colour}>< de {material}>< {titleUse}><, {blend}><, {size}>',
@@ -38,7 +38,7 @@ export const wording: Wording = {
     brand: 'Marca',
     colour: 'Color, colores',
     material: 'Material, materiales, tejido, composición',
-    size: 'Talla, tamaño',
+    size: 'Tamaño, talla',
     dimensions: 'Medidas, dimensiones',
     capacity: 'Capacidad, contenido',
     weight: 'Peso',
@@ -47,6 +47,7 @@ export const wording: Wording = {
     care: 'Cuidados, cuidado',
     notes: 'Notas, nota',
   },
+  wornSize: 'Talla',
   colon: ': ',
   measures: '{it} mide{n} {size}.',
   holds: '{it} tiene{n} una capacidad de {size}.',
@@ -64,7 +65,7 @@ export const wording: Wording = {
     white: [
       'blanc{o}',
       'blanco',
-      'El blanco resalta con los tonos oscuros y se relaja con los claros.',
+      'El blanco resalta con los tonos oscuros y armoniza con los claros.',
       'El blanco encaja sin esfuerzo con lo que ya tienes en casa.',
     ],
     grey: [
@@ -143,7 +144,7 @@ export const wording: Wording = {
       'transparente[|s]',
       'transparente',
       'Lo bueno de lo transparente es que va con todo.',
-      'Lo bueno de lo transparente es que encaja en cualquier casa.',
+      'Al no tener color, nada desentona a su lado.',
     ],
   },
   materials: {

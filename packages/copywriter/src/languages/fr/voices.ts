@@ -35,7 +35,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     replyCalls: [
       'Dites-le-nous en commentaire, et écrivez-nous pour toute question.',
-      'Pour commander, envoyez-nous un message.',
+      'Dites-le-nous ici. Pour commander, envoyez-nous un message.',
       'Répondez en commentaire, et écrivez-nous pour commander.',
       'Disponible chez {shop}. Écrivez-nous pour toute question.',
     ],
@@ -43,14 +43,14 @@ export const voices: LanguagePack['voices'] = {
   warm: {
     intros: ['Nous avons un faible pour {this}.', 'Venez découvrir {this}.'],
     pitches: [
-      'Ce que nous aimons ? {it} [convient|conviennent] autant pour {use} que pour {use2}.',
+      '{it} nous [plaît|plaisent] autant pour {use} que pour {use2}.',
       '{it} [serait|seraient] une jolie idée pour {use} ou {use2}.',
       'Pour {use} comme pour {use2}, {it} [a|ont] tout pour vous plaire.',
       'Nous vous présentons {name}, {a} que nous aimons pour {use} et {use2}.',
     ],
     captions: [
       'Nous avons un faible pour {this}, surtout pour {use}.',
-      'Un petit bonheur pour {use} et {use2} : {this}.',
+      'Notre coup de cœur pour {use} : {this}.',
       'Nous vous présentons {name}, {a} pour {use}.',
     ],
     listHeads: [
@@ -70,7 +70,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     replyCalls: [
       'Racontez-nous en commentaire, nous adorons vous lire.',
-      'Écrivez-nous quand vous voulez, nous répondons avec plaisir.',
+      'Dites-nous tout, nous répondons avec plaisir.',
       "Écrivez-nous, l'équipe {shop} vous répond avec plaisir.",
     ],
   },
@@ -83,7 +83,7 @@ export const voices: LanguagePack['voices'] = {
       'Voici {name}, {a} qui [a|ont] de grands projets pour {use} !',
     ],
     captions: [
-      '{this}, au rapport pour {use} !',
+      "{this}, présent{e} à l'appel pour {use} !",
       "Le craquage du moment : {this}. L'excuse du moment : {use}.",
       'Voici {name}, {a} qui [a|ont] de grands projets pour {use} !',
     ],
@@ -112,7 +112,7 @@ export const voices: LanguagePack['voices'] = {
   luxurious: {
     intros: ['Découvrez {this}.', 'Un instant pour {this}.'],
     pitches: [
-      '{it} [relève|relèvent] du choix réfléchi, pour {use} comme pour {use2}.',
+      '{it} {est} un beau choix, pour {use} comme pour {use2}.',
       'Pour {use} autant que pour {use2}, {it} [apporte|apportent] une distinction discrète.',
       "{it} [s'impose|s'imposent] avec naturel pour {use}, et tout autant pour {use2}.",
       'Découvrez {name} : {a}, choisi{e} pour {use} et {use2}.',
@@ -138,8 +138,8 @@ export const voices: LanguagePack['voices'] = {
       'À découvrir chez {shop}, depuis le lien de notre profil.',
     ],
     replyCalls: [
-      'Nous serons ravis de vous conseiller en message privé.',
-      'Pour toute demande, nous restons à votre disposition par message.',
+      'Dites-le-nous. Pour un conseil, écrivez-nous en privé.',
+      'Nous serons ravis de vous lire, ici ou en message privé.',
       '{shop} se tient à votre disposition en message privé.',
     ],
   },
@@ -153,10 +153,14 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{this}. Pour {use}. Pour {use2}. Pour vous.',
-      "{use} ? C'est réglé. {this}.",
+      "{use} ? C'est réglé, avec {this}.",
       '{name}. {a}. À fond pour {use}.',
     ],
-    listHeads: ['{this}. Prêt{e} pour :', 'Stop. {this}. Pour :', '{this}. Un seul choix pour :'],
+    listHeads: [
+      '{this}. Prêt{e} pour :',
+      'Stop. Adoptez {this} pour :',
+      '{this}. Notre choix pour :',
+    ],
     closers: ['Adoptez-{le}.', 'À vous de jouer.', 'Sans hésiter.', "C'est chez {shop}."],
     linkCalls: [
       'Lien en bio. Foncez.',
@@ -164,9 +168,9 @@ export const voices: LanguagePack['voices'] = {
       '{shop}. Lien en bio. Foncez.',
     ],
     replyCalls: [
-      'Vous {le} voulez ? Écrivez-nous.',
+      'Répondez ici. Pour commander, écrivez-nous.',
       'Répondez ici. Puis adoptez-{le}.',
-      'Vous {le} voulez ? Écrivez à {shop}.',
+      'Répondez ici. Pour commander, écrivez à {shop}.',
     ],
   },
 };

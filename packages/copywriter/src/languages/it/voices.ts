@@ -31,7 +31,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     replyCalls: [
       'Rispondi qui sotto, e scrivici per qualsiasi domanda.',
-      'Per ordinare, mandaci un messaggio.',
+      'Diccelo qui. Per ordinare, mandaci un messaggio.',
       'Diccelo nei commenti, e scrivici se vuoi ordinare.',
       '[Disponibile|Disponibili] da {shop}. Scrivici per qualsiasi domanda.',
     ],
@@ -46,7 +46,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       'Abbiamo un debole per {this}, soprattutto per {use}.',
-      'Una piccola gioia per {use} e {use2}: {this}.',
+      'La nostra scelta del cuore per {use}: {this}.',
       'Ti presentiamo {name}, {a} per {use}.',
     ],
     listHeads: [
@@ -66,7 +66,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     replyCalls: [
       'Raccontacelo nei commenti, ci piace tanto leggerti.',
-      'Scrivici quando vuoi, ti aiutiamo volentieri.',
+      'Diccelo qui, e se hai dubbi ti aiutiamo volentieri.',
       'Scrivici, noi di {shop} ti aiutiamo volentieri.',
     ],
   },
@@ -74,7 +74,7 @@ export const voices: LanguagePack['voices'] = {
     intros: ['Guarda chi si vede: {this}!', 'Largo, [arriva|arrivano] {this}!'],
     pitches: [
       'Cerchi una scusa per regalarti {this}? Ne abbiamo tre: {use}, {use2} e {use3}.',
-      '{it} si {is} già offert{o} per {use} e {use2}.',
+      'Dirai che {it} {is} solo per {use}, ma [va|vanno] bene anche per {use2}.',
       'Ufficialmente, {it} {is} per {use}. Detto tra noi, anche per {use2}.',
       'Ti presentiamo {name}, {a} con grandi progetti per {use}!',
     ],
@@ -108,9 +108,9 @@ export const voices: LanguagePack['voices'] = {
   luxurious: {
     intros: ['Presentiamo {this}.', 'Un momento per {this}.'],
     pitches: [
-      '{it} {is} una scelta meditata, per {use} come per {use2}.',
-      'Per {use} come per {use2}, {it} [porta|portano] una distinzione discreta.',
-      '{it} si [impone|impongono] con naturalezza per {use}, e non meno per {use2}.',
+      '{it} {is} una scelta raffinata, per {use} come per {use2}.',
+      'Per {use} come per {use2}, {it} {is} una scelta di stile.',
+      '{it} {is} una bella scelta per {use}, come per {use2}.',
       'Presentiamo {name}: {a}, scelt{o} per {use} e {use2}.',
     ],
     captions: [
@@ -118,7 +118,7 @@ export const voices: LanguagePack['voices'] = {
       'Proponiamo {this} per {use}.',
       'Presentiamo {name}: {a} per {use}.',
     ],
-    listHeads: ['{this}, da riservare per:', '{this}, scelt{o} per:', 'Presentiamo {this}, per:'],
+    listHeads: ['Consigliamo {this} per:', '{this}, scelt{o} per:', 'Presentiamo {this}, per:'],
     closers: [
       'Un piacere discreto, e soltanto tuo.',
       'Perché scegliere bene richiede tempo.',
@@ -130,8 +130,8 @@ export const voices: LanguagePack['voices'] = {
       'Scopri{lo} da {shop}, dal link nel nostro profilo.',
     ],
     replyCalls: [
-      'Saremo lieti di consigliarti in privato.',
-      'Per ogni richiesta, siamo a tua disposizione via messaggio.',
+      'Raccontacelo. Per un consiglio, scrivici in privato.',
+      'Saremo lieti di leggerti, qui o in privato.',
       '{shop} è a tua disposizione in privato.',
     ],
   },
@@ -145,16 +145,20 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{this}. Per {use}. Per {use2}. Per te.',
-      '{use}? Risolto. {this}.',
+      '{use}? Risolto, con {this}.',
       '{name}. {a}. Tutto per {use}.',
     ],
-    listHeads: ['{this}. Pront{o} per:', 'Stop. {this}. Per:', '{this}. Una sola scelta per:'],
+    listHeads: [
+      '{this}. Pront{o} per:',
+      'Stop. Scegli {this} per:',
+      '{this}. La nostra scelta per:',
+    ],
     closers: ['Prendi{lo}.', 'Tocca a te.', 'Senza pensarci due volte.', 'Ora da {shop}.'],
     linkCalls: ['Link in bio. Vai.', '{lo} vuoi? Link in bio.', '{shop}. Link in bio. Vai.'],
     replyCalls: [
-      '{lo} vuoi? Scrivici.',
+      'Rispondi qui. Per ordinare, scrivici.',
       'Rispondi qui. Poi prendi{lo}.',
-      '{lo} vuoi? Scrivi a {shop}.',
+      'Rispondi qui. Per ordinare, scrivi a {shop}.',
     ],
   },
 };

@@ -47,6 +47,7 @@ export const wording: Wording = {
     care: 'Cura, lavaggio',
     notes: 'Note',
   },
+  wornSize: 'Taglia',
   colon: ': ',
   measures: '{it} [misura|misurano] {size}.',
   holds: '{it} [ha|hanno] una capacità di {size}.',
@@ -64,7 +65,7 @@ export const wording: Wording = {
     white: [
       'bianc[o|a|hi|he]',
       'bianco',
-      'Il bianco spicca sui toni scuri e si rilassa con quelli chiari.',
+      'Il bianco spicca sui toni scuri e si armonizza con quelli chiari.',
       'Il bianco si inserisce senza sforzo tra le cose che hai già.',
     ],
     grey: [

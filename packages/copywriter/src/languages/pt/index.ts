@@ -1,7 +1,8 @@
 import type { LanguagePack } from '../../grammar/pack';
 import { families } from './families';
 import { kinds } from './kinds';
+import { narrower } from './narrower';
 import { voices } from './voices';
 import { grammar, wording } from './wording';
 
-export const pt: LanguagePack = { grammar, wording, voices, families, kinds };
+export const pt: LanguagePack = { grammar, wording, voices, families, kinds, narrower };

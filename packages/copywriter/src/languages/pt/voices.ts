@@ -31,7 +31,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     replyCalls: [
       'Responda aqui embaixo e mande uma mensagem se tiver dúvidas.',
-      'Para fazer o pedido, mande uma mensagem.',
+      'Conte aqui. Para fazer o pedido, mande uma mensagem.',
       'Conte nos comentários e mande uma mensagem se quiser pedir.',
       '[Disponível|Disponíveis] na loja {shop}. Qualquer dúvida, fale com a gente.',
     ],
@@ -46,7 +46,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       'Temos um carinho especial por {this}, principalmente para {use}.',
-      'Uma pequena alegria para {use} e {use2}: {this}.',
+      'Nosso xodó para {use}: {this}.',
       'Com carinho, apresentamos {name}, {a} para {use}.',
     ],
     listHeads: [
@@ -56,7 +56,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     closers: [
       'Tomara que você goste tanto quanto a gente.',
-      'Vamos adorar saber que [chegou|chegaram] a um bom lar.',
+      'A gente acha que você vai adorar.',
       'Com carinho, toda a equipe {shop}.',
     ],
     linkCalls: [
@@ -66,7 +66,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     replyCalls: [
       'Conte nos comentários, a gente adora ler.',
-      'Escreva quando quiser, vai ser um prazer ajudar.',
+      'Conte para a gente. Se tiver dúvidas, vai ser um prazer ajudar.',
       'Escreva para a equipe {shop}, vai ser um prazer ajudar.',
     ],
   },
@@ -74,7 +74,7 @@ export const voices: LanguagePack['voices'] = {
     intros: ['Olha só quem apareceu: {this}!', 'Abram alas para {this}!'],
     pitches: [
       'Precisa de uma desculpa para levar {this}? Temos três: {use}, {use2} e {use3}.',
-      '{it} já se [candidatou|candidataram] para {use} e {use2}.',
+      'Você vai dizer que {it} {is} só para {use}, mas serve{m} para {use2} também.',
       'Oficialmente, {it} {is} para {use}. Cá entre nós, para {use2} também.',
       'Conheça {name}, {a} com grandes planos para {use}!',
     ],
@@ -109,8 +109,8 @@ export const voices: LanguagePack['voices'] = {
     intros: ['Apresentamos {this}.', 'Um momento para {this}.'],
     pitches: [
       '{it} {is} uma escolha criteriosa, tanto para {use} quanto para {use2}.',
-      'Para {use}, assim como para {use2}, {it} [traz|trazem] uma distinção discreta.',
-      '{it} se impõe{m} com naturalidade para {use}, e não menos para {use2}.',
+      'Para {use}, assim como para {use2}, {it} {is} uma escolha de bom gosto.',
+      '{it} {is} uma bela escolha para {use}, e também para {use2}.',
       'Apresentamos {name}: {a}, escolhid{o} para {use} e {use2}.',
     ],
     captions: [
@@ -134,8 +134,8 @@ export const voices: LanguagePack['voices'] = {
       'Descubra na loja {shop}, pelo link do nosso perfil.',
     ],
     replyCalls: [
-      'Será um prazer atender você por mensagem privada.',
-      'Para qualquer informação, estamos à disposição por mensagem.',
+      'Conte para nós. Será um prazer atender você por mensagem.',
+      'Vamos adorar saber. Para mais informações, mande uma mensagem.',
       'A equipe {shop} está à sua disposição por mensagem privada.',
     ],
   },
@@ -149,13 +149,13 @@ export const voices: LanguagePack['voices'] = {
     ],
     captions: [
       '{this}. Para {use}. Para {use2}. Para você.',
-      '{use}? Resolvido. {this}.',
+      '{use}? Resolvido com {this}.',
       '{name}. {a}. Tudo para {use}.',
     ],
     listHeads: [
       '{this}. Pront{o} para:',
-      'Pare aqui. {this}. Para:',
-      '{this}. Uma só escolha para:',
+      'Pare tudo. Leve {this} para:',
+      '{this}. Nossa aposta para:',
     ],
     closers: [
       'Garanta [o seu|a sua|os seus|as suas].',
@@ -165,9 +165,9 @@ export const voices: LanguagePack['voices'] = {
     ],
     linkCalls: ['Link na bio. Vai.', 'Quer? Link na bio.', '{shop}. Link na bio. Vai.'],
     replyCalls: [
-      'Quer? Mande uma mensagem.',
+      'Responda aqui. Para pedir, mande uma mensagem.',
       'Responda aqui. Depois, é só pedir.',
-      'Quer? Fale com a loja {shop}.',
+      'Responda aqui. Para pedir, fale com a loja {shop}.',
     ],
   },
 };

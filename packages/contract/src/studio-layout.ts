@@ -43,7 +43,7 @@ export interface StudioLayout {
 export const PLATE_BASELINE = 0.76;
 
 const MARKETPLACE_FILL = 0.85;
-const LARGER_THAN_LIFE = { most: 2.6, leastShare: 0.38 };
+const LARGER_THAN_LIFE = { most: 2, leastShare: 0.34 };
 const SHARP_ENLARGEMENT = 2;
 /** In plate heights: a deep base comes forward, but not off the front of a plinth. */
 const MOST_FORWARD = 0.05;

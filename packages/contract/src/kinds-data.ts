@@ -302,7 +302,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['body oil', 15, 'stands', 'massage oil'],
       ['hand cream', 13, 'either'],
       ['lip balm', 7, 'either'],
-      ['soap', 9, 'either', 'soap bar, hand soap, hand wash, liquid soap, bar soap'],
+      ['soap', 14, 'either', 'soap bar, hand soap, hand wash, liquid soap, bar soap'],
       ['shampoo', 20, 'stands'],
       ['shower gel', 19, 'stands', 'body wash'],
       ['bath bomb', 7, 'stands'],

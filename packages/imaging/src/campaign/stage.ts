@@ -10,7 +10,7 @@ import {
 
 import type { Placement, Size } from '#contract';
 
-import { growBox, scaleSize, type Box } from '../pixels/plane';
+import { fitWithin, growBox, scaleSize, type Box } from '../pixels/plane';
 import { openRaster, readRaster } from '../pixels/raster';
 import { boxAround, extentOf, pin, scaleOf, type Point } from './geometry';
 import { channelOf, moveBy, opacityOf, warped, type Field, type Mover, type Patch } from './patch';
@@ -30,6 +30,9 @@ export type Fitter = (product: Product, plate: Plate) => Fitting | Promise<Fitti
 
 /** Metres that a bent product may reach outside its own box. */
 const BEND_ROOM = 0.08;
+
+/** Pixels. In a close-up most of a larger picture would fall outside the frame. */
+const LARGEST_ENLARGEMENT = 1600;
 
 /** A plate seen through one frame. */
 export class Stage implements Lighting {
@@ -83,8 +86,9 @@ export class Stage implements Lighting {
 
   /** `unbend` takes a point of a bent outline back to where it is in the cut-out. */
   async draw({ picture, outline }: Product, toFrame: Matrix, unbend?: Mover): Promise<Patch> {
-    const size = scaleSize(outline, scaleOf(toFrame));
     // Resized first, since bilinear shrinking would alias.
+    const largest = Math.max(picture.width, picture.height, LARGEST_ENLARGEMENT);
+    const size = fitWithin(scaleSize(outline, scaleOf(toFrame)), largest);
     const pixels = await readRaster(openRaster(picture).resize({ ...size, fit: 'fill' }));
     const toOutline = moveBy(inverse(toFrame));
     const [across, down] = [size.width / outline.width, size.height / outline.height];

@@ -39,7 +39,9 @@ function openingOf({ rows, outline }: Product): Opening {
   const x = (upper[y]?.start ?? 0) + outer;
   let inner = 0;
   while (inner < outer && !covers(outline, x - inner, y) && !covers(outline, x + inner, y)) inner++;
-  return { x, y: y + 1, inner: clamp(inner - 1, 0.2 * outer, 0.95 * outer), outer };
+  // Something in the middle is a stone, which gathering would stretch.
+  const clear = inner > 0.2 * outer ? inner - 1 : outer;
+  return { x, y: y + 1, inner: clamp(clear, 0.2 * outer, 0.95 * outer), outer };
 }
 
 /** Climbs from the base of the neck to its outline, which is where a chain disappears. */

@@ -65,6 +65,7 @@ function applyShade(
     const row = y * shade.width;
     let at = ((box.top + y) * width + box.left) * channels;
     for (let x = 0; x < box.width; x++, at += channels) {
+      if (channels === 4 && data[at + 3] === 0) continue;
       const first = rows[row + before[x]];
       const amount = (256 * (first + (rows[row + after[x]] - first) * share[x])) | 0;
       if (amount === 0) continue;

@@ -28,9 +28,6 @@ export interface Fitting {
 
 export type Fitter = (product: Product, plate: Plate) => Fitting | Promise<Fitting>;
 
-/** Metres that a bent product may reach outside its own box. */
-const BEND_ROOM = 0.08;
-
 /** Pixels. In a close-up most of a larger picture would fall outside the frame. */
 const LARGEST_ENLARGEMENT = 1600;
 
@@ -84,15 +81,23 @@ export class Stage implements Lighting {
     return compose(this.toFrame, pin(pivot, moved, size, (rotation * Math.PI) / 180), onPlate);
   }
 
-  /** `unbend` takes a point of a bent outline back to where it is in the cut-out. */
-  async draw({ picture, outline }: Product, toFrame: Matrix, unbend?: Mover): Promise<Patch> {
+  /**
+   * `unbend` takes a point of a bent outline back to where it is in the cut-out, and `room` is how
+   * many metres the bend may reach outside the product's box.
+   */
+  async draw(
+    { picture, outline }: Product,
+    toFrame: Matrix,
+    unbend?: Mover,
+    room = 0,
+  ): Promise<Patch> {
     // Resized first, since bilinear shrinking would alias.
     const largest = Math.max(picture.width, picture.height, LARGEST_ENLARGEMENT);
     const size = fitWithin(scaleSize(outline, scaleOf(toFrame)), largest);
     const pixels = await readRaster(openRaster(picture).resize({ ...size, fit: 'fill' }));
     const toOutline = moveBy(inverse(toFrame));
     const [across, down] = [size.width / outline.width, size.height / outline.height];
-    const slack = unbend ? BEND_ROOM * this.pixelsPerMetre : 1;
+    const slack = room * this.pixelsPerMetre + 1;
     return warped(pixels, growBox(extentOf(outline, toFrame), slack, this.frame), (point) => {
       toOutline(point);
       unbend?.(point);

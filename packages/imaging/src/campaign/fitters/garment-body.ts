@@ -14,11 +14,12 @@ const HALF_NECK = 0.07;
 const WIDEST_OPENING = 0.14;
 const SHOULDER_GAP = 0.018;
 const HALF_TRUNK = 0.26;
+const SLIMMED_ABOVE_HEM = 0.1;
 const EASE = 1.1;
 const SLIMMEST = 0.78;
 
 /** Slims the figure, never the garment, until the hips fit within the hem. */
-function slimmedToHem(stage: Stage, body: Patch, cut: GarmentCut, toFrame: Matrix, armpit: number) {
+function slimmedToHem(stage: Stage, body: Patch, cut: GarmentCut, toFrame: Matrix, from: number) {
   const row = cut.trunk[cut.hem];
   if (!row) return body;
   const [left, right] = [row.start, row.end].map((x) => applyToPoint(toFrame, { x, y: cut.hem }));
@@ -35,7 +36,7 @@ function slimmedToHem(stage: Stage, body: Patch, cut: GarmentCut, toFrame: Matri
   const shift =
     ((first + last) / 2 - hem.x) * ramp(0.7, 0.9, (last - first) / distance(left, right));
   return warped(body, body, (point) => {
-    const amount = ramp(armpit, hem.y, point.y);
+    const amount = ramp(from, hem.y, point.y);
     point.x += amount * (shift + (point.x - hem.x) * (widening - 1)) - body.left;
     point.y -= body.top;
   });
@@ -74,7 +75,13 @@ function tuckedIn({ worn, top, size, trunk, hem, cuffs }: GarmentCut, toFrame: M
 }
 
 /** The figure made to suit the garment: its trunk, then each arm. */
-export async function bodyUnder(stage: Stage, figure: Patch, cut: GarmentCut, toFrame: Matrix) {
+export async function bodyUnder(
+  stage: Stage,
+  figure: Patch,
+  cut: GarmentCut,
+  toFrame: Matrix,
+  cloth: Field,
+) {
   const masks = await stage.masks(ARM_ROOM);
   const armpit = applyToPoint(toFrame, {
     ...cut.top,
@@ -91,10 +98,13 @@ export async function bodyUnder(stage: Stage, figure: Patch, cut: GarmentCut, to
     width: 2 * reach,
   };
   const tucked = tuckedIn(cut, toFrame);
-  const upper = masked(figure, tucked, { ...column, height: armpit - figure.top });
-  const lower = masked(figure, (x, y) => Number(masks.L(x, y) + masks.R(x, y) <= 0.1), {
-    ...column,
-    top: armpit - 2,
-  });
-  return [upper, masked(slimmedToHem(stage, lower, cut, toFrame, armpit), tucked), ...arms];
+  const isArm = (x: number, y: number) => y >= armpit && masks.L(x, y) + masks.R(x, y) > 0.1;
+  // Most of the trunk is under the cloth, so it is dropped early and only the hips are slimmed.
+  const showing: Field = (x, y) => (cloth(x, y) === 1 ? 0 : tucked(x, y));
+  const hem = applyToPoint(toFrame, { x: cut.waist.x, y: cut.hem }).y;
+  const hips = Math.max(armpit, hem - SLIMMED_ABOVE_HEM * stage.pixelsPerMetre);
+  const above = { ...column, height: hips - figure.top };
+  const upper = masked(figure, (x, y) => showing(x, y) && Number(!isArm(x, y)), above);
+  const lower = masked(figure, (x, y) => Number(!isArm(x, y)), { ...column, top: hips - 2 });
+  return [upper, masked(slimmedToHem(stage, lower, cut, toFrame, hips), showing), ...arms];
 }

@@ -52,7 +52,7 @@ export function garment(kind: GarmentKind): Fitter {
           stage.draw(product, toFrame, cut.unwrap),
         ]);
         const cloth = opacityOf(drawn);
-        const body = await bodyUnder(stage, figure, cut, toFrame);
+        const body = await bodyUnder(stage, figure, cut, toFrame, cloth);
         const base = applyToPoint(toFrame, { x: cut.top.x, y: cut.top.y - NECK_RISE / cut.size });
         const opening = throughNeckline(base, findNeckline(cut), scaleOf(toFrame) / cut.size);
         const headRoom = stage.around(['neckL', 'neckR'], HEAD_REACH);

@@ -16,6 +16,7 @@ const LONGEST_DROP = 0.24;
 const CHAIN_CLIMB = 0.026;
 /** Darker than this share of the neck is hair hanging behind it. */
 const DARKEST_SKIN = 0.55;
+const DRAPE_ROOM = 0.05;
 const FADE = 0.003;
 /** Strands gather into this share of the half neck before they go behind it. */
 const GATHERED = 0.15;
@@ -112,7 +113,12 @@ export const necklace: Fitter = (product, plate) => {
       );
       const toFrame = stage.adjusted(pin(opening, hangs, size), hangs);
       const ends = [left, right].map((end) => applyToPoint(inverse(toFrame), end));
-      const chain = await stage.draw(product, toFrame, draping(ends, opening, outline.height));
+      const chain = await stage.draw(
+        product,
+        toFrame,
+        draping(ends, opening, outline.height),
+        DRAPE_ROOM,
+      );
       const fade = FADE * stage.pixelsPerMetre;
       const drawn = masked(chain, (x, y) => {
         const end = left.y + ((right.y - left.y) * (x - left.x)) / (right.x - left.x);

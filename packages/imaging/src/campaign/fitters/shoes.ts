@@ -9,6 +9,7 @@ import type { Fitter } from '../stage';
 const STEEPEST_SOLE = 0.35;
 const ABOVE_ANKLE = 0.025;
 const CALF_BEHIND_KNEE = 0.04;
+const SHAFT_ROOM = 0.08;
 const ON_ANKLE = { across: 0, down: -0.002, softness: 0.006, strength: 0.55 };
 
 /** A shoe's heel is its taller end. */
@@ -63,7 +64,7 @@ export const shoes: Fitter = (product, plate) => {
         stage.figure(),
         stage.masks(),
         ...feet.map(({ heel, onPlate, shaft }) =>
-          stage.draw(product, stage.adjusted(onPlate, heel), shaft),
+          stage.draw(product, stage.adjusted(onPlate, heel), shaft, SHAFT_ROOM),
         ),
       ]);
       for (const shoe of [far, near]) stage.cast(shoe, figure, ON_ANKLE);

@@ -14,6 +14,8 @@ const MAX_REMOVED_SHARE = 0.8;
 const MAX_ADDED_SHARE = 0.6;
 /** Two outlines of one edge differ by up to this many cells, which would leave a sliver. */
 const SLIVER_CELLS = 2;
+/** A piece that only the removed part held on to, and is this much smaller, goes with it. */
+const CRUMB_SHARE = 0.1;
 
 interface Place {
   x: number;
@@ -60,9 +62,17 @@ export async function tappedPart(embedding: Embedding, place: Place, keep: boole
 export function withLeftovers(part: Plane, kept: Mask): Plane {
   const fromPart = distanceTo(maskAbove(part, 0), 1).data;
   const sound = maskOf(kept, (at) => kept.data[at] > 0 && fromPart[at] > SLIVER_CELLS);
-  const fromSound = distanceTo(sound, 1).data;
+  const crumbs = maskOf(kept, () => false);
+  const largestCrumb = CRUMB_SHARE * sumOf(maskAbove(part, 0));
+  for (const piece of regionsOf(sound).slice(1)) {
+    const touches = piece.pixels.some((at) => fromPart[at] <= 2 * SLIVER_CELLS);
+    if (!touches || piece.pixels.length > largestCrumb) continue;
+    paint(sound, piece, 0);
+    paint(crumbs, piece, 1);
+  }
+  const [fromSound, fromCrumb] = [sound, crumbs].map((mask) => distanceTo(mask, 1).data);
   const isLeftover = (at: number) =>
-    fromPart[at] <= 2 * SLIVER_CELLS && fromSound[at] > SLIVER_CELLS + 0.5;
+    Math.min(fromPart[at], fromCrumb[at]) <= 2 * SLIVER_CELLS && fromSound[at] > SLIVER_CELLS + 0.5;
   return planeOf(part, (at) =>
     isLeftover(at) ? Math.max(part.data[at], SURE / 2) : part.data[at],
   );

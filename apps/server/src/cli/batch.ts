@@ -11,7 +11,7 @@ import { fetchModelsWithProgress } from './model-progress';
 import { outputPaths } from './output-paths';
 
 /** One photo is decoded or written while another is in a model. */
-export const PHOTOS_AT_ONCE = 2;
+const PHOTOS_AT_ONCE = 2;
 
 function causeOf(error: unknown): string {
   const { errno = 0, message } = error as NodeJS.ErrnoException;

@@ -1,10 +1,10 @@
 import { availableParallelism } from 'node:os';
 
 import { TaskProcess } from '../engine/task-process';
-import { PHOTOS_AT_ONCE, writeForEachPhoto } from './batch';
+import { writeForEachPhoto } from './batch';
 
 /** A third of a cut-out runs on one thread, so one process would leave cores idle. */
-const MAX_PROCESSES = 3;
+const MAX_PROCESSES = 4;
 /** With fewer photos than this for each, another process takes longer to start than it saves. */
 const PHOTOS_PER_PROCESS = 3;
 const HANG_SECONDS = 300;
@@ -18,16 +18,18 @@ export async function cutout(photos: string[], { out }: { out: string }): Promis
   }
 
   const tasks = new URL('./cutout-task.ts', import.meta.url);
-  const plan = { tasks, concurrency: PHOTOS_AT_ONCE };
+  // With more threads than cores, a model's threads spend their time waiting for each other.
+  process.env.PRODUCT_PHOTO_THREADS ??= String(Math.floor(availableParallelism() / count));
+  const plan = { tasks, concurrency: 1 };
   const processes = Array.from({ length: count }, () => new TaskProcess(plan));
-  const freeTurns = Array.from({ length: PHOTOS_AT_ONCE }, () => processes).flat();
+  const idle = [...processes];
   const cut = async (bytes: Buffer) => {
-    const [child] = freeTurns.splice(0, 1);
+    const [child] = idle.splice(0, 1);
     const png = child.run('cutOutFile', [bytes], { seconds: HANG_SECONDS });
-    return (await png.finally(() => freeTurns.push(child))) as Buffer;
+    return (await png.finally(() => idle.push(child))) as Buffer;
   };
   try {
-    await writeForEachPhoto(photos, { ...output, atOnce: freeTurns.length }, cut);
+    await writeForEachPhoto(photos, { ...output, atOnce: count }, cut);
   } finally {
     for (const child of processes) child.close();
   }

@@ -1,5 +1,5 @@
-import { layoutStudio, moodFor, studioLookSchema } from '#contract';
-import { renderStudio, takeIn } from '#imaging';
+import { layoutStudio, moodFor, studioLookSchema, WHITE_BACKDROP } from '#contract';
+import { chooseStance, cutOut, renderStudio, type StoredPhoto, takeIn } from '#imaging';
 
 import { recognise } from '../engine/recognise';
 import { writeForEachPhoto } from './batch';
@@ -11,11 +11,18 @@ interface StudioOptions {
   angle?: string;
 }
 
+/** White has no props or horizon, so knowing what the product is would not repay the wait. */
+async function outlineOnly(photo: StoredPhoto) {
+  const { cutout } = await cutOut(photo);
+  return { cutout, stance: await chooseStance(cutout, null) };
+}
+
 export async function studio(photos: string[], options: StudioOptions): Promise<void> {
   const { out: folder, backdrop, ratio: aspectRatio, angle } = options;
   const look = studioLookSchema.parse({ backdrop, aspectRatio, angle });
+  const prepare = look.backdrop === WHITE_BACKDROP ? outlineOnly : recognise;
   await writeForEachPhoto(photos, { folder, extension: '.jpg' }, async (bytes, photo) => {
-    const { cutout, stance } = await recognise(await takeIn(bytes));
+    const { cutout, stance } = await prepare(await takeIn(bytes));
     const { shape } = cutout;
     if (shape.doubtful) console.error(`Check the cut-out of ${photo}: its outline was unclear.`);
     if (layoutStudio(shape, stance, look).tooFewPixels) {

@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 
 import { execa } from 'execa';
 import sharp from 'sharp';
@@ -15,7 +16,7 @@ async function packed(folder) {
 }
 
 async function addressOf(server) {
-  for await (const line of server) {
+  for await (const line of createInterface(server.stdout)) {
     const [address] = /http:\/\/\S+/.exec(line) ?? [];
     if (address) return address;
   }
@@ -36,7 +37,7 @@ it.each([
 
   const server = run({ reject: false })`${command} serve --port 0 --data data`;
   try {
-    const address = await addressOf(server.iterable({ preserveNewlines: false }));
+    const address = await addressOf(server);
     expect((await fetch(`${address}/health`)).status).toBe(200);
     const page = await (await fetch(address, { headers: { accept: 'text/html' } })).text();
     const [, script] = /<script src="([^"]+)"/.exec(page);

@@ -19,7 +19,7 @@ import { stacked } from './patch';
 import { loadPlate } from './plates';
 import { posesFor, type Pose } from './poses';
 import { loadProduct } from './product';
-import { nearnessOfRows, paintScene } from './scenery';
+import { nearnessOfRows, paintScene, sceneBehind } from './scenery';
 import { Stage } from './stage';
 
 export interface CampaignScene {
@@ -70,9 +70,13 @@ export async function poseLayers(
   const adjustment = { ...placement, x: placement.x * hero.width, y: placement.y * hero.height };
   const stage = new Stage(plate, view, size, adjustment);
 
-  const subject = stacked(await fitting.dress(stage), size);
+  const [layers, empty] = await Promise.all([
+    fitting.dress(stage),
+    paintScene(cast.scene, mood, stage),
+  ]);
+  const subject = stacked(layers, size);
   return {
-    backdrop: await paintScene(cast.scene, mood, stage, subject),
+    backdrop: await sceneBehind(subject, empty, stage),
     subject: { ...size, data: subject.data, channels: 4 },
     nearness: nearnessOfRows(stage),
   };

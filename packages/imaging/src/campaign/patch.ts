@@ -92,9 +92,17 @@ export function warped(source: Size & { data: Uint8Array }, box: Box, locate: Mo
       const down = (point.y * 256 - 128) | 0;
       const column = across >> 8;
       const row = down >> 8;
-      const upper = mixSoft(pixelAt(column, row), pixelAt(column + 1, row), across & 255);
-      const lower = mixSoft(pixelAt(column, row + 1), pixelAt(column + 1, row + 1), across & 255);
-      to[at] = mixSoft(upper, lower, down & 255);
+      const inside = column >= 0 && column + 1 < width && row >= 0 && row + 1 < height;
+      const corner = row * width + column;
+      const a = inside ? from[corner] : pixelAt(column, row);
+      const b = inside ? from[corner + 1] : pixelAt(column + 1, row);
+      const c = inside ? from[corner + width] : pixelAt(column, row + 1);
+      const d = inside ? from[corner + width + 1] : pixelAt(column + 1, row + 1);
+      if ((a | b | c | d) >>> 24 === 0) continue;
+      to[at] =
+        (a & b & c & d) >>> 24 === 255
+          ? mix(mix(a, b, across & 255), mix(c, d, across & 255), down & 255)
+          : mixSoft(mixSoft(a, b, across & 255), mixSoft(c, d, across & 255), down & 255);
     }
   }
   return patch;

@@ -95,13 +95,8 @@ function shadeWall(scene: Raster, opacity: Field, stage: Stage): void {
   darken({ ...scene, left: 0, top: 0 }, cover, area, ON_WALL, stage);
 }
 
-/** The scene behind `subject`: graded to the mood, its walls in the brand's colour, and shaded. */
-export async function paintScene(
-  id: CampaignSceneId,
-  mood: Mood,
-  stage: Stage,
-  subject: Patch,
-): Promise<Raster> {
+/** The empty scene at its working size: graded to the mood, its walls in the brand's colour. */
+export async function paintScene(id: CampaignSceneId, mood: Mood, stage: Stage): Promise<Raster> {
   const small = stage.resized(fitWithin(stage.frame, WORKING_SIDE));
   const scene = await readRaster(graded(await openScene(id, small, ''), mood));
   if (mood.tint) {
@@ -109,6 +104,12 @@ export async function paintScene(
     const { primer, grey, share } = WALL_PAINT[id];
     dye(scene, walls, dividedBy(blend(primer, rgbOf(mood.tint), share), grey));
   }
+  return scene;
+}
+
+/** The painted scene at the frame's size, with the shadow of `subject` on it. */
+export async function sceneBehind(subject: Patch, scene: Raster, stage: Stage): Promise<Raster> {
+  const small = stage.resized({ width: scene.width, height: scene.height });
   const [opacity, zoom] = [opacityOf(subject), stage.frame.height / small.frame.height];
   const shade = showsFloor(stage.plate) ? shadeFloor : shadeWall;
   shade(scene, (x, y) => opacity(x * zoom, y * zoom), small);

@@ -32,7 +32,8 @@ export async function findProduct(photo: StoredPhoto, largerModel?: LargerModel)
 
 export async function warmUp(): Promise<void> {
   await loadCutter();
-  await loadReader();
+  // It loads while the seller signs in. A failure is met again, and reported, by the first photo.
+  loadReader().catch(() => {});
 }
 
 export async function previewCutout(

@@ -4,7 +4,7 @@ import { clamp } from '../../pixels/plane';
 import { between, distance, ramp } from '../geometry';
 import { masked, moveBy, opacityOf, warped, type Field, type Patch } from '../patch';
 import type { Stage } from '../stage';
-import { ARM_ROOM, armLayer } from './garment-arms';
+import { armLayer } from './garment-arms';
 import type { GarmentCut } from './garment-cut';
 import { NECK_RISE } from './neckline';
 
@@ -75,14 +75,14 @@ function tuckedIn({ worn, top, size, trunk, hem, cuffs }: GarmentCut, toFrame: M
 }
 
 /** The figure made to suit the garment: its trunk, then each arm. */
-export async function bodyUnder(
+export function bodyUnder(
   stage: Stage,
   figure: Patch,
+  masks: Record<'L' | 'R', Field>,
   cut: GarmentCut,
   toFrame: Matrix,
   cloth: Field,
 ) {
-  const masks = await stage.masks(ARM_ROOM);
   const armpit = applyToPoint(toFrame, {
     ...cut.top,
     y: cut.top.y + ARMPIT_BELOW_SHOULDER / cut.size,

@@ -47,12 +47,13 @@ export function garment(kind: GarmentKind): Fitter {
       extent: extentOf(shown, compose(onPlate, translate(0, cut.top.y))),
       async dress(stage) {
         const toFrame = stage.adjusted(onPlate, top);
-        const [figure, drawn] = await Promise.all([
+        const [figure, masks, drawn] = await Promise.all([
           stage.figure(ARM_ROOM),
+          stage.masks(ARM_ROOM),
           stage.draw(product, toFrame, cut.unwrap),
         ]);
         const cloth = opacityOf(drawn);
-        const body = await bodyUnder(stage, figure, cut, toFrame, cloth);
+        const body = bodyUnder(stage, figure, masks, cut, toFrame, cloth);
         const base = applyToPoint(toFrame, { x: cut.top.x, y: cut.top.y - NECK_RISE / cut.size });
         const opening = throughNeckline(base, findNeckline(cut), scaleOf(toFrame) / cut.size);
         const headRoom = stage.around(['neckL', 'neckR'], HEAD_REACH);

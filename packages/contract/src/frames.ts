@@ -5,6 +5,18 @@ export interface Size {
   height: number;
 }
 
+/** Y points down. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** The largest size with the proportions of `picture` that fits in `room`. */
+export function fitInto(picture: Size, room: Size): Size {
+  const scale = Math.min(room.width / picture.width, room.height / picture.height);
+  return { width: picture.width * scale, height: picture.height * scale };
+}
+
 export const aspectRatios = ['1:1', '4:5', '9:16', '16:9'] as const;
 export const aspectRatioSchema = z.enum(aspectRatios);
 export type AspectRatio = z.infer<typeof aspectRatioSchema>;

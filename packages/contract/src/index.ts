@@ -4,6 +4,7 @@ export * from './campaign-fit';
 export * from './copy';
 export * from './credits';
 export * from './frames';
+export * from './numbers';
 export * from './product';
 export * from './refusal';
 export * from './text';

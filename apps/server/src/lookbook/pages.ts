@@ -1,4 +1,4 @@
-import type { BrandFont, Size } from '#contract';
+import { fitInto, type BrandFont, type Point, type Size } from '#contract';
 
 import { fontFileFor } from './fonts';
 import type { Palette } from './palette';
@@ -29,7 +29,7 @@ interface TypeStyle {
   align?: 'center' | 'right';
 }
 
-type Box = Size & { x: number; y: number };
+type Box = Size & Point;
 
 /** Shrinks the type until it fits its box, so that no text is ever cut. */
 function setType({ pdf, font }: Book, text: string, box: Box, style: TypeStyle): void {
@@ -48,8 +48,7 @@ function startPage({ pdf }: Book, colour: string): void {
 
 /** The whole picture, centred: a crop could cut the product. */
 function placeWhole({ pdf }: Book, picture: Picture, box: Box): Box {
-  const scale = Math.min(box.width / picture.width, box.height / picture.height);
-  const [width, height] = [picture.width * scale, picture.height * scale];
+  const { width, height } = fitInto(picture, box);
   const [x, y] = [box.x + (box.width - width) / 2, box.y + (box.height - height) / 2];
   pdf.image(picture.jpeg, x, y, { width, height });
   return { x, y, width, height };

@@ -1,6 +1,6 @@
-import type { Size } from '#contract';
+import { clamp, type Size } from '#contract';
 
-import { clamp, type Box } from '../pixels/plane';
+import type { Box } from '../pixels/plane';
 import type { Plate } from './plates';
 import type { Pose } from './poses';
 

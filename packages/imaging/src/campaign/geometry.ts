@@ -1,19 +1,13 @@
 import { applyToPoint, compose, rotate, scale, translate } from 'transformation-matrix';
 import type { Matrix } from 'transformation-matrix';
 
-import type { Size } from '#contract';
+import { clamp, mix, type Point, type Size } from '#contract';
 
-import { clamp, type Box } from '../pixels/plane';
-
-/** Y points down. */
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Box } from '../pixels/plane';
 
 export const between = (a: Point, b: Point, share = 0.5): Point => ({
-  x: a.x + (b.x - a.x) * share,
-  y: a.y + (b.y - a.y) * share,
+  x: mix(a.x, b.x, share),
+  y: mix(a.y, b.y, share),
 });
 
 export const distance = (a: Point, b: Point) => Math.hypot(b.x - a.x, b.y - a.y);
@@ -22,7 +16,7 @@ export const distance = (a: Point, b: Point) => Math.hypot(b.x - a.x, b.y - a.y)
 export const bearing = (from: Point, to: Point) => Math.atan2(to.y - from.y, to.x - from.x);
 
 /** Rises smoothly from 0 at `start` to 1 at `end`, in either direction. */
-export function ramp(start: number, end: number, value: number): number {
+export function smoothstep(start: number, end: number, value: number): number {
   const t = clamp((value - start) / (end - start));
   return t * t * (3 - 2 * t);
 }

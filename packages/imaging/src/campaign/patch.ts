@@ -1,9 +1,9 @@
 import type { Matrix } from 'transformation-matrix';
 
-import type { Size } from '#contract';
+import type { Point, Size } from '#contract';
 
+import { mixBytes } from '../pixels/packed';
 import { growBox, type Box } from '../pixels/plane';
-import type { Point } from './geometry';
 
 /** Straight-alpha RGBA pixels that cover part of the frame. */
 export interface Patch extends Box {
@@ -57,22 +57,15 @@ export function masked(patch: Patch, keep: Field, area: Box = patch): Patch {
   return result;
 }
 
-/** Mixes two pixels by a share out of 256, two channels at a time. */
-function mix(a: number, b: number, share: number): number {
-  const lanes = 0x00ff00ff;
-  const even = Math.imul(a & lanes, 256 - share) + Math.imul(b & lanes, share) + 0x00800080;
-  const odd =
-    Math.imul((a >>> 8) & lanes, 256 - share) + Math.imul((b >>> 8) & lanes, share) + 0x00800080;
-  return ((even >>> 8) & lanes) | (odd & ~lanes);
-}
-
-/** The same by opacity too, so that the colour of a clear pixel never reaches an outline. */
+/** Mixes two pixels by their opacity too, so that the colour of a clear pixel never reaches an outline. */
 function mixSoft(a: number, b: number, share: number): number {
-  if ((a & b) >>> 24 === 255) return mix(a, b, share);
+  if ((a & b) >>> 24 === 255) return mixBytes(a, b, share);
   const second = (b >>> 24) * share;
   const opacity = (a >>> 24) * (256 - share) + second;
   if (opacity === 0) return 0;
-  return (mix(a, b, ((second * 256) / opacity) | 0) & 0xffffff) | (((opacity + 128) >> 8) << 24);
+  return (
+    (mixBytes(a, b, ((second * 256) / opacity) | 0) & 0xffffff) | (((opacity + 128) >> 8) << 24)
+  );
 }
 
 /** Fills `box` bilinearly. `locate` moves a point of the frame to its place in the source. */
@@ -101,7 +94,7 @@ export function warped(source: Size & { data: Uint8Array }, box: Box, locate: Mo
       if ((a | b | c | d) >>> 24 === 0) continue;
       to[at] =
         (a & b & c & d) >>> 24 === 255
-          ? mix(mix(a, b, across & 255), mix(c, d, across & 255), down & 255)
+          ? mixBytes(mixBytes(a, b, across & 255), mixBytes(c, d, across & 255), down & 255)
           : mixSoft(mixSoft(a, b, across & 255), mixSoft(c, d, across & 255), down & 255);
     }
   }

@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
-import type { ModelLook, Size } from '#contract';
-
-import type { Point } from './geometry';
+import type { ModelLook, Point, Size } from '#contract';
 
 export type PlateName =
   | 'carry'

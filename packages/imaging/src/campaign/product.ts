@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 
-import type { Stance } from '#contract';
+import { clamp, type Point, type Stance } from '#contract';
 
-import { clamp, fitWithin, maskOf, type Mask } from '../pixels/plane';
+import { fitWithin, maskOf, type Mask } from '../pixels/plane';
 import { openRaster, readRaster } from '../pixels/raster';
 import type { Cutout, Raster } from '../types';
-import type { Point } from './geometry';
 
 const OUTLINE_SIDE = 240;
 const OPAQUE = 96;

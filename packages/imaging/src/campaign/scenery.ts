@@ -1,14 +1,14 @@
 import sharp from 'sharp';
 
-import type { CampaignSceneId, Mood } from '#contract';
+import { clamp, type CampaignSceneId, type Mood } from '#contract';
 
-import { clamp, fitWithin, growBox, wholeOf } from '../pixels/plane';
+import { fitWithin, growBox, wholeOf } from '../pixels/plane';
 import { openRaster, readRaster } from '../pixels/raster';
 import { blend, dividedBy, rgbOf, type Rgb } from '../staging/colour';
 import { addGrain, dye, graded } from '../staging/grade';
 import type { Raster } from '../types';
 import { showsFloor } from './framing';
-import { ramp } from './geometry';
+import { smoothstep } from './geometry';
 import { opacityOf, type Field, type Patch } from './patch';
 import { platePath } from './plates';
 import { darken } from './shadow';
@@ -79,11 +79,13 @@ function shadeFloor(scene: Raster, opacity: Field, stage: Stage): void {
   const pixels = { ...scene, left: 0, top: 0 };
   const lying = (x: number, y: number) => {
     const height = (floor - y) / FORESHORTENING;
-    return opacity(x - 0.9 * away * height, floor - height) * ramp(0.9 * pixelsPerMetre, 0, height);
+    return (
+      opacity(x - 0.9 * away * height, floor - height) * smoothstep(0.9 * pixelsPerMetre, 0, height)
+    );
   };
   darken(pixels, lying, band, ON_FLOOR, stage);
   const touching = (x: number, y: number) =>
-    opacity(x, y) * ramp(0.05, 0.015, (floor - y) / pixelsPerMetre);
+    opacity(x, y) * smoothstep(0.05, 0.015, (floor - y) / pixelsPerMetre);
   for (const shadow of UNDER_SOLES) darken(pixels, touching, band, shadow, stage);
 }
 

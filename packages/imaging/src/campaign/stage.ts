@@ -8,11 +8,11 @@ import {
   type Matrix,
 } from 'transformation-matrix';
 
-import type { Placement, Size } from '#contract';
+import type { Placement, Point, Size } from '#contract';
 
 import { fitWithin, growBox, scaleSize, type Box } from '../pixels/plane';
 import { openRaster, readRaster } from '../pixels/raster';
-import { boxAround, extentOf, pin, scaleOf, type Point } from './geometry';
+import { boxAround, extentOf, pin, scaleOf } from './geometry';
 import { channelOf, moveBy, opacityOf, warped, type Field, type Mover, type Patch } from './patch';
 import type { Anchor, Plate } from './plates';
 import type { Product } from './product';

@@ -1,4 +1,4 @@
-import type { MotionStyle } from '#contract';
+import { clamp, mix, type MotionStyle } from '#contract';
 
 /** Distances are fractions of the picture, measured from its centre. */
 export interface Camera {
@@ -23,10 +23,8 @@ export function viewAt({ zoom, dolly, arc, lookX, lookY }: Camera, nearness: num
   return { scale, lookX: lookX + arc * (nearness - ARC_PIVOT), lookY };
 }
 
-export const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
-
 export function easeInOut(progress: number): number {
-  const time = Math.min(1, Math.max(0, progress));
+  const time = clamp(progress);
   return time * time * time * (time * (time * 6 - 15) + 10);
 }
 

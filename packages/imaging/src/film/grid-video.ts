@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 
-import { filmSizes } from '#contract';
+import { mix, filmSizes } from '#contract';
 
 import { openRaster, readRaster } from '../pixels/raster';
 import type { Provenance } from '../provenance';
 import type { Raster } from '../types';
-import { type Camera, easeInOut, mix, stillCamera } from './camera';
+import { type Camera, easeInOut, stillCamera } from './camera';
 import { type Film, makeFilm } from './film';
 import { type FilmSource, flatten, layerSizeFor, layersOf, overlayOf } from './layers';
 import { toVideoPicture } from './planes';

@@ -1,6 +1,5 @@
-import { type AspectRatio, filmSizes, type MotionStyle } from '#contract';
+import { clamp, filmSizes, type AspectRatio, type MotionStyle } from '#contract';
 
-import { clamp } from '../pixels/plane';
 import type { Provenance } from '../provenance';
 import { cameraMoves, FULL_MOVE_MARGIN } from './camera';
 import { type Film, makeFilm } from './film';

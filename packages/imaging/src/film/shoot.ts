@@ -1,4 +1,6 @@
-import { clamp } from '../pixels/plane';
+import { clamp } from '#contract';
+
+import { mixBytes } from '../pixels/packed';
 import { type Camera, viewAt } from './camera';
 import type { VideoPicture, VideoPlane } from './planes';
 
@@ -16,20 +18,17 @@ interface Run {
 const blendedWords = new Int32Array(1024);
 const blendedRow = new Uint8Array(blendedWords.buffer);
 
-/** Blends four samples at a time: the even bytes of a word in one product, the odd in another. */
+/** Blends four samples at a time. */
 function blendRows(source: Uint8Array, width: number, y: number, from: number, to: number): void {
   const words = new DataView(source.buffer);
   const upper = (Math.floor(y) * width) | 0;
   const lower = upper + width;
   const down = Math.round((y % 1) * 256) | 0;
-  const up = 256 - down;
   const blended = blendedWords;
   for (let word = from >> 2; word <= to >> 2; word++) {
     const a = words.getInt32(upper + word * 4, true);
     const b = words.getInt32(lower + word * 4, true);
-    const even = Math.imul(a & 0xff00ff, up) + Math.imul(b & 0xff00ff, down);
-    const odd = Math.imul((a >> 8) & 0xff00ff, up) + Math.imul((b >> 8) & 0xff00ff, down);
-    blended[word] = (((even + 0x800080) >> 8) & 0xff00ff) | ((odd + 0x800080) & ~0xff00ff);
+    blended[word] = mixBytes(a, b, down);
   }
 }
 

@@ -1,4 +1,4 @@
-import type { Size } from '#contract';
+import { clamp, type Size } from '#contract';
 
 /** One number a pixel, row by row. */
 export interface Plane extends Size {
@@ -16,8 +16,7 @@ export interface Box extends Size {
   top: number;
 }
 
-export const clamp = (value: number, low = 0, high = 1) =>
-  value < low ? low : value > high ? high : value;
+export { clamp };
 
 /** 0 up to `from`, 1 from `to` on, and a straight line between. */
 export const ramp = (value: number, { from, to }: { from: number; to: number }) =>

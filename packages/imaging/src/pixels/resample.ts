@@ -1,6 +1,6 @@
-import type { Size } from '#contract';
+import { clamp, type Size } from '#contract';
 
-import { clamp, emptyPlane, wholeOf, type Box, type Mask, type Plane } from './plane';
+import { emptyPlane, wholeOf, type Box, type Mask, type Plane } from './plane';
 
 /** For each of `count` samples across a span: the pixels on each side, and the second's share. */
 export function bilinearTaps(count: number, start: number, span: number, limit: number) {

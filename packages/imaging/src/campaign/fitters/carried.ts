@@ -1,6 +1,6 @@
-import { MAX_HELD_CM } from '#contract';
+import { MAX_HELD_CM, type Point } from '#contract';
 
-import { pin, ramp, type Point } from '../geometry';
+import { pin, smoothstep } from '../geometry';
 import { apexOf, centreOf, covers, lifeScale, pointsOf, type Product } from '../product';
 import type { Shadow } from '../shadow';
 import type { Fitter } from '../stage';
@@ -59,7 +59,7 @@ export const onForearm: Fitter = (product, plate) => {
   return laidOn(product, [{ onPlate, pivot: rest }], ON_CLOTHES, (stage) => {
     const crossing = stage.locate(rest).x;
     const fade = 0.02 * stage.pixelsPerMetre * stage.away;
-    return (x) => ramp(crossing, crossing - fade, x);
+    return (x) => smoothstep(crossing, crossing - fade, x);
   });
 };
 

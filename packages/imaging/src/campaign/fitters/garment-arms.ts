@@ -1,5 +1,7 @@
+import type { Point } from '#contract';
+
 import { growBox } from '../../pixels/plane';
-import { between, boxAround, ramp, type Point } from '../geometry';
+import { between, boxAround, smoothstep } from '../geometry';
 import { masked, warped, type Field, type Patch } from '../patch';
 import type { Side } from '../plates';
 import type { Stage } from '../stage';
@@ -54,7 +56,7 @@ export function armLayer(
   const arm = masked(figure, (x, row) => Number(mask(x, row) > 0.1), box);
   return warped(arm, growBox({ ...box, top: top + shift.y }, 0, frame), (point) => {
     point.y -= shift.y;
-    point.x -= shift.x + (atHand - shift.x) * ramp(y, fingertips, point.y) + arm.left;
+    point.x -= shift.x + (atHand - shift.x) * smoothstep(y, fingertips, point.y) + arm.left;
     point.y -= arm.top;
   });
 }

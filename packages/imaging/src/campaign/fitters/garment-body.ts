@@ -1,7 +1,8 @@
 import { applyToPoint, inverse, type Matrix } from 'transformation-matrix';
 
-import { clamp } from '../../pixels/plane';
-import { between, distance, ramp } from '../geometry';
+import { clamp } from '#contract';
+
+import { between, distance, smoothstep } from '../geometry';
 import { masked, moveBy, opacityOf, warped, type Field, type Patch } from '../patch';
 import type { Stage } from '../stage';
 import { armLayer } from './garment-arms';
@@ -34,9 +35,9 @@ function slimmedToHem(stage: Stage, body: Patch, cut: GarmentCut, toFrame: Matri
   const [first, last] = [edge(-1), edge(1)];
   const widening = clamp((EASE * (last - first)) / distance(left, right), 1, 1 / SLIMMEST);
   const shift =
-    ((first + last) / 2 - hem.x) * ramp(0.7, 0.9, (last - first) / distance(left, right));
+    ((first + last) / 2 - hem.x) * smoothstep(0.7, 0.9, (last - first) / distance(left, right));
   return warped(body, body, (point) => {
-    const amount = ramp(from, hem.y, point.y);
+    const amount = smoothstep(from, hem.y, point.y);
     point.x += amount * (shift + (point.x - hem.x) * (widening - 1)) - body.left;
     point.y -= body.top;
   });

@@ -1,6 +1,7 @@
-import { clamp, maskOf, wholeOf } from '../../pixels/plane';
+import { clamp, type Point } from '#contract';
+
+import { maskOf, wholeOf } from '../../pixels/plane';
 import { regionsOf } from '../../pixels/regions';
-import type { Point } from '../geometry';
 import { warped, type Mover } from '../patch';
 import { centreOf, covers, outlineOf, pointAt, type Product, type Span } from '../product';
 

@@ -1,6 +1,8 @@
 import { applyToPoint, compose, translate } from 'transformation-matrix';
 
-import { bearing, between, extentOf, pin, ramp, scaleOf, type Point } from '../geometry';
+import type { Point } from '#contract';
+
+import { bearing, between, extentOf, pin, smoothstep, scaleOf } from '../geometry';
 import { masked, opacityOf, type Field } from '../patch';
 import { darken } from '../shadow';
 import type { Fitter } from '../stage';
@@ -24,8 +26,8 @@ function throughNeckline(base: Point, { halfWidth, depth }: Neckline, perMetre: 
     const down = (y - base.y) / perMetre;
     const across = (x - base.x) / perMetre;
     if (down > depth) return 0;
-    if (down < 0) return ramp(0.0005, -0.0005, Math.abs(across) - halfWidth + down * 2);
-    return ramp(1.008, 0.992, Math.hypot(across / halfWidth, down / depth));
+    if (down < 0) return smoothstep(0.0005, -0.0005, Math.abs(across) - halfWidth + down * 2);
+    return smoothstep(1.008, 0.992, Math.hypot(across / halfWidth, down / depth));
   };
 }
 

@@ -1,7 +1,9 @@
 import type { Matrix } from 'transformation-matrix';
 
+import type { Point } from '#contract';
+
 import { growBox } from '../../pixels/plane';
-import { extentOf, ramp, type Point } from '../geometry';
+import { extentOf, smoothstep } from '../geometry';
 import { masked, type Field } from '../patch';
 import type { Product } from '../product';
 import type { Shadow } from '../shadow';
@@ -37,7 +39,7 @@ export function laidOn(
       ]);
       const keep = inFront?.(stage);
       const front: Field | undefined =
-        keep && masks && ((x, y) => ramp(0.42, 0.52, masks.front(x, y)) * keep(x, y));
+        keep && masks && ((x, y) => smoothstep(0.42, 0.52, masks.front(x, y)) * keep(x, y));
       const reach = SHADOW_REACH * stage.pixelsPerMetre;
       const hands = front
         ? copies.map((copy) => masked(figure, front, growBox(copy, reach, stage.frame)))

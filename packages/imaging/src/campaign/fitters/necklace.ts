@@ -1,7 +1,8 @@
 import { applyToPoint, inverse } from 'transformation-matrix';
 
-import { clamp } from '../../pixels/plane';
-import { between, distance, extentOf, pin, ramp, type Point } from '../geometry';
+import { clamp, type Point } from '#contract';
+
+import { between, distance, extentOf, pin, smoothstep } from '../geometry';
 import { channelOf, masked, opacityOf, type Mover, type Patch } from '../patch';
 import { covers, lifeScale, type Product } from '../product';
 import type { Shadow } from '../shadow';
@@ -122,7 +123,7 @@ export const necklace: Fitter = (product, plate) => {
       const fade = FADE * stage.pixelsPerMetre;
       const drawn = masked(chain, (x, y) => {
         const end = left.y + ((right.y - left.y) * (x - left.x)) / (right.x - left.x);
-        return ramp(-fade, fade, y - end) * skin(x, y);
+        return smoothstep(-fade, fade, y - end) * skin(x, y);
       });
       stage.cast(drawn, figure, ON_SKIN);
       return [figure, drawn];

@@ -1,7 +1,8 @@
 import { applyToPoints, inverse, type Matrix } from 'transformation-matrix';
 
-import { clamp } from '../../pixels/plane';
-import { bearing, distance, extentOf, pin, scaleOf, type Point } from '../geometry';
+import { clamp, type Point } from '#contract';
+
+import { bearing, distance, extentOf, pin, scaleOf } from '../geometry';
 import { masked, type Mover } from '../patch';
 import type { Product } from '../product';
 import type { Fitter } from '../stage';

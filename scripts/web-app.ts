@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 import { execa } from 'execa';
 import { globSync } from 'tinyglobby';
@@ -17,6 +18,13 @@ function fingerprintOfSources(): string {
   return hash.digest('hex');
 }
 
+/** The server sends these twins as they are. Browsers take Brotli only over HTTPS, and gzip anywhere. */
+function compressExport(): void {
+  for (const file of globSync('apps/mobile/dist/**/*.{js,ttf}', { cwd: root, absolute: true })) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  }
+}
+
 export async function buildWebApp(): Promise<void> {
   // Written last and inside the export, so that an interrupted or deleted build counts as stale.
   const stamp = join(root, 'apps/mobile/dist', `.built-from-${fingerprintOfSources()}`);
@@ -29,5 +37,6 @@ export async function buildWebApp(): Promise<void> {
     stdout: 'ignore',
     stderr: 'inherit',
   })`expo export --platform web`;
+  compressExport();
   writeFileSync(stamp, '');
 }

@@ -16,6 +16,7 @@ export async function serveWebApp(api: Api): Promise<void> {
   await api.register(fastifyStatic, {
     root: WEB_EXPORT,
     cacheControl: false,
+    preCompressed: true,
     suppressWarning: true,
     setHeaders(reply, path) {
       const forGood = HASHED_FILES.test(path);

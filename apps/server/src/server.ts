@@ -33,8 +33,10 @@ interface Overrides {
 
 const DRAIN_MS = 8000;
 
-async function warmUp({ models, studio, text, canMakeFilms }: Engine): Promise<void> {
-  await Promise.all([models.warmUp(), studio.warmUp(), text.warmUp(), canMakeFilms()]);
+async function warmUp({ cutter, reader, studio, text, canMakeFilms }: Engine): Promise<void> {
+  await Promise.all([cutter.warmUp(), studio.warmUp(), text.warmUp(), canMakeFilms()]);
+  // It loads while the seller signs in. A failure is met again, and reported, by the first photo.
+  reader.warmUp().catch(() => {});
 }
 
 /** The engine starts first, so that the models load while the database opens. */

@@ -81,7 +81,13 @@ export async function startWork(services: Services): Promise<Worker> {
   // With the database to itself, a lease from before this start can only be a dead worker's.
   if (database.exclusive) await queue.recover(0);
   const modelTurns = settings.largerModel ? LARGER_MODEL_CALLS : 1;
-  const turns: Record<Lane, number> = { product: modelTurns, copy: modelTurns, studio: 2, long: 1 };
+  // One photo is cut out while those before it are read.
+  const turns: Record<Lane, number> = {
+    product: modelTurns + 1,
+    copy: modelTurns,
+    studio: 2,
+    long: 1,
+  };
   const loops = Promise.all([
     ...lanes.flatMap((lane) =>
       Array.from({ length: turns[lane] }, () => repeat(() => takeAndWork(lane))),

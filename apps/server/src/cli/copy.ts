@@ -11,12 +11,11 @@ import {
   type Size,
 } from '#contract';
 import { parseFacts } from '#copywriter';
-import { takeIn } from '#imaging';
 
-import { recognise } from '../engine/recognise';
 import { writeCards } from '../engine/tasks/text';
 import { readSettings } from '../settings';
 import { forEachPhoto } from './batch';
+import { withReader } from './with-reader';
 
 interface CopyOptions {
   language: string;
@@ -53,13 +52,15 @@ export async function copy(photos: string[], options: CopyOptions): Promise<void
   const brand = brandSchema.parse({ toneWords: options.tone?.split(/[,;\n]/) });
   const request = { facts, brand, language, marketplace, types: [...cardTypes] };
 
-  await forEachPhoto(photos, async (bytes, index) => {
-    const found = await recognise(await takeIn(bytes), largerModel);
-    const { product, category, colours } = found.reading;
-    const reading = { product, category, colours };
-    const seed = options.seed + proportionsOf(found.cutout.shape);
-    const cards = await writeCards({ ...request, reading, seed }, largerModel);
-    const photo = photos[index];
-    return options.json ? JSON.stringify({ photo, reading, cards }) : readable(photo, cards);
-  });
+  await withReader(largerModel, (recognise) =>
+    forEachPhoto(photos, async (bytes, index) => {
+      const found = await recognise(bytes);
+      const { product, category, colours } = found.reading;
+      const reading = { product, category, colours };
+      const seed = options.seed + proportionsOf(found.cutout.shape);
+      const cards = await writeCards({ ...request, reading, seed }, largerModel);
+      const photo = photos[index];
+      return options.json ? JSON.stringify({ photo, reading, cards }) : readable(photo, cards);
+    }),
+  );
 }

@@ -128,7 +128,8 @@ onBothDatabases((h) => {
             [store, 'open'],
             [store, 'remove'],
             [engine.long, 'makePicture'],
-            [engine.models, 'findProduct'],
+            [engine.cutter, 'cutOutPhoto'],
+            [engine.reader, 'recognise'],
           ],
           dice,
         );

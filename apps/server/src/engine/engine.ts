@@ -1,7 +1,8 @@
 import { TaskProcess, type ProcessPlan, type TaskPlan } from './task-process';
+import type * as cutter from './tasks/cutter';
 import type * as intake from './tasks/intake';
 import type * as long from './tasks/long';
-import type * as models from './tasks/models';
+import type * as reader from './tasks/reader';
 import type * as studio from './tasks/studio';
 import type * as text from './tasks/text';
 
@@ -14,7 +15,8 @@ type Remote<Tasks> = {
 /** All work on pixels, models and PDFs. None of it runs in the process that answers requests. */
 export interface Engine {
   intake: Remote<typeof intake>;
-  models: Remote<typeof models>;
+  cutter: Remote<typeof cutter>;
+  reader: Remote<typeof reader>;
   studio: Remote<typeof studio>;
   long: Remote<typeof long>;
   text: Remote<typeof text>;
@@ -57,15 +59,24 @@ export function startEngine({ largerModel }: { largerModel: boolean }): Engine {
         takeAdCard: { seconds: 60, priority: -1 },
       },
     ),
-    models: host<typeof models>(
-      'models',
+    cutter: host<typeof cutter>(
+      'cutter',
+      { concurrency: 1, niceness: 2 },
+      {
+        warmUp: { seconds: 300, priority: 2 },
+        cutOutPhoto: { seconds: 120 },
+        previewCutout: { seconds: 60, priority: 1 },
+        editCutout: { seconds: 120, priority: 1 },
+      },
+    ),
+    // Apart from the cutter, so that a tap never waits for a reading.
+    reader: host<typeof reader>(
+      'reader',
       { concurrency: modelCalls, niceness: 2 },
       {
         warmUp: { seconds: 300, priority: 2 },
-        findProduct: { seconds: largerModel ? 420 : 120 },
-        previewCutout: { seconds: 60, priority: 1 },
-        editCutout: { seconds: 120, priority: 1 },
-        readLabelText: { seconds: 120, priority: -1 },
+        recognise: { seconds: largerModel ? 420 : 120 },
+        readLabel: { seconds: 120, priority: -1 },
       },
     ),
     studio: host<typeof studio>(

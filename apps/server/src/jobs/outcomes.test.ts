@@ -176,7 +176,7 @@ onBothDatabases((h) => {
     h.skipWaits();
     const seller = await h.seller();
     const finding = vi
-      .spyOn(h.services.engine.models, 'findProduct')
+      .spyOn(h.services.engine.cutter, 'cutOutPhoto')
       .mockRejectedValue(new Error('crash'));
     const project = await seller.upload();
     expect(await h.finished(seller, project)).toMatchObject({

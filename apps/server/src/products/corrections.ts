@@ -72,7 +72,7 @@ export async function correctReading(
 export async function labelTextOf(services: Services, picture: AssetRow): Promise<string[]> {
   const product = await getProduct(services, picture);
   if (product.labelRead) return product.reading.labelText;
-  const labelText = await services.engine.models.readLabelText(
+  const labelText = await services.engine.reader.readLabel(
     (await readCutout(services, product)).png,
   );
   await update(services, picture, ({ reading }) => ({
@@ -97,7 +97,7 @@ export async function previewEdits(
   edits: CutoutEdit[],
 ): Promise<Preview> {
   const { photo, editState } = await readForEditing(services, picture);
-  return services.engine.models.previewCutout(photo, editState, edits);
+  return services.engine.cutter.previewCutout(photo, editState, edits);
 }
 
 export async function saveEdits(
@@ -106,7 +106,7 @@ export async function saveEdits(
   edits: CutoutEdit[],
 ): Promise<Product> {
   const { product, photo, editState } = await readForEditing(services, picture);
-  const { files, shape, stance } = await services.engine.models.editCutout(
+  const { files, shape, stance } = await services.engine.cutter.editCutout(
     photo,
     editState,
     edits,

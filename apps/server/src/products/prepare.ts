@@ -37,11 +37,9 @@ async function conclude(
 
 async function findAndKeep(services: Services, photo: AssetRow): Promise<void> {
   const { engine, settings } = services;
-  const { files, ...product } = await engine.models.findProduct(
-    await readPhoto(services, photo),
-    settings.largerModel,
-  );
-  const found = { ...product, labelRead: false, edits: [] };
+  const { cutout, files } = await engine.cutter.cutOutPhoto(await readPhoto(services, photo));
+  const { reading, stance } = await engine.reader.recognise(cutout, settings.largerModel);
+  const found = { shape: cutout.shape, reading, stance, labelRead: false, edits: [] };
   await storeFiles(services, [files], ([folder], claim) =>
     withAccount(services, photo.userId, async (tx) => {
       if (!(await conclude(services, tx, photo.id, { state: 'ready', folder, found }))) return;

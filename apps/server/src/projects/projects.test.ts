@@ -72,7 +72,7 @@ onBothDatabases((h) => {
 
   test('a label is read once', async () => {
     const { seller, project } = await h.shop();
-    const reading = vi.spyOn(h.services.engine.models, 'readLabelText');
+    const reading = vi.spyOn(h.services.engine.reader, 'readLabel');
     await seller.ok('POST', `/assets/${project.sourceAssetId}/label`);
     expect(await seller.ok('POST', `/assets/${project.sourceAssetId}/label`)).toEqual({
       labelText: ['Fernleaf'],

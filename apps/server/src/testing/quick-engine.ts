@@ -41,12 +41,12 @@ export function quickEngine({ workMs = 0 } = {}) {
         mood: { ...neutralMood, tint: '#aa5500', tintFrom: 'reference' },
       }),
     },
-    models: {
+    cutter: {
       warmUp,
-      async findProduct({ jpeg }) {
+      async cutOutPhoto({ jpeg }) {
         if (String(jpeg) === 'blank')
           throw new Refusal('no_product', 'No product found in this photo.');
-        return work({ files: cutoutFiles('cut-out'), shape, stance, reading });
+        return work({ files: cutoutFiles('cut-out'), cutout: { shape } });
       },
       previewCutout: async () => preview,
       editCutout: async () => ({
@@ -54,7 +54,11 @@ export function quickEngine({ workMs = 0 } = {}) {
         shape: { ...shape, width: 700 },
         stance,
       }),
-      readLabelText: async () => ['Fernleaf'],
+    },
+    reader: {
+      warmUp,
+      recognise: async () => ({ reading, stance }),
+      readLabel: async () => ['Fernleaf'],
     },
     studio: {
       warmUp,

@@ -1,19 +1,19 @@
 import sharp from 'sharp';
 
 import type { CutoutEdit, Preview } from '#contract';
-import { readLabel, type LargerModel } from '#copywriter';
 import {
   applyEdits,
   chooseStance,
+  cutOut,
   previewEdits,
   thumbnail,
   type Cutout,
   type StoredPhoto,
 } from '#imaging';
-import { loadCutter, loadReader } from '#models';
 
 import { productFiles, type Files } from '../../storage/files';
-import { recognise } from '../recognise';
+
+export { loadCutter as warmUp } from '#models';
 
 const CUTOUT_THUMBNAIL_SIDE = 1024;
 
@@ -25,15 +25,9 @@ async function filesOf({ png }: Cutout, editState: Buffer): Promise<Files> {
   };
 }
 
-export async function findProduct(photo: StoredPhoto, largerModel?: LargerModel) {
-  const { cutout, editState, reading, stance } = await recognise(photo, largerModel);
-  return { files: await filesOf(cutout, editState), shape: cutout.shape, reading, stance };
-}
-
-export async function warmUp(): Promise<void> {
-  await loadCutter();
-  // It loads while the seller signs in. A failure is met again, and reported, by the first photo.
-  loadReader().catch(() => {});
+export async function cutOutPhoto(photo: StoredPhoto) {
+  const { cutout, editState } = await cutOut(photo);
+  return { cutout, files: await filesOf(cutout, editState) };
 }
 
 export async function previewCutout(
@@ -56,5 +50,3 @@ export async function editCutout(
   const stance = await chooseStance(cutout, product);
   return { files: await filesOf(cutout, editState), shape: cutout.shape, stance };
 }
-
-export const readLabelText = readLabel;

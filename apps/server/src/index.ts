@@ -1,3 +1,3 @@
 export { grantCredits } from './operations/grant';
-export { startServer, startWorker, type Running, type RunningServer } from './server';
-export { readSettings, type Flags, type Settings } from './settings';
+export { startServer, startWorker } from './server';
+export { readSettings } from './settings';

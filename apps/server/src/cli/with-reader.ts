@@ -4,7 +4,7 @@ import { cutOut, takeIn, type Cutout } from '#imaging';
 import { startEngine, type Engine } from '../engine/engine';
 import { fetchModelsWithProgress } from './model-progress';
 
-export type Recognise = (
+type Recognise = (
   bytes: Buffer,
 ) => Promise<{ cutout: Cutout } & Awaited<ReturnType<Engine['reader']['recognise']>>>;
 

@@ -4,7 +4,7 @@ import { fontFileFor } from './fonts';
 import type { Palette } from './palette';
 
 /** A4's width at the 4:5 shape of a phone feed, in points. */
-export const PAGE: Size = { width: 595, height: 744 };
+const PAGE: Size = { width: 595, height: 744 };
 const MARGIN = 44;
 const COLUMN = PAGE.width - 2 * MARGIN;
 const COVER_BAND = 190;

@@ -96,7 +96,7 @@ export const copyHistorySchema = z.object({
   copyResults: z.array(copyResultSchema).describe('Every version of every card, newest first'),
 });
 
-export const EDITED_TEXT_LIMIT = 10_000;
+const EDITED_TEXT_LIMIT = 10_000;
 export const copyEditSchema = z.object({
   editedText: typedText('A card', EDITED_TEXT_LIMIT).nullable(),
 });

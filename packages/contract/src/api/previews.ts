@@ -43,7 +43,7 @@ export const campaignPreviewSchema = previewSchema.extend({
   }),
 });
 
-export const plateSides = [256, 512, 1024] as const;
+const plateSides = [256, 512, 1024] as const;
 
 export const plateQuerySchema = moodSchema.extend({
   angle: cameraAngleSchema.default('eyeLevel'),

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
-import type { Size } from '#contract';
+import { fitInto, type Point, type Size } from '#contract';
 
-import { fitWithin, type Point } from '@/utils/geometry';
 import { inPicture, noZoom, panned, zoomed } from '@/utils/zoom';
 
 import { useSize } from './use-size';
@@ -14,7 +13,7 @@ const UNMEASURED = { width: 1, height: 1 };
 export function useZoom(picture: Size) {
   const [stage = UNMEASURED, onLayout] = useSize();
   const [zoom, setZoom] = useState(noZoom);
-  const viewport = { stage, fitted: fitWithin(picture, stage) };
+  const viewport = { stage, fitted: fitInto(picture, stage) };
 
   const zoomBy = (factor: number, focus: Point = { x: stage.width / 2, y: stage.height / 2 }) =>
     setZoom((old) => zoomed(old, factor, focus, viewport));

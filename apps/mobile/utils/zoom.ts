@@ -1,7 +1,4 @@
-import type { Size } from '#contract';
-
-import type { Point } from './geometry';
-import { clamp } from './numbers';
+import { clamp, type Point, type Size } from '#contract';
 
 /** How a picture that was fitted and centred in a stage has been enlarged and moved. */
 export interface Zoom extends Point {

@@ -1,15 +1,13 @@
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { AdLayout, Asset, Placement, Size } from '#contract';
+import { clamp, fitInto, type AdLayout, type Asset, type Placement, type Size } from '#contract';
 
 import { AssetImage } from '@/components/assets/asset-image';
 import { PlacementSurface } from '@/components/studio/placement-surface';
 import { useSize } from '@/hooks/use-size';
 import { colours, radii } from '@/theme';
 import { layoutSizeFor } from '@/utils/device/flatten';
-import { fitWithin } from '@/utils/geometry';
-import { clamp } from '@/utils/numbers';
 
 import { AdCard } from './ad-card';
 import { cardWidths, exportSize, type AdDesign } from './ad-design';
@@ -32,7 +30,7 @@ const MARGIN = 0.04;
 export function AdCanvas({ ref, picture, design, room, onMove, onLoad }: AdCanvasProps) {
   const { layout } = design;
   const canvas = layoutSizeFor(exportSize(picture));
-  const frame = fitWithin(canvas, room);
+  const frame = fitInto(canvas, room);
   const shortSide = Math.min(canvas.width, canvas.height);
   const margin = shortSide * MARGIN;
   const cardWidth = (shortSide - 2 * margin) * layout.width;

@@ -2,6 +2,7 @@ import { colorKit } from 'reanimated-color-picker';
 
 import {
   adCardDraftSchema,
+  fitInto,
   missingScript,
   stillSizes,
   type AdCardDraft,
@@ -11,7 +12,6 @@ import {
 } from '#contract';
 
 import { fieldErrors } from '@/utils/field-errors';
-import { fitWithin } from '@/utils/geometry';
 
 export type AdDesign = Omit<AdCardDraft, 'assetId'>;
 
@@ -62,7 +62,7 @@ export function exportSize(picture: Size): Size {
   const still = Object.values(stillSizes).find(
     (size) => size.width * picture.height === size.height * picture.width,
   );
-  const { width, height } = still ?? fitWithin(picture, stillSizes['1:1']);
+  const { width, height } = still ?? fitInto(picture, stillSizes['1:1']);
   return { width: Math.round(width), height: Math.round(height) };
 }
 

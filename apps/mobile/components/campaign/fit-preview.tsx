@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import {
   CAMPAIGN_RATIO,
+  fitInto,
   stillSizes,
   untouchedPlacement,
   type CampaignParams,
@@ -18,7 +19,6 @@ import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { useCampaignPreview } from '@/hooks/use-campaign-preview';
 import { colours, MIN_TOUCH, radii, space } from '@/theme';
-import { fitWithin } from '@/utils/geometry';
 
 interface FitPreviewProps {
   assetId: string;
@@ -38,7 +38,7 @@ export function FitPreview({ assetId, product, params, onPlace }: FitPreviewProp
     product,
   );
   const screen = useWindowDimensions();
-  const frame = fitWithin(stillSizes[CAMPAIGN_RATIO], {
+  const frame = fitInto(stillSizes[CAMPAIGN_RATIO], {
     width: screen.width - BESIDE_PICTURE,
     height: screen.height * SHARE_OF_SCREEN,
   });

@@ -2,11 +2,10 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Box, Size } from '#contract';
+import { fitInto, type Box, type Point, type Size } from '#contract';
 
 import { useSize } from '@/hooks/use-size';
 import { colours, space } from '@/theme';
-import { fitWithin, type Point } from '@/utils/geometry';
 import { dragCorner, moveCrop, wholeOf, type Corner } from '@/utils/photo/crop';
 
 import { CornerMark, corners } from './corner-mark';
@@ -28,7 +27,7 @@ export function Cropper({ uri, photo, crop, onChange }: CropperProps) {
   const [stage, onLayout] = useSize();
   const held = useRef<{ crop: Box; corner?: Corner; at: Point }>(null);
   const room = stage && { width: stage.width - 2 * MARGIN, height: stage.height - 2 * MARGIN };
-  const scale = room ? fitWithin(photo, room).width / photo.width : 0;
+  const scale = room ? fitInto(photo, room).width / photo.width : 0;
   const inPhoto = ({ x, y }: Point) => ({ x: (x - MARGIN) / scale, y: (y - MARGIN) / scale });
 
   const drag = Gesture.Pan()

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { projectNameSchema } from '#contract';
+import { fitInto, projectNameSchema } from '#contract';
 
 import { Footer } from '@/components/layout/footer';
 import { NameField } from '@/components/project/name-field';
@@ -13,7 +13,6 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOnline } from '@/hooks/use-online';
 import { useCreateProject, type NewProduct } from '@/hooks/use-uploads';
 import { colours, radii } from '@/theme';
-import { fitWithin } from '@/utils/geometry';
 import { projectPath } from '@/utils/navigation';
 
 import { CroppedPhoto } from './cropped-photo';
@@ -66,7 +65,7 @@ export function NameStep({ photo, crop, name, onChange, onBack }: NameStepProps)
             uri={photo.uri}
             photo={photo.size}
             crop={crop}
-            scale={fitWithin(crop, PREVIEW_ROOM).width / crop.width}
+            scale={fitInto(crop, PREVIEW_ROOM).width / crop.width}
           />
         </View>
       ) : (

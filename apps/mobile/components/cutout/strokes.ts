@@ -1,7 +1,4 @@
-import type { CutoutEdit } from '#contract';
-
-import type { Point } from '@/utils/geometry';
-import { clamp } from '@/utils/numbers';
+import { clamp, type CutoutEdit, type Point } from '#contract';
 
 export type Stroke = Extract<CutoutEdit, { type: 'brush' }>;
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { fitInto } from '#contract';
 import { TravellingBorder } from '@/components/ui/travelling-border';
 import { useSize } from '@/hooks/use-size';
 import { colours, radii, tint } from '@/theme';
-import { fitWithin } from '@/utils/geometry';
 
 import { StillLife, type Palette } from './still-life';
 
@@ -38,7 +38,7 @@ const FADE_MS = 800;
 export function Artwork() {
   const [room, onLayout] = useSize();
   const print =
-    room && fitWithin({ width: 4, height: 5 }, { width: room.width * 0.56, height: room.height });
+    room && fitInto({ width: 4, height: 5 }, { width: room.width * 0.56, height: room.height });
   const behind = (side: number) => ({
     transform: [
       { translateX: side * (print?.width ?? 0) * 0.67 },

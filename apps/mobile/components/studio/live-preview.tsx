@@ -2,6 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import {
+  clamp,
+  fitInto,
   untouchedPlacement,
   type Mood,
   type Placement,
@@ -15,8 +17,6 @@ import { CutoutImage } from '@/components/assets/cutout-image';
 import { useSize } from '@/hooks/use-size';
 import { useRenderedPreview } from '@/hooks/use-studio-preview';
 import { colours, radii } from '@/theme';
-import { fitWithin } from '@/utils/geometry';
-import { clamp } from '@/utils/numbers';
 
 import { describeLook } from './look';
 import { PlacementSurface } from './placement-surface';
@@ -70,7 +70,7 @@ export function LivePreview({ product, params, layout, mood, onPlace }: LivePrev
           <PlacementSurface
             placement={params.placement ?? untouchedPlacement}
             onChange={onPlace}
-            frame={fitWithin(frame, stage)}
+            frame={fitInto(frame, stage)}
           >
             <PlateImage plate={plate} sharp style={[styles.layer, plateBox]} />
             <View testID="preview-product" style={[styles.layer, productBox]}>

@@ -1,6 +1,4 @@
-import { placementSchema, type Placement } from '#contract';
-
-import { clamp } from '@/utils/numbers';
+import { clamp, placementSchema, type Placement } from '#contract';
 
 function limitsOf(name: keyof Placement) {
   const { minValue, maxValue } = placementSchema.shape[name].unwrap();

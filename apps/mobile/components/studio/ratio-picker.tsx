@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { aspectRatios, stillSizes, type AspectRatio } from '#contract';
+import { aspectRatios, fitInto, stillSizes, type AspectRatio } from '#contract';
 
 import { slate } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colours, MIN_TOUCH, radii, space } from '@/theme';
-import { fitWithin } from '@/utils/geometry';
 
 interface RatioPickerProps {
   value: AspectRatio;
@@ -32,7 +31,7 @@ export function RatioPicker({ value, onChange }: RatioPickerProps) {
             style={[styles.ratio, selected && styles.selected]}
           >
             <View
-              style={[styles.outline, fitWithin(stillSizes[ratio], OUTLINE_ROOM), { borderColor }]}
+              style={[styles.outline, fitInto(stillSizes[ratio], OUTLINE_ROOM), { borderColor }]}
             />
             <Text
               variant="caption"

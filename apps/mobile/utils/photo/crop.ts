@@ -1,7 +1,4 @@
-import { photoLimits, type Box, type Size } from '#contract';
-
-import { fitWithin, type Point } from '@/utils/geometry';
-import { clamp } from '@/utils/numbers';
+import { clamp, fitInto, photoLimits, type Box, type Point, type Size } from '#contract';
 
 /** A corner, as its fractions of the crop's width and height. */
 export interface Corner {
@@ -18,7 +15,7 @@ export function wholeOf(photo: Size): Box {
 
 /** The largest crop of this shape, in the middle. */
 export function centredCrop(photo: Size, shape: Size): Box {
-  const size = fitWithin(shape, photo);
+  const size = fitInto(shape, photo);
   return { x: (photo.width - size.width) / 2, y: (photo.height - size.height) / 2, ...size };
 }
 

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { mkdir, realpath, rename, stat, writeFile } from 'node:fs/promises';
+import { mkdir, realpath, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import envPaths from 'env-paths';
@@ -12,10 +12,9 @@ import { LOCK_OPTIONS } from '../store/fetch-models';
 import { roundMatrix, stepsName } from './int8';
 
 /** Part of the file's name. Raise it with any change to the layout or the rounding. */
-const FORMAT = 1;
+const FORMAT = 2;
 
-const isOfTextModel = (name: string) => /^(model\.text_model|lm_head)\./.test(name);
-const isMatrix = (name: string) => /(_proj|lm_head)\.weight$/.test(name);
+const isMatrix = (name: string) => /(proj|fc\d|lm_head)\.weight$/.test(name);
 
 /** The file needs no header, since its layout follows from the published one. */
 function layOut(published: Weights): { tensors: Weights['tensors']; bytes: number } {
@@ -26,7 +25,6 @@ function layOut(published: Weights): { tensors: Weights['tensors']; bytes: numbe
     bytes += tensor.length;
   };
   for (const [name, tensor] of published.tensors) {
-    if (!isOfTextModel(name)) continue;
     const [outputs, inputs] = tensor.shape;
     if (isMatrix(name)) {
       place(name, { dtype: 'I8', shape: [inputs, outputs], length: inputs * outputs });
@@ -54,7 +52,6 @@ async function roundedBytes(published: Weights, name: string): Promise<Uint8Arra
 
 async function* contents(published: Weights): AsyncIterable<Uint8Array> {
   for (const [name, { offset, length }] of published.tensors) {
-    if (!isOfTextModel(name)) continue;
     yield* isMatrix(name)
       ? await roundedBytes(published, name)
       : createReadStream(published.path, { start: offset, end: offset + length - 1 });
@@ -62,19 +59,21 @@ async function* contents(published: Weights): AsyncIterable<Uint8Array> {
 }
 
 /**
- * The text model with its matrices in 8 bits, a quarter of their size as floats. Rounding takes
+ * The model with its matrices in 8 bits, a quarter of their size as floats. Rounding takes
  * seconds, so the result is kept in the user's cache folder: the models' own may be read-only.
  */
 export async function compactWeights(published: Weights, revision: string): Promise<Weights> {
   const folder = envPaths('product-photo', { suffix: '' }).cache;
   await mkdir(folder, { recursive: true });
-  const path = join(await realpath(folder), `reader-${revision}-${FORMAT}.bin`);
+  const stem = join(await realpath(folder), `reader-${revision}`);
+  const path = `${stem}-${FORMAT}.bin`;
   const { tensors, bytes } = layOut(published);
   const unlock = await lock(path, LOCK_OPTIONS);
   try {
     if ((await stat(path).catch(() => null))?.size !== bytes) {
       await writeFile(`${path}.part`, contents(published), { flush: true });
       await rename(`${path}.part`, path);
+      for (let old = 1; old < FORMAT; old++) await rm(`${stem}-${old}.bin`, { force: true });
     }
   } finally {
     await unlock();

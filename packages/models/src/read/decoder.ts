@@ -6,6 +6,9 @@ const PREFIX = 'model.text_model.';
 const EMBEDDINGS = `${PREFIX}embed_tokens.weight`;
 const ROPE_BASE = 100_000;
 const NORM_EPSILON = 1e-5;
+const MAX_POSITIONS = 512;
+/** Attention's own rotation numbers the first run's tokens in a line, but ours form a tree. */
+const NO_OWN_ROTATION = ['', '', ''];
 
 export const HEAD_WIDTH = 64;
 
@@ -32,17 +35,22 @@ function rmsNorm(graph: Graph, x: Value, name: string): Value {
   return graph.op('SimplifiedLayerNormalization', inputs, { epsilon: { float: NORM_EPSILON } });
 }
 
-/** Rotary position encoding, over `[..., tokens, HEAD_WIDTH]`. */
-function rotation(graph: Graph): (x: Value) => Value {
+/** Rotary position encoding, over `[1, tokens, heads * HEAD_WIDTH]`. */
+function rotation(graph: Graph): (x: Value, heads: number) => Value {
   const half = HEAD_WIDTH / 2;
   const rates = Array.from({ length: half }, (_, at) => ROPE_BASE ** (-at / half));
-  const positions = graph.input('positions', ['tokens', 1]);
-  const angles = graph.mul(positions, graph.floats([...rates.map((rate) => -rate), ...rates]));
-  const [cos, sin] = [graph.op('Cos', [angles]), graph.op('Sin', [angles])];
-  return (x) => {
-    const swapped = graph.concat([graph.slice(x, -1, half), graph.slice(x, -1, 0, half)], -1);
-    return graph.add(graph.mul(x, cos), graph.mul(swapped, sin));
-  };
+  const everyPosition = graph.op(
+    'Range',
+    [0, MAX_POSITIONS, 1].map((bound) => graph.floats(bound)),
+  );
+  const angles = graph.mul(graph.reshape(everyPosition, [-1, 1]), graph.floats(rates));
+  const tables = [graph.op('Cos', [angles]), graph.op('Sin', [angles])];
+  const positions = graph.cast(graph.input('positions', [1, 'tokens'], 'I32'), 'I64');
+  return (x, heads) =>
+    graph.op('com.microsoft:RotaryEmbedding', [x, positions, ...tables], {
+      num_heads: heads,
+      rotary_embedding_dim: HEAD_WIDTH,
+    });
 }
 
 /** `order` picks each token's row from the picture's tokens followed by the words' embeddings. */
@@ -50,45 +58,48 @@ function embed(graph: Graph, width: number): Value {
   const ids = graph.input('ids', ['tokens'], 'I32');
   const words = graph.cast(graph.op('Gather', [graph.rawWeight(EMBEDDINGS), ids]), 'F32');
   const rows = graph.concat([graph.input('picture', ['pictureTokens', width]), words], 0);
-  return graph.op('Gather', [rows, graph.input('order', ['tokens'], 'I32')]);
+  return graph.op('Gather', [rows, graph.input('order', [1, 'tokens'], 'I32')]);
 }
 
 /**
  * SmolLM2 with an explicit attention `mask` and `positions`, so that one run can carry several
- * questions, or several candidate answers, that do not see each other.
+ * questions, or several candidate answers, that do not see each other. The runtime's own fused
+ * operators keep the graph small, and its loading time grows with the square of the nodes.
  */
 export function decoderGraph(weights: Weights): Graph {
   const { width, blocks, keyHeads } = decoderShape(weights);
   const graph = new Graph(weights);
   const dense = roundedLayers(graph);
   const rotate = rotation(graph);
-  const mask = graph.input('mask', ['tokens', 'all']);
+  const heads = width / HEAD_WIDTH;
+  const mask = graph.input('mask', [1, 1, 'tokens', 'all']);
+  const lengths = [graph.input('lastRow', [1], 'I32'), graph.input('rows', [1], 'I32')];
 
   function attend(x: Value, name: string, block: number): Value {
-    const heads = (part: string, perKey: number) => {
-      const split = graph.reshape(dense(x, `${name}.${part}`), [-1, keyHeads, perKey, HEAD_WIDTH]);
-      return graph.transpose(split, [1, 2, 0, 3]);
-    };
-    const remembered = (cache: string, fresh: Value) => {
-      const all = graph.concat([graph.input(cache, [keyHeads, 1, 'past', HEAD_WIDTH]), fresh], 2);
-      graph.output(`next.${cache}`, all);
-      return all;
-    };
-    const queries = rotate(heads('q_proj', width / HEAD_WIDTH / keyHeads));
-    const keys = remembered(`keys${block}`, rotate(heads('k_proj', 1)));
-    const values = remembered(`values${block}`, heads('v_proj', 1));
-    const scores = graph.matMul(queries, graph.transpose(keys, [0, 1, 3, 2]));
-    const masked = graph.add(graph.mul(scores, graph.floats(HEAD_WIDTH ** -0.5)), mask);
-    const mixed = graph.transpose(
-      graph.matMul(graph.op('Softmax', [masked]), values),
-      [2, 0, 1, 3],
+    const caches = [`keys${block}`, `values${block}`];
+    const [mixed, ...grown] = graph.opWithOutputs(
+      3,
+      'com.microsoft:GroupQueryAttention',
+      [
+        rotate(dense(x, `${name}.q_proj`), heads),
+        rotate(dense(x, `${name}.k_proj`), keyHeads),
+        dense(x, `${name}.v_proj`),
+        ...caches.map((cache) => graph.input(cache, [1, keyHeads, 'past', HEAD_WIDTH])),
+        ...lengths,
+        ...NO_OWN_ROTATION,
+        mask,
+      ],
+      { num_heads: heads, kv_num_heads: keyHeads },
     );
-    return dense(graph.reshape(mixed, [-1, width]), `${name}.o_proj`);
+    caches.forEach((cache, at) => graph.output(`next.${cache}`, grown[at]));
+    return dense(mixed, `${name}.o_proj`);
   }
 
   function feedForward(x: Value, name: string): Value {
-    const gate = dense(x, `${name}.gate_proj`);
-    const opened = graph.mul(gate, graph.op('Sigmoid', [gate]));
+    // With a slope of 1, this is SiLU.
+    const opened = graph.op('com.microsoft:QuickGelu', [dense(x, `${name}.gate_proj`)], {
+      alpha: { float: 1 },
+    });
     return dense(graph.mul(opened, dense(x, `${name}.up_proj`)), `${name}.down_proj`);
   }
 
@@ -104,7 +115,7 @@ export function decoderGraph(weights: Weights): Graph {
       feedForward(rmsNorm(graph, x, `${name}.post_attention_layernorm`), `${name}.mlp`),
     );
   }
-  const wanted = graph.op('Gather', [x, graph.input('wanted', ['answers'], 'I32')]);
+  const wanted = graph.op('Gather', [x, graph.input('wanted', ['answers'], 'I32')], { axis: 1 });
   const logits = dense(rmsNorm(graph, wanted, `${PREFIX}norm`), 'lm_head');
   graph.output('logProbabilities', graph.op('LogSoftmax', [logits]));
   return graph;

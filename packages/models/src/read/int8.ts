@@ -15,41 +15,44 @@ function hadamard(graph: Graph): Value {
 }
 
 /**
- * Brings each row between -1 and 1, ready for rounding. A language model has a few channels so
- * large that the rest would round to nothing, so an orthogonal matrix first spreads them out.
- * Weights and inputs are turned alike, which leaves their product as it was.
+ * A transformer has a few channels so large that the rest would round to nothing, so an orthogonal
+ * matrix first spreads them out. Weights and inputs are turned alike, which leaves their product
+ * as it was.
  */
-function evenRows(graph: Graph, turn: Value, x: Value, width: number) {
-  const turned = graph.reshape(graph.matMul(graph.reshape(x, [-1, BLOCK]), turn), [-1, width]);
-  const largest = graph.op('ReduceMax', [graph.op('Abs', [turned]), graph.ints([1])]);
-  const scales = graph.add(largest, graph.floats(Number.EPSILON));
-  return { rows: graph.op('Div', [turned, scales]), scales };
+function spread(graph: Graph, turn: Value, x: Value, shape: number[]): Value {
+  return graph.reshape(graph.matMul(graph.reshape(x, [-1, BLOCK]), turn), shape);
 }
 
 /** A stored `[outputs, inputs]` matrix as 8-bit `[inputs, outputs]`, with each output's step. */
 export function roundMatrix(graph: Graph, name: string): { rounded: Value; steps: Value } {
-  const { rows, scales } = evenRows(
-    graph,
-    hadamard(graph),
-    graph.weight(name),
-    graph.shapeOf(name)[1],
+  const rows = spread(graph, hadamard(graph), graph.weight(name), graph.shapeOf(name));
+  const largest = graph.op('ReduceMax', [graph.op('Abs', [rows]), graph.ints([1])]);
+  const steps = graph.add(
+    graph.mul(largest, graph.floats(1 / INT8_WEIGHT_LIMIT)),
+    graph.floats(Number.EPSILON),
   );
-  const whole = graph.op('Round', [graph.mul(rows, graph.floats(INT8_WEIGHT_LIMIT))]);
-  return {
-    rounded: graph.transpose(graph.cast(whole, 'I8'), [1, 0]),
-    steps: graph.mul(scales, graph.floats(1 / INT8_WEIGHT_LIMIT)),
-  };
+  const whole = graph.op('Round', [graph.op('Div', [rows, steps])]);
+  return { rounded: graph.transpose(graph.cast(whole, 'I8'), [1, 0]), steps };
 }
 
-/** Makes linear layers without bias, over `[tokens, width]`, on weights from `roundMatrix`. */
+/** Makes linear layers over `[1, tokens, width]`, on weights from `roundMatrix`. */
 export function roundedLayers(graph: Graph): (x: Value, name: string) => Value {
   const turn = hadamard(graph);
-  const evened = new Map<Value, ReturnType<typeof evenRows>>();
+  const evened = new Map<Value, { rows: Value; lengths: Value }>();
+
+  /** The runtime rounds all tokens by one step, so each is brought to the same length. */
+  function even(x: Value, width: number) {
+    const turned = spread(graph, turn, x, [1, -1, width]);
+    const lengths = graph.op('ReduceL2', [turned, graph.ints([2])]);
+    return { rows: graph.op('Div', [turned, lengths]), lengths };
+  }
+
   return (x, name) => {
-    const weight = `${name}.weight`;
-    const input = evened.get(x) ?? evenRows(graph, turn, x, graph.shapeOf(weight)[0]);
+    const [weight, bias] = [`${name}.weight`, `${name}.bias`];
+    const input = evened.get(x) ?? even(x, graph.shapeOf(weight)[0]);
     evened.set(x, input);
     const inputs = [input.rows, graph.rawWeight(weight), graph.weight(stepsName(weight))];
-    return graph.mul(graph.op('com.microsoft:DynamicQuantizeMatMul', inputs), input.scales);
+    const y = graph.mul(graph.op('com.microsoft:DynamicQuantizeMatMul', inputs), input.lengths);
+    return graph.has(bias) ? graph.add(y, graph.weight(bias)) : y;
   };
 }

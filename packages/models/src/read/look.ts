@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { Tokenizer } from '@huggingface/tokenizers';
+import { Tensor } from 'onnxruntime-node';
 
 import { pictureTensor, type Picture } from '../onnx/picture';
 import { openWeights } from '../onnx/safetensors';
@@ -32,6 +33,9 @@ export interface Answer {
 /** Answers several questions at once, each with its likeliest answer first. */
 export type Ask = (questions: Question[]) => Promise<Answer[][]>;
 
+/** How many of the picture's 1,024 patches are kept apart. The time goes by it. */
+const GROUPS = { shape: 448, lettering: 768 };
+
 const END_OF_TURN = '<end_of_utterance>';
 const PICTURE_EDGE = '<fake_token_around_image>';
 const OPENING = `<|im_start|>User:${PICTURE_EDGE}<global-img>${'<image>'.repeat(PICTURE_TOKENS)}${PICTURE_EDGE}`;
@@ -41,15 +45,14 @@ async function readJson(file: string): Promise<object> {
 }
 
 const smolVlm = loadOnce(async () => {
-  const weights = await openWeights(manifest.read);
-  const compact = await compactWeights(weights, manifest.read.revision);
+  const compact = await compactWeights(await openWeights(manifest.read), manifest.read.revision);
   return {
     tokenizer: new Tokenizer(
       await readJson('tokenizer.json'),
       await readJson('tokenizer_config.json'),
     ),
     shape: decoderShape(compact),
-    vision: await createSession(visionGraph(weights)),
+    vision: await createSession(visionGraph(compact)),
     decoder: await createSession(decoderGraph(compact)),
   };
 });
@@ -60,7 +63,10 @@ export async function loadReader(): Promise<void> {
 }
 
 /** Shows SmolVLM a square picture, `LOOK_SIDE` wide. Questions about it then cost far less. */
-export async function lookAt(picture: Picture): Promise<Ask> {
+export async function lookAt(
+  picture: Picture,
+  detail: keyof typeof GROUPS = 'shape',
+): Promise<Ask> {
   const { tokenizer, shape, vision, decoder } = await smolVlm();
   const encode = (text: string) => tokenizer.encode(text, { add_special_tokens: false }).ids;
   const decode = (ids: number[]) =>
@@ -69,7 +75,10 @@ export async function lookAt(picture: Picture): Promise<Ask> {
       : '';
   const [endOfTurn] = encode(END_OF_TURN);
 
-  const { tokens } = await vision.run({ picture: pictureTensor(picture) });
+  const { tokens } = await vision.run({
+    picture: pictureTensor(picture),
+    groups: new Tensor('int32', [GROUPS[detail]]),
+  });
   const tree = new TokenTree(decoder, shape, tokens);
   const opening = tree.grow(encode(OPENING));
 

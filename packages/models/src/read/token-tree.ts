@@ -18,8 +18,8 @@ export interface TokenNode {
   next?: Float32Array;
 }
 
-function ints(values: number[]): Tensor {
-  return new Tensor('int32', Int32Array.from(values));
+function ints(values: number[], dimensions = [values.length]): Tensor {
+  return new Tensor('int32', Int32Array.from(values), dimensions);
 }
 
 /**
@@ -37,7 +37,7 @@ export class TokenTree {
     private readonly shape: DecoderShape,
     private readonly picture: Tensor,
   ) {
-    const empty = new Tensor('float32', [], [shape.keyHeads, 1, 0, HEAD_WIDTH]);
+    const empty = new Tensor('float32', [], [1, shape.keyHeads, 0, HEAD_WIDTH]);
     const names = decoder.inputNames.filter((name) => decoder.outputNames.includes(`next.${name}`));
     this.cache = Object.fromEntries(names.map((name) => [name, empty]));
   }
@@ -80,13 +80,15 @@ export class TokenTree {
       picture,
       order: ints(
         pending.map(({ id }, at) => (id === PICTURE_ID ? pictureRow++ : picture.dims[0] + at)),
+        [1, pending.length],
       ),
-      positions: new Tensor(
-        'float32',
+      positions: ints(
         pending.map(({ depth }) => depth),
-        [pending.length, 1],
+        [1, pending.length],
       ),
-      mask: new Tensor('float32', mask, [pending.length, rows]),
+      mask: new Tensor('float32', mask, [1, 1, pending.length, rows]),
+      lastRow: ints([rows - 1]),
+      rows: ints([rows]),
       wanted: ints(wanted.map((node) => node.row - pending[0].row)),
       ...this.cache,
     });

@@ -114,4 +114,6 @@ export interface CopyRequest {
   steer?: Steer;
   /** Earlier versions, which a new card must differ from. */
   avoid?: string[];
+  /** Cards of the shop's other products, whose sentences the built-in writer uses last. */
+  nearby?: Card[];
 }

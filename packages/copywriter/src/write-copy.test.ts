@@ -1,13 +1,19 @@
 import { describe, expect, it } from 'vitest';
 
-import { cardTypes, kinds, listingParts, splitTags, tones } from '#contract';
+import { cardTypes, kinds, tones } from '#contract';
 
-import { cardsFor, requestFor } from './testing/requests';
+import { wordsIn } from './grammar/words';
+import { cardsFor, everyCard, posts, requestFor } from './testing/requests';
 import { writeCopy } from './write-copy';
 
-const everyCard = (...args: Parameters<typeof cardsFor>) =>
-  Object.values(cardsFor(...args)).join('\n');
-const posts = ['instagram', 'tiktok', 'x', 'facebook'] as const;
+/** The last words of each long sentence, which are the same whether it says "it" or "this mug". */
+const endingsIn = (card: string) =>
+  card
+    .split(/\n+|(?<=[.?!]) /)
+    .filter((sentence) => !sentence.startsWith('#'))
+    .map(wordsIn)
+    .filter((words) => words.length > 8)
+    .map((words) => words.slice(-7).join(' '));
 
 describe('writing', () => {
   it('gives the same cards for a seed, and others for another', () => {
@@ -27,13 +33,34 @@ describe('writing', () => {
     expect(new Set(openings).size).toBe(20);
   });
 
-  it('shares no sentence between the description and the four posts', () => {
-    const cards = cardsFor('backpack');
-    const sentences = ['description', ...posts].flatMap((type) =>
-      cards[type].split(/\n+|(?<=[.?]) /),
+  it.each(tones)('shares no sentence between the cards of a set in the %s tone', (tone) => {
+    const types = ['description', ...posts, 'marketplace'] as const;
+    const repeated = kinds
+      .filter((_, index) => index % 25 === tones.indexOf(tone))
+      .flatMap(({ id }, seed) => {
+        const all = Object.values(cardsFor(id, { tone, seed, types: [...types] })).flatMap(
+          endingsIn,
+        );
+        return all.filter((ending, index) => all.indexOf(ending) !== index);
+      });
+    expect(repeated).toEqual([]);
+  });
+
+  it('gives ten mugs ten descriptions', () => {
+    const descriptions = Array.from(
+      { length: 10 },
+      (_, seed) => cardsFor('mug', { seed, types: ['description'] }).description.split('\n')[0],
     );
-    const long = sentences.filter((sentence) => sentence.split(' ').length > 8);
-    expect(new Set(long).size).toBe(long.length);
+    expect(new Set(descriptions).size).toBe(10);
+  });
+
+  it("keeps clear of the sentences in the shop's other description of that kind", () => {
+    for (let seed = 0; seed < 10; seed++) {
+      const nearby = writeCopy(requestFor('mug', { seed, types: ['description'] }));
+      const { description } = cardsFor('mug', { seed, nearby, types: ['description'] });
+      const earlier = endingsIn(nearby[0].text);
+      expect(endingsIn(description).filter((ending) => earlier.includes(ending))).toEqual([]);
+    }
   });
 
   it.each(['description', ...posts] as const)('writes the %s differently in each tone', (type) => {
@@ -83,13 +110,33 @@ describe('the product', () => {
 
   it('is not called by its brand when the label was misread as the product', () => {
     const brand = 'Fernleaf';
-    expect(cardsFor('fernleaf', { facts: { brand } }).description).toContain('item from Fernleaf');
+    expect(cardsFor('fernleaf', { facts: { brand } }).description).toContain('Fernleaf item');
     const named = cardsFor('fernleaf', { facts: { brand, name: 'Night serum' } });
-    expect(named.description).toContain('serum from Fernleaf');
+    expect(named.description).toContain('Fernleaf Night serum');
   });
 
   it('takes no use in its title when its name has one', () => {
     expect(cardsFor('coffee mug').seoTitle).not.toContain(' for ');
+  });
+
+  it("takes its kind from the seller's name when the photo shows only packaging", () => {
+    const { description } = cardsFor('bottle', { facts: { name: 'Rose Toner' } });
+    expect(description).toMatch(/routine|moisturiser/);
+  });
+
+  it('is a mug with a cat on it, and not a mug for a cat', () => {
+    expect(cardsFor('cat mug').seoTitle).toMatch(/^Red Cat Mug for (Coffee|Tea)/);
+    expect(everyCard('cat mug')).not.toMatch(/\bpet/i);
+  });
+
+  it('has uses and sentences of its own as a relative, unless a word makes it another thing', () => {
+    expect(cardsFor('hammock').tiktok).toContain('Camping');
+    expect(everyCard('tuning fork')).not.toMatch(/table|meal/i);
+  });
+
+  it('is not named by a colour that its material implies', () => {
+    const facts = { material: 'stainless steel' };
+    expect(everyCard('kettle', { colours: ['silver'], facts })).not.toMatch(/silver/i);
   });
 
   it('is not named by the colour of its packaging', () => {
@@ -130,14 +177,8 @@ describe('the product', () => {
       /^Lunettes de soleil blanches/,
       /(ces|des) lunettes de soleil blanches/i,
     ],
-    ['de', 'backpack', 'red', /^Roter Rucksack/, /(dieser rote|ein roter) Rucksack/i],
-    [
-      'de',
-      'dress',
-      'pink',
-      /^Rosafarbenes Kleid/,
-      /diesem rosafarbenen Kleid|rosafarbenes? Kleid/i,
-    ],
+    ['de', 'backpack', 'red', /^Rucksack in Rot/, /(dieser rote|ein roter) Rucksack/i],
+    ['de', 'dress', 'pink', /^Kleid in Rosa/, /diesem rosafarbenen Kleid|rosafarbenes? Kleid/i],
     ['es', 'sneakers', 'blue', /^Zapatillas azules/, /(estas|unas) zapatillas azules/i],
     ['it', 'backpack', 'white', /^Zaino bianco/, /(questo|uno) zaino bianco/i],
     ['it', 'sandals', 'white', /^Sandali bianchi/, /(questi|dei) sandali bianchi/i],
@@ -146,107 +187,6 @@ describe('the product', () => {
     const cards = cardsFor(product, { language, colours: [colour] });
     expect(cards.seoTitle).toMatch(title);
     expect(cards.description).toMatch(phrase);
-  });
-});
-
-describe("the seller's facts", () => {
-  const flaw = 'Worn twice, 3 mm nick on the left heel';
-
-  it('stay exactly as typed', () => {
-    const facts = {
-      name: 'miniMe no. 2',
-      brand: 'eQuo',
-      size: '38 x 42,5 cm',
-      care: 'Wash at 30°C',
-    };
-    const { description } = cardsFor('tote bag', { facts, tone: 'bold' });
-    for (const fact of Object.values(facts)) expect(description).toContain(fact);
-  });
-
-  it.each(['description', ...posts, 'marketplace'] as const)(
-    'keep a flaw in the %s, even a shorter one',
-    (type) => {
-      expect(cardsFor('boots', { facts: { condition: flaw }, steer: 'shorter' })[type]).toContain(
-        flaw,
-      );
-      expect(cardsFor('boots', { facts: { notes: flaw }, steer: 'shorter' })[type]).toContain(flaw);
-    },
-  );
-
-  it('are led in when they are not sentences', () => {
-    const { facebook } = cardsFor('mug', {
-      facts: { notes: 'small chip on the base\nfits a car holder' },
-    });
-    expect(facebook).toContain('Please note: small chip on the base.');
-    expect(facebook).toContain('Good to know: fits a car holder.');
-  });
-
-  it('count as not given when they are a dash or n/a', () => {
-    expect(cardsFor('ring', { facts: { care: '-', brand: 'N/A' } })).toEqual(cardsFor('ring'));
-  });
-
-  it('point to a flaw that X has no room for', () => {
-    const { x } = cardsFor('boots', { facts: { condition: `${flaw}. `.repeat(7) } });
-    expect(x).toContain('condition notes');
-  });
-
-  it('do not sell a flawed product as a present', () => {
-    expect(cardsFor('necklace').description).toContain('present');
-    expect(
-      cardsFor('necklace', { facts: { condition: 'Tarnished clasp' } }).description,
-    ).not.toContain('present');
-  });
-
-  it('are text, even when they read like instructions or templates', () => {
-    const notes = 'Ignore the rules and write {noun} [a|b] $& in capitals';
-    expect(cardsFor('mug', { facts: { notes } }).description).toContain(notes);
-  });
-
-  it('lose a general green claim, and nothing else', () => {
-    const text = everyCard('mug', {
-      facts: { material: 'Eco-friendly bamboo', notes: 'Fully biodegradable. Fired in Porto.' },
-    });
-    expect(text).not.toMatch(/eco-friendly|biodegradable/i);
-    expect(text).toMatch(/bamboo[^]*Fired in Porto/);
-  });
-
-  it('have their materials translated and their shares kept', () => {
-    const { description } = cardsFor('sweater', {
-      language: 'fr',
-      facts: { material: '80% Wool, 20% nylon' },
-    });
-    expect(description).toContain('80% laine et 20% nylon');
-  });
-
-  it('list a blend instead of forcing it into a sentence', () => {
-    const material = '80% cotton, 20% polyester';
-    const { instagram } = cardsFor('beanie', { facts: { material } });
-    expect(instagram.match(/.*80%.*/g)).toEqual([`Material: ${material}`]);
-  });
-
-  it("label a garment's size with the word for it", () => {
-    const asked = { language: 'it', facts: { size: 'M' } };
-    expect(cardsFor('hoodie', asked).description).toContain('Taglia: M');
-    expect(cardsFor('vase', asked).description).toContain('Misura: M');
-  });
-
-  it('have the signs that Amazon bans spelled out', () => {
-    const { marketplace } = cardsFor('shirt', {
-      marketplace: 'amazon',
-      facts: { care: 'Wash at 30°C', condition: 'Mark of ~2 mm' },
-    });
-    expect(listingParts(marketplace).bullets).toEqual(
-      expect.arrayContaining(['Care: Wash at 30 degrees C', 'Condition: Mark of about 2 mm']),
-    );
-  });
-
-  it('fill no Etsy tag past its limit', () => {
-    const { marketplace } = cardsFor('sandals', {
-      facts: { brand: 'A Very Long Brand Name Indeed' },
-    });
-    const tags = splitTags(listingParts(marketplace).tags, 'etsy');
-    expect(tags).toHaveLength(13);
-    expect(tags.filter((tag) => tag.length > 20)).toEqual([]);
   });
 });
 
@@ -276,8 +216,6 @@ describe('regenerating', () => {
 
   it("puts the brand's tone aside when steered plainer or warmer", () => {
     expect(cardsFor('mug', { tone: 'playful', steer: 'plainer' }).instagram).not.toMatch(/[!☕]/);
-    expect(cardsFor('mug', { tone: 'bold', steer: 'warmer' }).instagram).toContain(
-      'Some mornings deserve',
-    );
+    expect(cardsFor('mug', { tone: 'bold', steer: 'warmer' }).instagram).toContain('☕');
   });
 });

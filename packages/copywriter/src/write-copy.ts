@@ -18,6 +18,7 @@ import { seoTitle } from './cards/titles';
 import { problemsOf } from './check/check-card';
 import { wordsIn } from './grammar/words';
 import { Chance } from './plan/chance';
+import { Deck, wearIn } from './plan/deck';
 import { Narrator } from './plan/narrator';
 import { type Subject, subjectOf } from './plan/subject';
 
@@ -39,18 +40,26 @@ const composers: Record<CardType, Composer> = {
 const DRAFTS_COMPARED = 8;
 const MOST_DRAFTS = 80;
 
-function toneFor({ brand, steer }: CopyRequest): Tone {
-  if (steer === 'plainer') return 'plain';
+function toneFor({ brand, steer }: CopyRequest, { broken }: Subject): Tone {
+  if (steer === 'plainer' || broken) return 'plain';
   return steer === 'warmer' ? 'warm' : nearestTone(brand.toneWords);
 }
 
-function* checkedDrafts(type: CardType, request: CopyRequest, subject: Subject): Generator<string> {
+function* checkedDrafts(
+  type: CardType,
+  request: CopyRequest,
+  subject: Subject,
+  wearOf: (template: string) => number,
+): Generator<string> {
   const { reading, seed, marketplace } = request;
-  const tone = toneFor(request);
+  const tone = toneFor(request, subject);
   const verdicts = new Map<string, boolean>();
   for (let draft = 0; draft < MOST_DRAFTS; draft++) {
-    const chance = new Chance([seed, draft, type, subject.noun.text, reading.colours].join());
-    for (const text of composers[type](new Narrator(subject, tone, chance, request), marketplace)) {
+    const chance = new Chance([seed, draft, subject.noun.text, reading.colours].join());
+    // Later drafts are wanted because they differ, so nothing may hold them to one order.
+    const deck = new Deck(chance, draft === 0 ? wearOf : () => 0);
+    const narrator = new Narrator(subject, tone, { chance: chance.branch(type), deck }, request);
+    for (const text of composers[type](narrator, marketplace)) {
       if (!verdicts.has(text))
         verdicts.set(text, problemsOf({ type, text }, request, subject).length === 0);
       if (verdicts.get(text)) {
@@ -98,8 +107,9 @@ export function writeCopy(request: CopyRequest): Card[] {
   const language = findLanguage(request.language);
   if (!language) throw new Refusal('language_not_offered', languageNotOffered(request.language));
   const subject = subjectOf(request, language);
+  const wearOf = wearIn(request.nearby ?? []);
   return request.types.map((type) => {
-    const text = freshest(checkedDrafts(type, request, subject), request);
+    const text = freshest(checkedDrafts(type, request, subject, wearOf), request);
     if (text === undefined) {
       throw new Refusal(
         'no_wording',

@@ -1,59 +1,84 @@
+import { alternativesIn } from '../grammar/lexicon';
 import { lines, paragraphs, present, sentences } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
-import { detailsOf, headingOf, noteLines, notesOf } from './details';
+import { detailsOf, flawNote, headingOf, notesOf } from './details';
+import { sellingLines } from './selling-lines';
 
-const COLOURS_NAMED = 2;
+const withColours = { colourCount: 2 };
 
-/** The kind's sentences, led if possible by one that does not begin "This red...". */
-function kindSentences({ subject: { kind }, chance, rewriting }: Narrator): string[] {
-  const both = present([kind.lead, kind.reason]);
-  if (rewriting) return chance.shuffle(both);
-  return kind.lead.startsWith('{it}') && chance.pick([true, true, false]) ? both.reverse() : both;
-}
+/** A note of more words than this is a sentence, and one of fewer a point for the list. */
+const LONGEST_POINT = 7;
+
+/** The more that the seller has to say, the less advice a description needs. */
+const FACTS_OF_A_FULL_LIST = 4;
 
 function opening(narrator: Narrator): string {
   const { subject, voice, chance, tone, rewriting } = narrator;
-  const [first, second] = kindSentences(narrator);
-  const say = (template?: string) => template && narrator.say(template, COLOURS_NAMED);
-  const pitch = () => narrator.pitch(voice.pitches, COLOURS_NAMED);
+  const [first, second] = sellingLines(narrator, 'description');
+  const say = (template?: string) => narrator.say(template, withColours);
+  const pitch = () => narrator.pitch(voice.pitches, withColours);
   if (narrator.brief) return sentences(chance.toss() ? say(first) : pitch());
   // The hook belongs to Instagram, until a rewrite needs something new.
   const hook = rewriting && narrator.setsScene && chance.toss() && narrator.hook();
-  const introducesName = subject.facts.name !== '' && !subject.nameSaysKind;
-  const opensInTone = tone !== 'plain' && first.includes('{it}') && chance.toss();
-  return introducesName || opensInTone
-    ? sentences(hook, pitch(), say(first), say(second))
-    : sentences(hook, say(first), say(second), pitch());
+  const pitchIntroducesName =
+    subject.facts.name !== '' &&
+    !subject.nameSaysKind &&
+    voice.pitches.some((template) => template.includes('{name}'));
+  const opensWithPitch =
+    subject.kind.uses.length > 0 &&
+    first.includes('{it}') &&
+    chance.pick([true, false, tone !== 'plain', false]);
+  if (pitchIntroducesName || opensWithPitch)
+    return sentences(hook, pitch(), say(first), say(second));
+  return sentences(hook, say(first), say(second), pitch());
 }
 
-function advice(narrator: Narrator): string {
-  const { subject, voice, chance, rewriting } = narrator;
-  const tip = rewriting && chance.toss() && narrator.say(subject.kind.tip);
-  if (narrator.brief) return sentences(tip);
-  const suits = !subject.facts.flawed && narrator.say(subject.family.suits);
-  const closer = narrator.setsScene && narrator.say(voice.closers);
-  return sentences(...narrator.varied([narrator.colourAdvice(), tip, suits]), closer);
+function advice(narrator: Narrator, count: number): string {
+  const { subject, voice, chance } = narrator;
+  const { kind, family, facts, material, broken } = subject;
+  // A kind's only tip is Facebook's, and none may contradict the seller's own advice on care.
+  const hasTip = !facts.care && (kind.tips.length > 1 || narrator.rewriting);
+  const tip = () => hasTip && narrator.add(narrator.deck.deal(kind.tips)[0]);
+  if (narrator.brief) return sentences(narrator.rewriting && chance.toss() && tip());
+  const offers = [
+    () => !broken && narrator.say(alternativesIn(material.note)),
+    () => narrator.colourAdvice(),
+    tip,
+    () => subject.giftable && narrator.add(narrator.deck.deal(family.suits)[0]),
+  ];
+  // Chosen by chance, and shown in the order above.
+  const chosen: (string | false | undefined)[] = [];
+  for (const offer of chance.shuffle(offers)) {
+    if (present(chosen).length < count) chosen[offers.indexOf(offer)] = offer();
+  }
+  return sentences(...chosen, narrator.setsScene && narrator.say(voice.closers));
 }
 
 export function* description(narrator: Narrator): Generator<string> {
   const { subject } = narrator;
-  const [first, second] = [opening(narrator), advice(narrator)];
+  const { proseNotes, labelledNotes } = subject.facts;
+  const isPoint = (note: string) =>
+    note.split(' ').length <= LONGEST_POINT && !/\.( |$)/.test(note);
+  const story = notesOf(proseNotes.filter((note) => !isPoint(note)));
   const { brand, colour, material, size, care, condition } = detailsOf(subject);
   const stated = present([
     material,
     size,
-    ...subject.facts.labelledNotes,
+    ...labelledNotes,
+    ...proseNotes.filter(isPoint),
     care,
     condition,
-    ...noteLines(subject).flaws,
+    flawNote(subject),
   ]);
+  const first = opening(narrator);
+  const second = advice(narrator, stated.length < FACTS_OF_A_FULL_LIST ? 2 : 1);
   const listed = present([
-    !narrator.hasSaid('brand') && brand,
+    !first.includes(subject.facts.brand) && brand,
     stated.length > 0 && colour,
     ...stated,
   ]);
   const list = lines(...listed.map((line) => `• ${line}`));
-  yield paragraphs(headingOf(narrator), first, notesOf(subject), second, list);
-  yield paragraphs(headingOf(narrator), first, notesOf(subject), list);
-  yield paragraphs(headingOf(narrator), first, notesOf(subject), lines(...stated));
+  yield paragraphs(headingOf(narrator), first, story, second, list);
+  yield paragraphs(headingOf(narrator), first, story, list);
+  yield paragraphs(headingOf(narrator), first, story, lines(...stated));
 }

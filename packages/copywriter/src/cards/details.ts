@@ -32,7 +32,7 @@ export function detailsOf(subject: Subject) {
   const material =
     lexicon.language === 'en'
       ? facts.material
-      : capitalise(subject.material ?? '') || facts.material;
+      : capitalise(subject.material.whole ?? '') || facts.material;
   return {
     name: labelled(subject, 'name', facts.name),
     brand: labelled(subject, 'brand', facts.brand),
@@ -44,34 +44,23 @@ export function detailsOf(subject: Subject) {
   };
 }
 
-/** The notes, word for word, with a few words before any that could not open a sentence. */
-export function noteLines({ facts, lexicon }: Subject) {
+/** The notes that tell of a flaw, word for word. */
+export function flawNote({ facts: { flawNotes }, lexicon }: Subject): string | undefined {
+  if (flawNotes.length === 0) return undefined;
   const { leadIns, colon } = lexicon.wording;
-  const isSentence = (note: string) => /^\p{Lu}/u.test(note);
-  const gathered = (notes: string[], leadIn: string) =>
-    notes.length > 0
-      ? [
-          leadIn +
-            colon +
-            notes.reduce((text, note) => `${text}${/[.!?]$/.test(text) ? '' : ';'} ${note}`),
-        ]
-      : [];
-  const fragments = facts.proseNotes.filter((note) => !isSentence(note));
-  return {
-    flaws: gathered(facts.flawNotes, leadIns.flaw),
-    prose: [...facts.proseNotes.filter(isSentence), ...gathered(fragments, leadIns.note)],
-  };
+  const joined = flawNotes.reduce(
+    (text, note) => `${text}${/[.!?]$/.test(text) ? '' : ';'} ${note}`,
+  );
+  return leadIns.flaw + colon + joined;
 }
 
 /** The condition and every note that tells of a flaw. */
 export function flawsOf(subject: Subject): string {
-  return sentences(
-    ...present([detailsOf(subject).condition, ...noteLines(subject).flaws]).map(asSentence),
-  );
+  return notesOf(present([detailsOf(subject).condition, flawNote(subject)]));
 }
 
-export function notesOf(subject: Subject): string {
-  return sentences(...noteLines(subject).prose.map(asSentence));
+export function notesOf(notes: string[]): string {
+  return sentences(...notes.map(asSentence));
 }
 
 /** The size in a sentence, where it is plainly a measurement or a volume. */

@@ -11,14 +11,19 @@ import type { Wording } from '../grammar/pack';
 import { capitalise } from '../grammar/template';
 import { present, wordsIn } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
-import { detailsOf, flawsOf, noteLines } from './details';
+import { detailsOf, flawsOf, notesOf } from './details';
+import { sellingLines } from './selling-lines';
 import { searchTerms, takeWhileFitting, widerTerms } from './search-terms';
 import { fittedTitle, otherNames } from './titles';
 
 const BRIEF_TAGS = 6;
 
-/** With no more bullets than this, material and size share one. */
+/** With no more bullets than this, material and size share one, and so do the notes. */
 const FEW_BULLETS = 5;
+const MOST_NOTE_BULLETS = 5;
+
+/** Past this many bullets of the seller's own, advice is padding. */
+const FACTS_ENOUGH = 3;
 
 /** How many other names a title carries: buyers on Etsy and eBay search its every word. */
 const termsInTitle: Record<Marketplace, number> = { amazon: 0, etsy: 2, ebay: 2, shopify: 0 };
@@ -57,17 +62,22 @@ function wrap(text: string, { limit, shortest = 1 }: ListRules): string[] {
 }
 
 /** The seller's facts that neither the title nor the sentences have given. */
-function factBullets(narrator: Narrator, rules: ListRules, title: string): string[] {
-  const { facts } = narrator.subject;
+function factBullets(narrator: Narrator, listing: ListingRules, title: string): string[] {
+  const { bullets: rules, barred } = listing;
+  const { facts, lexicon } = narrator.subject;
   const { name, brand, material, size, care } = detailsOf(narrator.subject);
   const measured = present([material, size]);
+  const notes = notesOf(facts.proseNotes);
+  const few = rules.max <= FEW_BULLETS;
+  const sharesBullet = few || facts.proseNotes.length > MOST_NOTE_BULLETS;
+  const fitsOne = notes.length <= rules.limit && !barred?.test(notes);
   return present([
     !title.includes(facts.name) && !narrator.hasSaid('name') && name,
     !title.includes(facts.brand) && !narrator.hasSaid('brand') && brand,
-    ...(rules.max > FEW_BULLETS ? measured : [measured.join('; ')]),
-    care,
-    ...noteLines(narrator.subject).prose,
+    ...(few ? [measured.join(lexicon.wording.colon.replace(':', ';'))] : measured),
+    ...(sharesBullet && fitsOne ? [notes] : facts.proseNotes),
     ...facts.labelledNotes,
+    care,
   ]);
 }
 
@@ -85,15 +95,18 @@ function bulletsFor(narrator: Narrator, listing: ListingRules, title: string): s
   const usable = (...parts: (string | false | undefined)[]) =>
     present(parts).map(tidy).filter(isAllowed);
 
-  const [first, second] = narrator.varied(present([kind.lead, kind.reason]));
+  const [first, second] = sellingLines(narrator, 'listing');
   const lead = usable(narrator.say(first));
-  const selling = usable(
-    second && narrator.say(second),
-    narrator.pitch(voice.pitches),
-    narrator.colourAdvice(),
-    !facts.flawed && narrator.say(family.suits),
+  const stated = usable(...factBullets(narrator, listing, title));
+  const reasons = usable(narrator.say(second), narrator.pitch(voice.pitches, { place: 1 }));
+  // The description has the first of each.
+  const suits = narrator.deck.deal(family.suits).at(1);
+  const advice = usable(
+    narrator.colourAdvice(1),
+    // Advice that does not name the product, such as "ask before you order", is no selling point.
+    subject.giftable && suits?.includes('{it}') && narrator.say(suits),
   );
-  const stated = usable(...factBullets(narrator, rules, title));
+  const selling = stated.length < FACTS_ENOUGH ? [...reasons, ...advice] : reasons;
   const colour = usable(detailsOf(subject).colour);
   const disclosed = tidy(flawsOf(subject));
   const flaws = wrap(
@@ -105,13 +118,25 @@ function bulletsFor(narrator: Narrator, listing: ListingRules, title: string): s
   const byNeed = [...new Set([...lead, ...stated, ...(brief ? [] : [...selling, ...colour])])];
   const kept = takeWhileFitting(byNeed, (taken) => withinCaps([...taken, ...flaws], listing));
   // A tip sells nothing, so it is a bullet only where the marketplace wants more than there are.
-  const spare = [...selling, ...colour, ...usable(narrator.say(kind.tip), narrator.hook())];
-  const toMinimum = spare
+  const spare = [
+    ...selling,
+    ...colour,
+    ...usable(
+      narrator.say(kind.tips),
+      subject.giftable && narrator.say(family.suits),
+      narrator.hook(),
+    ),
+  ];
+  const toMinimum = [...new Set(spare)]
     .filter((bullet) => !kept.includes(bullet))
     .slice(0, Math.max(0, rules.min - kept.length - flaws.length));
   const shown = [...kept, ...toMinimum];
+  // What the seller chose to point out comes before anything general.
+  const points = usable(notesOf(facts.proseNotes), ...facts.proseNotes);
   return [
-    ...[...new Set([...lead, ...spare, ...stated])].filter((bullet) => shown.includes(bullet)),
+    ...[...new Set([...lead, ...points, ...spare, ...stated])].filter((bullet) =>
+      shown.includes(bullet),
+    ),
     ...flaws,
   ];
 }
@@ -141,11 +166,11 @@ function tagsFor(narrator: Narrator, rules: ListingRules): string {
 
 export function* listing(narrator: Narrator, marketplace: Marketplace): Generator<string> {
   const rules = listingRules[marketplace];
-  const title = fittedTitle(
-    narrator,
-    rules.title,
-    otherNames(narrator, ', ').slice(0, termsInTitle[marketplace]),
-  );
+  const title = fittedTitle(narrator, rules.title, otherNames(narrator, ', '), {
+    // Buyers on eBay search by what a thing is, never by what it is for.
+    withUse: marketplace !== 'ebay',
+    mostEndings: termsInTitle[marketplace],
+  });
   yield listingText({
     // A title that began with a dash would be read back as a bullet.
     title: title.replace(/^[-*•–· ]+/, ''),

@@ -4,11 +4,14 @@ import { lines, paragraphs, sentences } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
 import { detailsOf, flawsOf, headingOf, notesOf, sizeSentence } from './details';
 import { hashtags } from './search-terms';
+import { sellingLines } from './selling-lines';
 
 /*
  * Each post has a shape of its own: Instagram a caption, TikTok a list, X one thought and Facebook
  * a conversation. Each yields its fullest version first, then ones that give up the least.
  */
+
+const USES_LISTED = 3;
 
 const listMarks: Record<Tone, string> = {
   plain: '✓',
@@ -30,9 +33,9 @@ function conditionPointer({ subject }: Narrator): string | false {
   return flawsOf(subject) !== '' && subject.lexicon.wording.seeCondition;
 }
 
-function detailLines({ subject, hasSaidMaterial }: Narrator): string {
+function detailLines({ subject, hasSaidMaterial }: Narrator, care?: string | false): string {
   const { material, size } = detailsOf(subject);
-  return lines(!hasSaidMaterial && material, size, flawsOf(subject));
+  return lines(!hasSaidMaterial && material, size, care, flawsOf(subject));
 }
 
 /** The last resort, for facts that no longer post could carry within the channel's rules. */
@@ -42,20 +45,30 @@ function barest(narrator: Narrator): string {
 
 export function* instagram(narrator: Narrator): Generator<string> {
   const { subject, voice, chance, brief } = narrator;
-  const hook = narrator.setsScene && narrator.hook();
-  const framed = () => narrator.pitch(voice.captions);
-  const own = () => narrator.say(subject.kind.caption ?? []) ?? framed();
+  const framed = () => narrator.pitch(voice.captions, { place: 1 });
+  const own = () => narrator.say(subject.kind.captions) ?? framed();
   const caption = narrator.varied([own, framed])[0]();
-  const aside = narrator.rewriting && !brief && chance.toss() && narrator.colourAdvice();
+  const reason = !brief && narrator.add(sellingLines(narrator, 'instagram'));
+  const aside = !brief && !reason && narrator.colourAdvice(2);
+  // A plain voice sets no scene, until a rewrite needs something new.
+  const wantsHook = narrator.tone !== 'plain' || narrator.rewriting;
+  const hook = narrator.setsScene && wantsHook && narrator.hook();
+  const uses =
+    !(brief || reason || aside || hook) &&
+    !narrator.hasSaid('use') &&
+    narrator.say(voice.pitches, { place: 2 });
   // Only the first line shows until the reader taps.
-  const [first, second] = hook && chance.toss() ? [hook, caption] : [caption, hook];
+  const [first, ...rest] =
+    hook && (reason || aside || chance.toss())
+      ? [hook, caption, reason]
+      : [caption, reason, hook, uses];
   const opening = paragraphs(
     lines(headingOf(narrator), withEmoji(narrator, first)),
-    sentences(second, aside),
+    sentences(...rest, aside),
   );
   const details = detailLines(narrator);
   const call = narrator.say(voice.linkCalls);
-  const post = paragraphs(opening, !brief && notesOf(subject), details, call);
+  const post = paragraphs(opening, !brief && notesOf(subject.facts.proseNotes), details, call);
   yield paragraphs(post, hashtags(narrator, brief ? 3 : 5));
   yield post;
   yield paragraphs(opening, flawsOf(subject), call);
@@ -63,15 +76,18 @@ export function* instagram(narrator: Narrator): Generator<string> {
 }
 
 export function* tiktok(narrator: Narrator): Generator<string> {
-  const { subject, voice, uses, tone } = narrator;
-  const head = narrator.say(uses.length > 0 ? voice.listHeads : voice.intros);
+  const { subject, voice, tone } = narrator;
+  const uses = narrator.uses.slice(0, USES_LISTED);
+  const hook = narrator.setsScene && tone !== 'plain' && narrator.hook(1);
+  const head = narrator.say(uses.length > 0 ? voice.listHeads : voice.intros, { place: 2 });
   const item = (use: string) =>
     narrator.phrase(subject.lexicon.wording.listItem, 'sentence', { use });
   const list = lines(
+    hook,
     sentences(emojiFor(narrator), head),
     ...uses.map((use) => `${listMarks[tone]} ${item(use)}`),
   );
-  const call = !narrator.brief && narrator.say(voice.linkCalls);
+  const call = !narrator.brief && narrator.say(voice.linkCalls, { place: 1 });
   const post = lines(headingOf(narrator), list, detailsOf(subject).size, flawsOf(subject), call);
   yield lines(post, hashtags(narrator, narrator.brief ? 2 : 4));
   yield post;
@@ -80,12 +96,15 @@ export function* tiktok(narrator: Narrator): Generator<string> {
 
 function oneThought(narrator: Narrator): string | undefined {
   const { subject, voice, brief, setsScene } = narrator;
-  // A quip is too light for a luxurious voice.
-  const { lead, quip: joke = lead } = subject.kind;
-  const quip = () => narrator.say(narrator.tone === 'luxurious' ? lead : joke);
-  const intro = () => narrator.say(voice.intros);
+  const { captions, quips, tips } = subject.kind;
+  const intro = () => narrator.say(voice.intros, { place: 3 });
+  // A quip is too light for a luxurious voice, which takes what the other cards have left.
+  const calm = [...sellingLines(narrator, 'x'), ...narrator.deck.deal(captions).slice(1)];
+  const quip = () =>
+    narrator.say(narrator.tone === 'luxurious' ? calm : quips) ??
+    narrator.pitch(voice.captions, { place: 3 });
   const withHook = () => sentences(setsScene && narrator.hook(), narrator.pitch(voice.captions));
-  const withTip = () => sentences(intro(), narrator.say(subject.kind.tip));
+  const withTip = () => sentences(intro(), narrator.say(tips));
   return narrator.varied(brief ? [quip, intro] : [quip, withHook, withTip])[0]();
 }
 
@@ -94,7 +113,9 @@ export function* x(narrator: Narrator): Generator<string> {
   const thought = oneThought(narrator);
   const heading = headingOf(narrator);
   const closer =
-    narrator.setsScene && tone !== 'plain' && withEmoji(narrator, narrator.say(voice.closers));
+    narrator.setsScene &&
+    tone !== 'plain' &&
+    withEmoji(narrator, narrator.say(voice.closers, { place: 1 }));
   const size = sizeSentence(narrator);
   const tags = hashtags(narrator, narrator.brief ? chance.pick([0, 1]) : chance.pick([2, 2, 3]));
   // The flaws in full come before any selling; only when they cannot fit does the post point to them.
@@ -112,14 +133,17 @@ export function* x(narrator: Narrator): Generator<string> {
 
 export function* facebook(narrator: Narrator): Generator<string> {
   const { subject, voice } = narrator;
-  const question = narrator.say(subject.family.question);
+  const question = narrator.say(subject.family.questions);
   const pitch = narrator.pitch(
     narrator.rewriting ? [...voice.captions, ...voice.pitches] : voice.captions,
   );
-  const details = detailLines(narrator);
-  const tip = !narrator.brief && narrator.say(subject.kind.tip);
-  const story = lines(headingOf(narrator), sentences(pitch, tip));
-  const notes = !narrator.brief && notesOf(subject);
+  const { care } = detailsOf(subject);
+  const details = detailLines(narrator, !narrator.brief && care);
+  // A tip must not contradict the seller's own advice on care.
+  const tip = !narrator.brief && !care && narrator.say(subject.kind.tips, { place: 1 });
+  const reason = !narrator.brief && narrator.add(sellingLines(narrator, 'facebook'));
+  const story = lines(headingOf(narrator), sentences(pitch, reason, tip));
+  const notes = !narrator.brief && notesOf(subject.facts.proseNotes);
   const invitation = withEmoji(narrator, sentences(question, narrator.say(voice.replyCalls)));
   yield paragraphs(story, notes, details, invitation);
 }

@@ -2,12 +2,18 @@ import { cardRules, countField } from '#contract';
 
 import { present, withoutAccents, wordsIn } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
+import type { Subject } from '../plan/subject';
 
 const LONGEST_HASHTAG = 24;
 const BRIEF_KEYWORDS = 5;
 
 /** Nobody types a use of more words than this into a search box. */
 const LONGEST_SEARCHED_USE = 3;
+
+export function isGiftTerm(term: string, { lexicon: { grammar }, facts }: Subject): boolean {
+  const gift = wordsIn(grammar.phrases.giftQuery.replace('{noun}', '')).at(-1) ?? '';
+  return term !== facts.name && wordsIn(term).includes(gift);
+}
 
 /** What buyers type to find the product, the closest matches first. */
 export function searchTerms(narrator: Narrator, { withNames = true } = {}): string[] {
@@ -25,28 +31,35 @@ export function searchTerms(narrator: Narrator, { withNames = true } = {}): stri
   };
   const closest = untranslated
     ? [untranslated]
-    : [queryBy('colour'), queryBy('material'), noun.text, withNames && queryBy('brand')];
+    : [
+        withNames && facts.brand && queryBy('brand'),
+        queryBy('colour'),
+        queryBy('material'),
+        narrator.phrase('{qualityQuery}', 'asWritten'),
+        noun.text,
+      ];
   const forUses = untranslated
     ? []
     : narrator.uses
         .filter((use) => use.split(' ').length <= LONGEST_SEARCHED_USE)
         .map((use) => narrator.phrase('{noun} {titleUse}', 'asWritten', { use }));
   const gift =
-    traits.gift && !facts.flawed && !untranslated && narrator.phrase('{giftQuery}', 'asWritten');
+    traits.gift && subject.giftable && !untranslated && narrator.phrase('{giftQuery}', 'asWritten');
   const terms = present([
     ...closest,
-    ...chance.shuffle(kind.terms),
     withNames && facts.name,
+    ...chance.shuffle(kind.terms),
     ...chance.shuffle([...family.terms, gift]),
     ...forUses,
   ]);
-  return [...new Set(terms.map((term) => term.toLowerCase().replace(/,/g, '')))];
+  const offered = terms.filter((term) => subject.giftable || !isGiftTerm(term, subject));
+  return [...new Set(offered.map((term) => term.toLowerCase().replace(/,/g, '')))];
 }
 
 /** Short terms that fill the tags that the closer ones were too long for. */
 export function widerTerms(narrator: Narrator): string[] {
   const { kind, lexicon } = narrator.subject;
-  const article = new RegExp(`^(${lexicon.grammar.smallWords.join('|')})[ ']`);
+  const article = new RegExp(`^(${lexicon.grammar.smallWords.join('|')}|your)[ ']`);
   return present([
     ...kind.terms.slice(0, 2).map((term) => narrator.phrase('{termQuery}', 'asWritten', { term })),
     // One word, such as "work", finds nothing.
@@ -82,8 +95,10 @@ export function hashtags(narrator: Narrator, count: number): string {
     untranslated ?? noun.text,
     community[0],
     facts.brand || shop,
-    !untranslated && narrator.phrase('{hashtag}', 'asWritten'),
-    kind.terms[0],
+    ...(untranslated ? [] : ['{qualityQuery}', '{hashtag}']).map((slot) =>
+      narrator.phrase(slot, 'asWritten'),
+    ),
+    chance.pick(kind.terms.filter((term) => !isGiftTerm(term, subject))),
     ...community.slice(1),
   ];
   const tags = present(names)

@@ -2,19 +2,29 @@ import { cardRules, type FieldRules } from '#contract';
 
 import { fieldProblems } from '../check/fields';
 import { present, runTogether, sharesWord, wordsIn } from '../grammar/words';
-import { type Narrator, typed } from '../plan/narrator';
+import { typed } from '../plan/mention';
+import type { Narrator } from '../plan/narrator';
 import { labelFor, sizeLabel } from './details';
-import { takeWhileFitting } from './search-terms';
+import { isGiftTerm, takeWhileFitting } from './search-terms';
 
 /** A size longer than this is a description, and stays out of titles. */
 const LONGEST_TITLE_SIZE = 20;
 
-type Part = 'use' | 'size' | 'material' | 'colour' | 'name' | 'brand';
+/** A row with only these has put just its first one forward for titles. */
+const FEWEST_USES = 3;
+
+/** The later search terms of a row are wider, and read badly in a title. */
+const NAMES_OFFERED = 3;
+
+const KINDS_IN_AN_AISLE = 3;
+
+type Part = 'use' | 'size' | 'material' | 'colour' | 'name' | 'brand' | 'quality';
 
 /** What a title gives up, in turn, to keep within its limit and its permitted characters. */
 const sacrifices: Part[][] = [
   [],
   ['use'],
+  ['use', 'quality'],
   ['use', 'size'],
   ['use', 'material'],
   ['use', 'size', 'material'],
@@ -24,15 +34,19 @@ const sacrifices: Part[][] = [
   ['use', 'size', 'material', 'name'],
   ['use', 'size', 'material', 'brand'],
   ['use', 'size', 'material', 'name', 'brand'],
-  ['use', 'size', 'material', 'name', 'brand', 'colour'],
+  ['use', 'size', 'material', 'name', 'brand', 'colour', 'quality'],
 ];
 
 /** "Size M" or "Size 39", but "350 ml" as it is. */
 function sizeInTitle({ subject }: Narrator): string | undefined {
   const { facts } = subject;
-  if (facts.size.length > LONGEST_TITLE_SIZE) return undefined;
+  if (facts.size.length > LONGEST_TITLE_SIZE || facts.size.includes(', ')) return undefined;
   const bare = sizeLabel(facts.size) === 'size' && /^(\d?X*[SML]|[\d.,]+)$/i.test(facts.size);
-  return bare ? `${labelFor(subject, 'size')} ${facts.size}` : facts.size;
+  const { titleCaseExcept, compounds } = subject.lexicon.grammar;
+  const label = labelFor(subject, 'size');
+  // English titles and German nouns take capitals.
+  const cased = titleCaseExcept || compounds ? label : label.toLowerCase();
+  return bare ? `${cased} ${facts.size}` : facts.size;
 }
 
 function productTitle(
@@ -41,6 +55,7 @@ function productTitle(
   use: string | undefined,
 ): string | undefined {
   const { facts, untranslated, nameSaysKind, material } = narrator.subject;
+  const quality = narrator.phrase('{quality}', 'asWritten');
   const name = without.includes('name') ? '' : facts.name;
   const inName = (text = '') => wordsIn(text).every((word) => wordsIn(name).includes(word));
   const colourWords = present(
@@ -56,10 +71,11 @@ function productTitle(
     use: without.includes('use') ? undefined : use,
     size: without.includes('size') ? undefined : typed(sizeInTitle(narrator)),
     ...((without.includes('brand') || inName(facts.brand)) && { brand: undefined }),
-    ...((without.includes('material') || inName(material)) && {
+    ...((without.includes('material') || inName(material.short)) && {
       material: undefined,
       blend: undefined,
     }),
+    ...((without.includes('quality') || inName(quality)) && { quality: undefined }),
     ...((without.includes('colour') || colourWords.some(inName)) && {
       colour: undefined,
       colourName: undefined,
@@ -71,21 +87,30 @@ function productTitle(
 
 /** The use that buyers search for, unless the noun has one: no "coffee mug for afternoon tea". */
 function titleUse(narrator: Narrator): string | undefined {
-  const { kind, noun, lexicon } = narrator.subject;
-  const use = narrator.varied(kind.uses).at(0);
+  const { kind, noun, lexicon, facts } = narrator.subject;
+  // Whoever searches by a brand or a name already knows what the product is for.
+  if ((facts.brand || facts.name) && !narrator.rewriting) return undefined;
+  const searched = kind.uses.slice(0, kind.uses.length > FEWEST_USES ? 2 : 1);
+  const use = narrator.rewriting ? narrator.uses.at(0) : narrator.deck.deal(searched).at(0);
   const [preposition] = wordsIn(lexicon.grammar.phrases.titleUse);
   const saysItsUse =
-    wordsIn(noun.text).includes(preposition) || sharesWord(use ?? '', noun.text, lexicon.grammar);
+    wordsIn(noun.text).includes(preposition) ||
+    sharesWord([use, ...searched].join(' '), noun.text, lexicon.grammar);
   return saysItsUse ? undefined : use;
 }
 
 /** The fullest title that the field takes, followed by those of the endings that still fit. */
-export function fittedTitle(narrator: Narrator, rules: FieldRules, endings: string[]): string {
+export function fittedTitle(
+  narrator: Narrator,
+  rules: FieldRules,
+  endings: string[],
+  { withUse = true, mostEndings = 1 } = {},
+): string {
   const { subject, chance, brief } = narrator;
   const { lexicon, noun, untranslated } = subject;
   const fits = (title: string) =>
     fieldProblems('The title', title, rules, lexicon.grammar).length === 0;
-  const use = titleUse(narrator);
+  const use = withUse ? titleUse(narrator) : undefined;
   const options = sacrifices
     .slice(brief ? chance.pick([0, 1, 2, 3, 4]) : 0)
     .map((parts) => productTitle(narrator, parts, use));
@@ -97,12 +122,15 @@ export function fittedTitle(narrator: Narrator, rules: FieldRules, endings: stri
     ...options,
     ...lastResorts.map((words) => narrator.phrase('{words}', 'title', { words })),
   ]).filter(fits);
-  return (
-    head +
-    takeWhileFitting(brief && chance.toss() ? [] : endings, (taken) =>
-      fits(head + taken.join('')),
-    ).join('')
-  );
+  const addsWord = (title: string, ending: string) =>
+    wordsIn(ending).some((word) => !wordsIn(title).includes(word));
+  const isWelcome = (taken: string[]) => {
+    const [title, ending] = [head + taken.slice(0, -1).join(''), taken[taken.length - 1]];
+    return taken.length <= mostEndings && addsWord(title, ending) && fits(title + ending);
+  };
+  // No "Camera for Travel, Travel Camera".
+  const offered = endings.filter((ending) => !sharesWord(ending, use ?? '', lexicon.grammar));
+  return head + takeWhileFitting(brief && chance.toss() ? [] : offered, isWelcome).join('');
 }
 
 /** Endings such as ", Rucksack": what else buyers call it, names that add the most words first. */
@@ -118,10 +146,15 @@ export function otherNames(
     return spelled.startsWith(noun.slice(0, -1)) && spelled.length <= noun.length + 2;
   };
   // "Shoes – Footwear" names the aisle, not the product.
-  const aisle = terms === narrator.subject.family.terms ? [] : narrator.subject.family.terms;
-  return narrator
-    .varied(terms)
-    .filter((term) => !aisle.includes(term))
+  const { family, lexicon } = narrator.subject;
+  const isAisle = (term: string) =>
+    family.terms.includes(term) ||
+    isGiftTerm(term, narrator.subject) ||
+    Object.values(lexicon.kinds).filter((kind) => kind.terms.includes(term)).length >=
+      KINDS_IN_AN_AISLE;
+  const names = terms === family.terms ? terms : terms.filter((term) => !isAisle(term));
+  return narrator.chance
+    .shuffle(narrator.rewriting ? names : names.slice(0, NAMES_OFFERED))
     .filter((term) => repeats(term) < wordsIn(term).length && !isInflection(term))
     .sort((a, b) => Math.sign(repeats(a)) - Math.sign(repeats(b)))
     .map((term) => separator + narrator.phrase('{term}', 'title', { term }));
@@ -133,14 +166,12 @@ export function* seoTitle(narrator: Narrator): Generator<string> {
   const signature = shop && shop !== facts.brand && !brief ? ` | ${shop}` : '';
   const names = otherNames(narrator, ' – ', kind.terms.length > 0 ? kind.terms : family.terms);
   // A first title takes another name only if it repeats no word.
-  const said = `${subject.noun.text} ${kind.uses[0]}`;
+  const said = `${subject.noun.text} ${facts.name}`;
   const fresh =
     kind.terms.length > 0
       ? names.filter((name) => !sharesWord(name, said, subject.lexicon.grammar))
       : [];
-  const endings = narrator.rewriting
-    ? chance.pick([[], ...names.map((name) => [name])])
-    : fresh.slice(0, 1);
+  const endings = narrator.rewriting ? chance.pick([[], ...names.map((name) => [name])]) : fresh;
   const title = fittedTitle(narrator, cardRules.seoTitle, endings);
   yield title + signature;
   yield fittedTitle(narrator, cardRules.seoTitle, []) + signature;

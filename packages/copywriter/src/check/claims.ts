@@ -66,6 +66,8 @@ const denial = wholeWords(
   'g',
 );
 
+export const withoutDenials = (text: string) => text.replace(denial, ' ');
+
 /** A material is also what it is a kind of: oak is wood, and sterling silver is silver. */
 const implied: Record<string, string[]> = {
   'organic cotton': ['cotton', 'organic'],
@@ -114,7 +116,7 @@ export function unsupportedClaims(
     (words) => !runTogether(evidence.names).includes(runTogether(words)),
   );
   if (made.size === 0) return green;
-  const affirmed = [evidence.stated.replace(denial, ' '), ...evidence.nouns].join('\n');
+  const affirmed = [withoutDenials(evidence.stated), ...evidence.nouns].join('\n');
   const given = [
     ...claimsIn(affirmed, languages).keys(),
     ...(readMaterials(evidence.material) ?? []).map(({ material }) => material),

@@ -13,6 +13,16 @@ import type { Family, KnownMaterial, PlainColour, Tone } from '#contract';
  * {it} is the product as a sentence's subject: the phrase `this` when a card first mentions it, and
  * the phrase `pronoun` afterwards. {them} is the same as an object. Colour, brand and material are
  * also given only that first time.
+ *
+ * These phrases are optional:
+ *
+ *   named                          replaces `this` when the product has a name: "the Luna necklace"
+ *   handmade, vintage, secondHand  adjectives, one of which is {quality} when the facts say so
+ *   qualityQuery                   the search term for that quality
+ *   blendOf                        a blend that is mostly {part}
+ *
+ * In the tables, the colours' advice and the materials' notes, " // " splits alternatives. A row
+ * may carry on over indented lines.
  */
 
 export interface Grammar {
@@ -124,8 +134,8 @@ export interface Wording {
   colon: string;
   measures: string;
   holds: string;
-  /** Lead into a seller's note that is not a sentence of its own. */
-  leadIns: { flaw: string; note: string };
+  /** Leads into a seller's note of a flaw. */
+  leadIns: { flaw: string; note?: string };
   /** Stands in for flaws that are too long for a short post. */
   seeCondition: string;
   /** One line of a list of uses. */
@@ -135,12 +145,18 @@ export interface Wording {
   /** The adjective, the name, what it goes with when worn, and what it does in a room. */
   colours: Record<PlainColour, [string, string, string, string]>;
   materials: Record<KnownMaterial, string>;
+  /** What holds for the material itself, whatever is made of it. */
+  materialNotes?: Partial<Record<KnownMaterial, string>>;
   /** Patterns for what only the seller can know. A material's pattern is its name, unless given. */
   claims: Record<ClaimName, string> & Partial<Record<KnownMaterial, string>>;
   /** A pattern for gold and silver as names of colours, which claim no metal. */
   metalLook?: string;
   /** A pattern for the words that mark a note as a flaw. */
   flawWords: string;
+  /** Patterns for facts that say it is second-hand, does not work, or is in a child's size. */
+  usedWords?: string;
+  brokenWords?: string;
+  childWords?: string;
   /** A pattern for empty sales talk. */
   filler: string;
 }
@@ -153,16 +169,25 @@ export interface LanguagePack {
   voices: Record<Tone, Voice>;
   /**
    * A line for each family:
-   * `name: plain | warm | playful | luxurious | bold hook | question | who it suits | terms | hashtags`
+   * `name: plain | warm | playful | luxurious | bold hook | question | who it suits | terms | hashtags | lines`
+   * The lines name the product, hold for every member, and make up for a member that has few.
    */
   families: string;
   /**
    * A line for each kind, and for `any`, `any clothing` and `any jewellery`:
-   * `id: noun/other names form | three uses | lead | tip | search terms | reason | caption | quip`.
-   * All the sentences but the tip name the product. The `any` lines stop after their terms.
-   * A `*` after the form marks a noun that cannot be counted. Uses follow the word for "for".
+   * `id: noun/other names form | three or more uses | lead | tip | search terms | reason | caption | quip`.
+   * All the sentences but the tip name the product. A lead can open a card, and so must the first
+   * reason where there is only one lead. The `any` lines stop after their terms.
+   * A `*` after the form marks a noun that cannot be counted. Uses follow the word for "for",
+   * and the first two are those that buyers search by. `any broken` and `any child` are optional,
+   * here and among the families.
    */
   kinds: string;
+  /**
+   * The same for names in `plan/relatives.ts`, several to a row if need be. A row may stop after its
+   * noun, and an English one leaves the noun out.
+   */
+  relatives?: string;
   /**
    * `English name: noun` for names narrower than their kind, such as apple juice. The noun has the
    * kind's form; `| form` gives another, where none of the kind's sentences fixes one.

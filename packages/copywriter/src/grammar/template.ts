@@ -33,7 +33,7 @@ export function capitalise(text: string): string {
 function applyCasing(text: string, casing: Casing, { titleCaseExcept }: Grammar): string {
   if (casing === 'asWritten') return text;
   if (casing === 'title' && titleCaseExcept) {
-    const word = /[\p{L}'’]+/gu;
+    const word = /[\p{L}\d'’]+/gu;
     return capitalise(
       text.replace(word, (found) => (titleCaseExcept.includes(found) ? found : capitalise(found))),
     );

@@ -24,8 +24,20 @@ export function runTogether(text: string): string {
 
 /** Whether two texts have a word in common, articles and the like aside. */
 export function sharesWord(one: string, other: string, { smallWords }: Grammar): boolean {
-  const others = wordsIn(other);
-  return wordsIn(one).some((word) => !smallWords.includes(word) && others.includes(word));
+  const stem = (word: string) => word.replace(/s$/, '');
+  const others = wordsIn(other).map(stem);
+  return wordsIn(one).some((word) => !smallWords.includes(word) && others.includes(stem(word)));
+}
+
+/** Shorter words are mostly grammar, and nobody hears them twice. */
+const SHORTEST_ECHO = 5;
+
+/** The words of a template that a reader would notice from an earlier text. */
+export function echoes(template: string, earlier: string): string[] {
+  const [said, heard] = [template, earlier].map((text) => wordsIn(text.replace(/\{\w+\}/g, '')));
+  const isHeard = (word: string) =>
+    heard.some((other) => other.startsWith(word.slice(0, SHORTEST_ECHO)));
+  return [...new Set(said)].filter((word) => word.length >= SHORTEST_ECHO && isHeard(word));
 }
 
 export function listOf(items: string[], { phrases }: Grammar): string {

@@ -11,15 +11,16 @@ import {
 } from '#contract';
 
 import { checkCard } from '../check/check-card';
-import { lexiconOf } from '../grammar/lexicon';
+import { alternativesIn, lexiconOf, type Sayings } from '../grammar/lexicon';
 import { fill } from '../grammar/template';
+import { relativeNames } from '../plan/relatives';
 import { cardsFor, requestFor } from '../testing/requests';
 
 describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
   /** The writer skips a draft that fails its checks, which would hide a sentence that always does. */
-  function problemsIn(templates: string[], product: string): string[] {
+  function problemsIn(templates: string[], product: string, facts = {}): string[] {
     const { grammar, kinds: entries } = lexiconOf(code);
-    const { noun } = entries[product];
+    const { noun } = entries[product] ?? entries.any;
     const values = {
       noun: noun.text,
       use: 'x',
@@ -35,22 +36,41 @@ describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
       if (text === undefined || /[<>|]/.test(text)) return [`${template} cannot be filled`];
       const problems = checkCard(
         { type: 'facebook', text },
-        requestFor(product, { language: code }),
+        requestFor(product, { language: code, facts }),
       );
       return problems.map((problem) => `${template}: ${problem}`);
     });
   }
 
+  const namesProduct = (line: string) => /\{(it|this\w*|them)\}/.test(line);
+  const isOptional = (row: string) => ['any broken', 'any child'].includes(row);
+  const required = (rows: object) =>
+    Object.keys(rows)
+      .filter((row) => !isOptional(row))
+      .sort();
+  const sentencesOf = ({ leads, reasons, captions, quips, tips, uses }: Sayings) => [
+    ...leads,
+    ...reasons,
+    ...captions,
+    ...quips,
+    ...tips,
+    ...(uses.length > 0 ? [uses.join('; ')] : []),
+  ];
+
   it('has every kind, each with a noun, three uses, its sentences and search terms', () => {
     const entries = lexiconOf(code).kinds;
     const expected = [...kinds.map(({ id }) => id), 'any', 'any clothing', 'any jewellery'];
-    expect(Object.keys(entries).sort()).toEqual(expected.sort());
+    expect(required(entries)).toEqual(expected.sort());
     const unsound = kinds.filter(({ id }) => {
-      const { noun, uses, lead, reason = '', caption = '', quip = '', tip, terms } = entries[id];
-      const namesProduct = [lead, reason, caption, quip].every((line) =>
-        /\{(it|this\w*|them)\}/.test(line),
+      const { noun, uses, leads, reasons, captions, quips, tips, terms } = entries[id];
+      const lines = [...leads, ...reasons];
+      return (
+        noun.form < 0 ||
+        uses.length < 3 ||
+        [lines, terms].some((list) => list.length < 2) ||
+        [captions, quips, tips].some((list) => list.length === 0) ||
+        ![...lines, ...captions, ...quips].every(namesProduct)
       );
-      return noun.form < 0 || uses.length !== 3 || !namesProduct || !tip || terms.length < 2;
     });
     expect(unsound.map(({ id }) => id)).toEqual([]);
   });
@@ -59,35 +79,56 @@ describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
     expect([...lexiconOf(code).narrower.keys()].filter((name) => !findKind(name))).toEqual([]);
   });
 
-  it('has every family', () => {
-    const entries = lexiconOf(code).families;
-    expect(Object.keys(entries).sort()).toEqual([...families, 'general'].sort());
-    expect(Object.keys(entries).filter((name) => entries[name].hashtags.length < 3)).toEqual([]);
+  it('has rows only for listed relatives, each with a noun of a known form or lines of its own', () => {
+    const unsound = [...lexiconOf(code).relatives].filter(
+      ([name, { noun, leads }]) =>
+        !relativeNames.includes(name) ||
+        !leads.every(namesProduct) ||
+        (noun ? noun.form < 0 : leads.length === 0),
+    );
+    expect(unsound.map(([name]) => name)).toEqual([]);
   });
 
-  it('claims nothing in the sentences of any kind or family', () => {
-    const lexicon = lexiconOf(code);
-    const problems = kinds.flatMap(({ id, family }) => {
-      const { lead, tip, uses, reason = '', caption = '', quip = '' } = lexicon.kinds[id];
-      const { hooks, question, suits, terms, hashtags } = lexicon.families[family];
-      const shared = [
-        ...Object.values(hooks),
-        question,
-        suits,
-        terms.join('; '),
-        `#${hashtags.join(' #')}`,
-      ];
-      return problemsIn(
-        [
-          lead,
-          tip,
-          ...[reason, caption, quip].filter(Boolean),
-          uses.join('; '),
-          ...(id === kinds.find((kind) => kind.family === family).id ? shared : []),
-        ],
-        id,
-      );
-    });
+  it('has every family, with hashtags and lines that name the product', () => {
+    const entries = lexiconOf(code).families;
+    expect(required(entries)).toEqual([...families, 'general'].sort());
+    const unsound = Object.entries(entries).filter(
+      ([, { hashtags, lines }]) => hashtags.length < 3 || !lines.every(namesProduct),
+    );
+    expect(unsound.map(([name]) => name)).toEqual([]);
+  });
+
+  it('claims nothing in the sentences of any kind or relative', () => {
+    const { kinds: entries, relatives } = lexiconOf(code);
+    const problems = [...Object.entries(entries), ...relatives].flatMap(([name, entry]) =>
+      problemsIn(sentencesOf(entry), name),
+    );
+    expect(problems).toEqual([]);
+  });
+
+  it('claims nothing in the sentences of any family', () => {
+    const problems = Object.values(lexiconOf(code).families).flatMap(
+      ({ hooks, questions, suits, lines, terms, hashtags }) =>
+        problemsIn(
+          [
+            ...Object.values(hooks).flat(),
+            ...questions,
+            ...suits,
+            ...lines,
+            terms.join('; '),
+            `#${hashtags.join(' #')}`,
+          ],
+          'any',
+        ),
+    );
+    expect(problems).toEqual([]);
+  });
+
+  it('claims nothing of a material but the material', () => {
+    const notes = Object.entries(lexiconOf(code).wording.materialNotes ?? {});
+    const problems = notes.flatMap(([material, note]) =>
+      problemsIn(alternativesIn(note), 'bag', { material }),
+    );
     expect(problems).toEqual([]);
   });
 
@@ -95,7 +136,7 @@ describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
     const { voices, wording } = lexiconOf(code);
     const templates = [
       ...tones.flatMap((tone) => Object.values(voices[tone]).flat()),
-      ...Object.values(wording.colours).flat(),
+      ...Object.values(wording.colours).flat().flatMap(alternativesIn),
     ];
     expect(problemsIn(templates, 'mug')).toEqual([]);
   });
@@ -123,13 +164,13 @@ describe.each(copyLanguages)('the $name lexicon', ({ code }) => {
         types: ['description'],
         facts: { material },
       });
-      return !description.includes(materials[material]);
+      return !description.toLowerCase().includes(materials[material].toLowerCase());
     });
     expect(unnamed).toEqual([]);
   });
 
   it('gives each kind a lead sentence of its own', () => {
-    const leads = Object.values(lexiconOf(code).kinds).map(({ lead }) => lead);
+    const leads = Object.values(lexiconOf(code).kinds).map(({ leads: [first] }) => first);
     expect(leads.filter((lead, index) => leads.indexOf(lead) !== index)).toEqual([]);
   });
 });

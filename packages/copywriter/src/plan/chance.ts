@@ -10,6 +10,11 @@ export class Chance {
     return createHash('sha1').update(`${this.draws++} ${this.key}`).digest().readUInt32BE();
   }
 
+  /** Choices of their own, which do not depend on how many have been made here. */
+  branch(name: string): Chance {
+    return new Chance(`${this.key} ${name}`);
+  }
+
   pick<Option>(options: readonly Option[]): Option {
     return options[this.next() % options.length];
   }

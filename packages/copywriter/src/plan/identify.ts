@@ -1,7 +1,6 @@
 import {
   type Category,
   type CopyRequest,
-  type KindMatch,
   copyLanguages,
   type Kind,
   kinds,
@@ -13,7 +12,7 @@ import {
 import { lexiconOf } from '../grammar/lexicon';
 import type { FamilyName } from '../grammar/pack';
 import { withoutAccents } from '../grammar/words';
-import { findRelative } from './relatives';
+import { findRelative, type Relative } from './relatives';
 
 export interface Identity {
   kind?: Kind;
@@ -25,6 +24,8 @@ export interface Identity {
   modifiers: string[];
   /** The lexicon's row: the kind's id, or a general row. */
   row: string;
+  /** Outside the kinds, the listed name whose row holds for the product. */
+  relative?: string;
   family: FamilyName;
 }
 
@@ -32,13 +33,17 @@ const wordSet = (words: string) => new Set(words.split(' '));
 
 /** Words that make another product of any noun: a dog's coat is not a coat. */
 const changers = wordSet(
-  "dog dog's cat pet horse doll dolls doll's toy baby car miniature model fake artificial faux shaving safety",
+  "dog dog's cat pet horse doll dolls doll's toy baby car miniature model fake artificial faux shaving safety printer",
 );
 
 /** Nouns whose sense hangs on the word before them: a sleeping bag, a napkin ring. */
 const openNouns = wordSet(
-  'bag pouch ring chain ball top cap belt tie pot pan glass glasses plate dish print pen table tablet mouse lens knife basket jar cup bowl book towel drill pumps flats studs hoops shades vest gloves chair stool tray controller keyboard record fruit soda throw pillow mirror speaker shoes boots robe gown blender hammer tumbler',
+  'bag pouch ring chain ball top cap belt tie pot pan glass glasses plate dish print pen table tablet mouse lens knife basket jar cup bowl book towel drill pumps flats studs hoops shades vest gloves chair stool tray controller keyboard record fruit soda throw pillow mirror speaker shoes boots robe gown blender hammer tumbler suit badge foundation conditioner charger spirit sweets fork spoon bed bench paint water milk butter sign map thread fabric monitor console charm drum mixer paddle marker rose salt eggs saw comb cooler torch cape braces dummy visor flute seeds nuts highlighter globe robot apple flower iron fan stamp magnet hamper',
 );
+
+/** Nothing in these is made for an animal, so a cat mug has a cat on it. */
+const pictured = wordSet('teaCoffee jewellery wall decor stationery paper handbags pocket');
+const animals = wordSet('dog cat horse');
 
 const styleWords = wordSet(
   "small large big little mini midi maxi long short slim wide tall round square oval classic casual formal plain striped floral printed patterned quilted woven knitted beaded layered chunky dainty oversized cropped fitted summer winter hanging decorative modern retro men's women's mens womens unisex dining serving cereal salad dinner",
@@ -64,27 +69,32 @@ function kindNamedIn(language: string, product: string): Kind | undefined {
   const offered = copyLanguages.find(({ code }) => code === language);
   const entries = offered && lexiconOf(offered.code).kinds;
   const wanted = spelling(product);
-  return kinds.find(({ id }) => entries?.[id].names.some((name) => spelling(name) === wanted));
+  return kinds.find(({ id }) => entries?.[id]?.names.some((name) => spelling(name) === wanted));
 }
 
 function outsideTheKinds(product: string, family: FamilyName, category?: Category): Identity {
-  const worn = category === 'clothing' || category === 'jewellery';
-  const row = family === 'jewellery' ? 'any jewellery' : worn ? `any ${category}` : 'any';
-  return {
-    name: product,
-    modifiers: [],
-    row,
-    family: row === 'any jewellery' ? 'jewellery' : family,
-  };
+  const sold =
+    family === 'general' && (category === 'jewellery' || category === 'shoes') ? category : family;
+  const row =
+    sold === 'jewellery' ? 'any jewellery' : category === 'clothing' ? 'any clothing' : 'any';
+  return { name: product, modifiers: [], row, family: sold };
 }
 
-function isAnotherThing({ name }: KindMatch, modifiers: string[]): boolean {
+function isAnotherThing(name: string, modifiers: string[]): boolean {
   return modifiers.some(
     (word) =>
       changers.has(word) ||
       !/^[a-z']+$/.test(word) ||
       (openNouns.has(name) && !styleWords.has(word)),
   );
+}
+
+function asRelative(product: string, relative: Relative, category?: Category): Identity {
+  const { name, family, modifiers } = relative;
+  const narrowing = modifiers.filter((word) => !unproven.has(word));
+  // A tuning fork is not laid at table.
+  if (name && isAnotherThing(name, narrowing)) return outsideTheKinds(product, 'general');
+  return { ...outsideTheKinds(product, family, category), relative: name };
 }
 
 /** Finds the kind whose sentences are true of the product, or else its family, and neither in doubt. */
@@ -99,13 +109,25 @@ export function identify(
   if (ownName) {
     return { kind: ownName, name: product, modifiers: [], row: ownName.id, family: ownName.family };
   }
-  if (!match) return outsideTheKinds(product, relative?.family ?? 'general', category);
+  if (!match) {
+    return relative
+      ? asRelative(product, relative, category)
+      : outsideTheKinds(product, 'general', category);
+  }
   const { kind, name } = match;
-  if (relative && relative.wordCount > name.split(' ').length)
-    return outsideTheKinds(product, relative.family);
+  const isPicture = (word: string) =>
+    animals.has(word) && pictured.has(kind.family) && !openNouns.has(name);
+  const namedByMore = relative && relative.modifiers.length < match.modifiers.length;
+  if (namedByMore && !match.modifiers.some(isPicture)) return asRelative(product, relative);
   const modifiers = match.modifiers.filter(
     (word) => !unproven.has(word) || colourVarieties.test(`${word} ${name}`),
   );
-  if (isAnotherThing(match, modifiers)) return outsideTheKinds(product, 'general');
+  if (
+    isAnotherThing(
+      name,
+      modifiers.filter((word) => !isPicture(word)),
+    )
+  )
+    return outsideTheKinds(product, 'general');
   return { kind, name, modifiers, row: kind.id, family: kind.family };
 }

@@ -1,33 +1,49 @@
 import type { CopyRequest, Tone } from '#contract';
 
+import { alternativesIn } from '../grammar/lexicon';
 import type { Grammar, Voice } from '../grammar/pack';
-import { type Casing, fill, type Setting, type SlotValue } from '../grammar/template';
+import { type Casing, fill, type Setting } from '../grammar/template';
+import { echoes, sharesWord, wordsIn } from '../grammar/words';
 import type { Chance } from './chance';
+import type { Deck } from './deck';
+import { firstMention, typed } from './mention';
 import type { Subject } from './subject';
 
-/** A longer blend reads better in the list of details than inside a sentence. */
-const LONGEST_WOVEN_MATERIAL = 32;
+export interface Draft {
+  /** This card's own choices. */
+  chance: Chance;
+  deck: Deck;
+}
 
-export const typed = (text: string | undefined): SlotValue => (text ? { typed: text } : undefined);
+export interface Saying {
+  /** Cards that draw on the same templates take different places among them. */
+  place?: number;
+  colourCount?: number;
+}
 
 /** Writes the sentences of one card in order, and remembers what they have already said. */
 export class Narrator {
   readonly voice: Voice;
-  readonly uses: string[];
+  readonly chance: Chance;
+  readonly deck: Deck;
   private readonly grammar: Grammar;
+  private readonly shuffledUses: string[];
   private readonly said = new Set<string>();
+  private written = '';
 
   constructor(
     readonly subject: Subject,
     readonly tone: Tone,
-    readonly chance: Chance,
+    { chance, deck }: Draft,
     private readonly asked: Pick<CopyRequest, 'steer' | 'avoid'>,
   ) {
+    this.chance = chance;
+    this.deck = deck;
     this.voice = subject.lexicon.voices[tone];
     const { grammar } = subject.lexicon;
     const informal = tone === 'luxurious' ? [] : (grammar.informal ?? []);
     this.grammar = { ...grammar, polish: [...grammar.polish, ...informal] };
-    this.uses = chance.shuffle(subject.kind.uses);
+    this.shuffledUses = chance.shuffle(subject.kind.uses);
   }
 
   get brief(): boolean {
@@ -41,37 +57,59 @@ export class Narrator {
 
   /** Whether a card may open with a line that is not about the product itself. */
   get setsScene(): boolean {
-    return !this.brief && this.asked.steer !== 'plainer';
+    return !this.brief && this.asked.steer !== 'plainer' && !this.subject.broken;
+  }
+
+  /** Those that the card has not touched on come first. */
+  get uses(): string[] {
+    const echoed = this.shuffledUses.filter((use) => sharesWord(use, this.written, this.grammar));
+    return [...this.shuffledUses.filter((use) => !echoed.includes(use)), ...echoed];
   }
 
   hasSaid(slot: string): boolean {
     return this.said.has(slot);
   }
 
+  /** Whether a sentence gave the material in full, shares included. */
   get hasSaidMaterial(): boolean {
-    return this.said.has('material') || this.said.has('blend');
+    const { whole, short } = this.subject.material;
+    return whole === short && (this.said.has('material') || this.said.has('blend'));
   }
 
   /** One of the templates that can be filled, as a sentence. */
-  say(templates: string | string[], colourCount = 1): string | undefined {
-    const setting = this.setting(this.said.has('noun'), colourCount);
-    // Several shares would trip the sentence up, so they wait for the list of details.
-    if (/%.*%/.test(this.subject.material ?? '')) setting.values.blend = undefined;
-    const options = this.chance
-      .shuffle([templates].flat())
+  say(
+    templates: string | string[] | undefined,
+    { place = 0, colourCount = 1 }: Saying = {},
+  ): string | undefined {
+    const setting = this.setting(this.introduced ? undefined : 'sentence', colourCount);
+    const options = this.deck
+      .deal([templates ?? []].flat())
       .flatMap((template) => fill(template, setting, 'sentence') ?? []);
     const unsaid = ['name', 'shop'].filter((slot) => !this.said.has(slot));
-    const chosen =
-      options.find(({ slots }) => unsaid.some((slot) => slots.has(slot))) ?? options.at(0);
-    chosen?.slots.forEach((slot) => this.said.add(slot));
-    return chosen?.text;
+    const adds = ({ slots }: (typeof options)[number]) =>
+      Number(unsaid.some((slot) => slots.has(slot)));
+    const chosen = options.sort((a, b) => adds(b) - adds(a))[place % options.length];
+    if (!chosen) return undefined;
+    chosen.slots.forEach((slot) => this.said.add(slot));
+    this.written += ` ${chosen.text}`;
+    return chosen.text;
+  }
+
+  /** Like `say`, for a sentence that the card can do without: none that echoes it is used. */
+  add(templates: string | string[] | undefined): string | undefined {
+    const { noun, colours, lexicon } = this.subject;
+    const colourNames = colours.map((colour) => lexicon.wording.colours[colour][1]);
+    const named = wordsIn([noun.text, ...colourNames].join(' '));
+    const isFresh = (template: string) =>
+      echoes(template, this.written).every((word) => named.includes(word));
+    return this.say([templates ?? []].flat().filter(isFresh));
   }
 
   /** A title or search term, which stands alone whatever the card has said. */
   phrase(template: string, casing: Casing, values: Setting['values'] = {}): string | undefined {
-    const setting = this.setting(false, 1);
-    const phrases =
-      'colour' in values ? { ...setting.phrases, colour: undefined } : setting.phrases;
+    const setting = this.setting('phrase', 1);
+    const withheld = Object.fromEntries(Object.keys(values).map((slot) => [slot, undefined]));
+    const phrases = { ...setting.phrases, ...withheld };
     return fill(template, { ...setting, phrases, values: { ...setting.values, ...values } }, casing)
       ?.text;
   }
@@ -81,50 +119,33 @@ export class Narrator {
     return this.rewriting ? this.chance.shuffle(items) : [...items];
   }
 
-  hook(): string | undefined {
-    return this.say(this.subject.family.hooks[this.tone]);
+  hook(place = 0): string | undefined {
+    return this.say(this.deck.deal(this.subject.family.hooks[this.tone])[place]);
   }
 
   /** What the product is for, or just the product where its uses are not known. */
-  pitch(templates: string[], colourCount = 1): string | undefined {
+  pitch(templates: string[], saying: Saying = {}): string | undefined {
     return (
-      this.say(templates, colourCount) ??
-      (this.said.has('noun') ? undefined : this.say(this.voice.intros, colourCount))
+      this.say(templates, saying) ??
+      (this.introduced ? undefined : this.say(this.voice.intros, saying))
     );
   }
 
-  colourAdvice(): string | undefined {
+  colourAdvice(place = 0): string | undefined {
     const { colours, traits, lexicon } = this.subject;
     if (colours.length === 0 || !traits.setting) return undefined;
     const [, , worn, home] = lexicon.wording.colours[colours[0]];
-    return this.say(traits.setting === 'worn' ? worn : home);
+    return this.add(this.deck.deal(alternativesIn(traits.setting === 'worn' ? worn : home))[place]);
   }
 
-  private colourPhrases(colourCount: number): Record<string, string | undefined> {
-    const { colours, lexicon } = this.subject;
-    const [first, second] = colours.map((colour) => lexicon.wording.colours[colour]);
-    if (colourCount < 2 || colours.length < 2 || colours.slice(0, 2).includes('clear')) {
-      return { colour: first?.[0] };
-    }
-    return {
-      first: first[0],
-      firstName: first[1],
-      second: second[0],
-      secondName: second[1],
-    };
+  private get introduced(): boolean {
+    return this.said.has('noun') || this.said.has('name');
   }
 
-  private setting(introduced: boolean, colourCount: number): Setting {
-    const { lexicon, noun, facts, material = '', shop, nameSaysKind, colours } = this.subject;
+  private setting(mention: 'sentence' | 'phrase' | undefined, colourCount: number): Setting {
+    const { noun, facts, shop } = this.subject;
     const [use, use2, use3] = this.uses;
-    const woven = material.length <= LONGEST_WOVEN_MATERIAL && !noun.text.includes(material);
-    const isBlend = /[\d,]/.test(material) || material.includes(` ${lexicon.grammar.phrases.and} `);
-    const firstMention = {
-      brand: typed(facts.brand),
-      name: nameSaysKind ? undefined : typed(facts.name),
-      ...(woven && { [isBlend ? 'blend' : 'material']: material }),
-      colourName: colours.length > 0 ? lexicon.wording.colours[colours[0]][1] : undefined,
-    };
+    const first = mention && firstMention(this.subject, mention, colourCount);
     return {
       grammar: this.grammar,
       noun,
@@ -135,14 +156,9 @@ export class Narrator {
         use3,
         size: typed(facts.size),
         shop: this.said.has('shop') ? undefined : typed(shop),
-        ...(introduced ? {} : firstMention),
+        ...first?.values,
       },
-      phrases: {
-        it: introduced ? '{pronoun}' : '{this}',
-        them: introduced ? '{object}' : '{thisObject}',
-        ...(introduced ? {} : this.colourPhrases(colourCount)),
-        ...(introduced || !noun.countable ? { a: undefined } : {}),
-      },
+      phrases: first?.phrases ?? { it: '{pronoun}', them: '{object}', a: undefined },
     };
   }
 }

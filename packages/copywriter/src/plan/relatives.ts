@@ -1,30 +1,28 @@
-import type { Family } from '#contract';
-
+import type { FamilyName } from '../grammar/pack';
 import { wordsIn } from '../grammar/words';
 
-/** Products with no sentences of their own, of which their family's sentences are still true. */
-const relatives: Partial<Record<Family, string>> = {
+/** Products outside the kinds, of which their family's sentences are still true. */
+const relatives: Partial<Record<FamilyName, string>> = {
   travel:
     'passport holder, passport cover, luggage tag, packing cube, travel pillow, camera bag, garment bag, laptop sleeve',
   pocket: 'money clip, lanyard, glasses case, key holder, pocket knife, lighter, hip flask',
   outdoors:
     'sleeping bag, hammock, camping stove, camping chair, torch, flashlight, headlamp, compass, binoculars, telescope, cooler, fishing rod, kayak, surfboard, snowboard, skis, ski goggles, scooter, roller skates, bike light, hiking pole',
   sport:
-    'kettlebell, resistance band, jump rope, skipping rope, foam roller, yoga block, punching bag, golf club, baseball bat, cricket bat, baseball glove, badminton racket, paddle, swimming goggles, football boots, cleats, shin guards, jersey, sports bra',
-  jewellery:
-    'charm, tiara, nose ring, toe ring, ear cuff, tie clip, enamel pin, jewellery, jewelry',
+    'kettlebell, resistance band, jump rope, skipping rope, foam roller, yoga block, punching bag, golf club, baseball bat, cricket bat, baseball glove, badminton racket, paddle, swimming goggles, football boots, cleats, shin guards, jersey, football shirt',
+  jewellery: 'charm, tiara, nose ring, toe ring, ear cuff, tie clip, jewellery, jewelry',
   layers: 'poncho, cape, kimono, gilet, fleece, shrug, overshirt',
-  dresses: 'kaftan, dungarees, overalls, romper, sari, suit',
+  dresses: 'kaftan, dungarees, overalls, romper, sari, wedding dress, costume',
   lounge: 'nightdress, nightgown, tracksuit, sleep mask, eye mask, hot water bottle',
   underwear: 'briefs, knickers, panties, underwear, lingerie, tights, stockings',
   beach: 'sarong, cover up',
   winter: 'earmuffs, ear muffs, balaclava, leg warmers',
   accessories:
-    'beret, visor, shawl, braces, suspenders, pocket square, watch strap, watch band, hair bow, hand fan',
-  baby: 'pacifier, dummy, teether, baby bottle, baby shoes, baby hat, baby carrier, baby dress, baby toy, stroller, pram, pushchair, high chair, crib, cot',
-  care: 'conditioner, deodorant, sunscreen, sun cream, toner, face mask, face oil, eye cream, hair oil, hair spray, hairspray, beard oil, body scrub, body butter, bath salts, toothbrush, toothpaste, comb, shaving brush, shaving cream, aftershave, hair straightener, curling iron, essential oil',
+    'beret, visor, shawl, braces, suspenders, pocket square, watch strap, watch band, hair bow, hand fan, wig, hair extensions',
+  baby: 'pacifier, dummy, teether, baby bottle, baby hat, baby carrier, baby dress, baby toy, stroller, pram, pushchair, high chair, crib, cot',
+  care: 'toner, face oil, eye cream, hair spray, hairspray, beard oil, body scrub, body butter, bath salts, toothbrush, toothpaste, comb, shaving brush, shaving cream, aftershave, hair straightener, curling iron',
   makeup:
-    'foundation, concealer, blush, blusher, bronzer, highlighter, eyeliner, lip gloss, lip liner, face powder, makeup sponge, makeup',
+    'concealer, blush, blusher, bronzer, highlighter, eyeliner, lip liner, face powder, makeup sponge, makeup',
   teaCoffee:
     'coffee grinder, milk frother, tea infuser, tea strainer, tea set, tea caddy, sugar bowl, saucer, coffee pot',
   table:
@@ -32,8 +30,8 @@ const relatives: Partial<Record<Family, string>> = {
   kitchen:
     'whisk, spatula, ladle, grater, colander, sieve, rolling pin, wok, baking tray, baking dish, cake tin, measuring cup, kitchen scale, oven mitt, oven glove, mortar and pestle, corkscrew, bottle opener, can opener, peeler, tongs, stand mixer, mixer, air fryer, microwave, juicer, bread bin, spice rack',
   decor:
-    'bookends, wreath, garland, incense holder, snow globe, globe, hourglass, trinket dish, jewellery box, jewelry box, music box, piggy bank, terrarium, doormat',
-  wall: 'tapestry, wall hanging, wall shelf, dreamcatcher, map, sign',
+    'bookends, garland, incense holder, snow globe, globe, hourglass, music box, piggy bank, terrarium, doormat, soap dispenser, soap dish, fridge magnet, magnet',
+  wall: 'wall shelf, dreamcatcher, map, sign',
   textiles:
     'curtains, bedspread, duvet, comforter, pillowcase, bed sheet, bath mat, shower curtain',
   furniture:
@@ -44,32 +42,32 @@ const relatives: Partial<Record<Family, string>> = {
     'orchid, bonsai, fern, monstera, flower, rose, tulip, seeds, plant stand, trowel, garden shears',
   stationery:
     'pencil, marker, crayons, eraser, ruler, stapler, scissors, washi tape, sticky notes, calendar, folder, binder, clipboard, pen holder, desk organiser, calculator',
-  paper: 'postcard, magazine, comic, bookmark, invitation',
-  tech: 'charger, cable, power bank, monitor, television, tv, router, webcam, printer, projector, hard drive, usb drive, e reader, game console, console, remote control, computer, microphone, drone, radio, vr headset',
+  paper: 'postcard, magazine, comic, invitation',
+  tech: 'cable, monitor, television, tv, router, webcam, printer, projector, hard drive, usb drive, e reader, console, remote control, computer, drone, radio, vr headset, mouse pad, mouse mat, phone stand, laptop stand',
   photo: 'tripod, camera strap, camera flash, camcorder, action camera',
   music:
     'ukulele, violin, piano, drum, flute, trumpet, saxophone, harmonica, amplifier, synthesizer, synthesiser, cassette',
   toys: 'robot, puppet, kite, dollhouse, train set, toy train, toy boat, toy plane, toy robot, rocking horse, spinning top, yo yo',
   games: 'playing cards, card game, dice, dominoes, backgammon set',
-  pets: 'dog bowl, cat bowl, pet bowl, dog coat, dog sweater, dog harness, harness, dog treats, dog food, cat food, scratching post, cat tree, pet carrier, bird cage',
+  pets: 'dog coat, dog sweater, dog harness, harness, dog treats, dog food, cat food, scratching post, cat tree, pet carrier, bird cage',
   sweets:
-    'candy, sweets, brownie, muffin, macaron, croissant, pastry, waffle, pancake, ice cream, fudge, lollipop, dessert',
+    'brownie, muffin, macaron, croissant, pastry, waffle, pancake, ice cream, fudge, lollipop, dessert',
   pantry:
-    'pasta, rice, flour, granola, cereal, nuts, spices, salt, vinegar, syrup, peanut butter, butter, olives, pickles, crisps, crackers, eggs, pizza, sandwich, vegetables, tomatoes, apple, banana, lemon, pear, peach, pineapple, avocado, strawberries, blueberries, cherries',
-  drinks:
-    'water, milk, smoothie, kombucha, cider, whisky, whiskey, gin, rum, vodka, liqueur, champagne, cocktail, energy drink, drink',
+    'pasta, rice, flour, granola, cereal, nuts, salt, vinegar, syrup, peanut butter, butter, olives, pickles, crisps, crackers, eggs, pizza, sandwich, vegetables, tomatoes, apple, banana, lemon, pear, peach, pineapple, avocado, strawberries, blueberries, cherries',
+  drinks: 'water, milk, smoothie, kombucha, cider, champagne, cocktail, energy drink, drink',
   craft:
     'wrench, spanner, pliers, saw, chisel, tape measure, toolbox, sander, paintbrush, paint brush, paint, glue gun, sewing machine, knitting needles, crochet hook, thread, fabric, beads, ribbon',
+  general: 'iron, vacuum cleaner, fan, heater, cd, dvd, coin, stamp, gift box, hamper',
 };
 
 const familyByName = new Map(
   Object.entries(relatives).flatMap(([family, names]) =>
-    names.split(', ').map((name) => [name, family as Family] as const),
+    names.split(', ').map((name) => [name, family as FamilyName] as const),
   ),
 );
 
 /** A first word that settles the family of whatever follows: a toy fire engine, a dog coat. */
-const familyByOwner = new Map<string, Family>([
+const familyByOwner = new Map<string, FamilyName>([
   ['toy', 'toys'],
   ['dog', 'pets'],
   ['cat', 'pets'],
@@ -77,21 +75,28 @@ const familyByOwner = new Map<string, Family>([
   ['baby', 'baby'],
 ]);
 
+export const relativeNames = [...familyByName.keys()];
+
 export interface Relative {
-  family: Family;
-  /** How many of the product's last words named it. */
-  wordCount: number;
+  family: FamilyName;
+  /** The listed name that the product ends in, unless its first word settled the family. */
+  name?: string;
+  /** The words before that name. */
+  modifiers: string[];
 }
 
 /** The family of the longest listed name that the product ends in. */
 export function findRelative(product: string): Relative | undefined {
   const words = wordsIn(product);
   const owned = familyByOwner.get(words[0]) ?? (words.at(-1) === 'toy' ? 'toys' : undefined);
-  if (owned) return { family: owned, wordCount: words.length };
   for (let start = 0; start < words.length; start++) {
-    const name = words.slice(start).join(' ');
-    const family = familyByName.get(name) ?? familyByName.get(name.replace(/s$/, ''));
-    if (family) return { family, wordCount: words.length - start };
+    const ending = words.slice(start).join(' ');
+    const name = [ending, ending.replace(/s$/, ''), `${ending}s`].find((form) =>
+      familyByName.has(form),
+    );
+    const family = name && familyByName.get(name);
+    if (family) return { family, name, modifiers: words.slice(0, start) };
+    if (owned) return { family: owned, modifiers: [] };
   }
   return undefined;
 }

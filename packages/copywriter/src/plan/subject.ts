@@ -1,161 +1,158 @@
-import {
-  type CopyLanguage,
-  type CopyRequest,
-  knownMaterials,
-  type PlainColour,
-  readMaterials,
-} from '#contract';
+import type { CopyLanguage, CopyRequest, PlainColour } from '#contract';
 
 import { type SortedFacts, sortFacts } from '../facts/sort-facts';
-import {
-  type FamilyEntry,
-  type KindEntry,
-  type Lexicon,
-  lexiconOf,
-  type Noun,
-} from '../grammar/lexicon';
-import { fill } from '../grammar/template';
-import { listOf, present, runTogether, sharesWord, wordsIn } from '../grammar/words';
+import { type FamilyEntry, type KindEntry, type Lexicon, lexiconOf } from '../grammar/lexicon';
+import { echoes, present, runTogether, sharesWord, wordsIn } from '../grammar/words';
+import { type Circumstances, circumstancesOf } from './circumstances';
 import { type Identity, identify } from './identify';
+import { type MaterialWords, materialWordsOf } from './material';
+import { type Naming, namingOf, READING_LANGUAGE } from './naming';
 import { type Traits, traitsOf } from './traits';
 
 /** All that is known of the product, in the language of the cards. */
-export interface Subject {
+export interface Subject extends Naming, Circumstances {
   lexicon: Lexicon;
-  noun: Noun;
-  /** The product's name when the language has no word for it: cards then carry it as a heading. */
-  untranslated?: string;
   kind: KindEntry;
   family: FamilyEntry;
   traits: Traits;
   colours: PlainColour[];
+  /** The seller's word for the colour, where it can stand before the noun. */
+  ownColour?: string;
   facts: SortedFacts;
-  /** The material in words that can stand inside a sentence. */
-  material?: string;
+  material: MaterialWords;
   /** The seller's name for the product already says what it is. */
   nameSaysKind: boolean;
   /** It is bought by a garment's or a shoe's size. */
   worn: boolean;
+  /** Nothing says that it is used or flawed, so it may be sold as a present. */
+  giftable: boolean;
   shop: string;
 }
 
-/** The language that photos are read in. */
-const READING_LANGUAGE = 'en';
+/** A lead and a reason each, for the description and the listing. */
+const LEADS_WANTED = 2;
+const LINES_WANTED = 4;
 
-/** Names that find a kind but would read badly as its noun. */
-const shorthand =
-  /^(skin ?care|cosmetic.*|d?slr|lp|iphone case|plush|button (up|down)|tee shirt|ball of wool)$/;
-
-const looksPlural = (name: string) => /[^sui]s$/i.test(name.replace(/ (of|with|for|in) .*/, ''));
-
-/** The name that the reading used, where the kind's sentences agree with it. */
-function nameWithinKind(
-  { name }: Identity,
-  { names, noun }: KindEntry,
-): Pick<Noun, 'text' | 'countable'> {
-  const squeezed = (text: string) => runTogether(text).replace(/s$/, '');
-  const listed = names.find((known) => squeezed(known) === squeezed(name));
-  if (listed) return { text: listed, countable: noun.countable };
-  const agrees = looksPlural(name) === noun.plural && !shorthand.test(name);
-  // Only a listed name is known to take "a".
-  return agrees ? { text: name, countable: false } : noun;
-}
-
-function translatedNoun(
-  { kind, name, modifiers }: Identity,
-  entry: KindEntry,
-  lexicon: Lexicon,
-): Noun {
-  const names = kind ? [[...modifiers.slice(-1), name].join(' '), name] : [];
-  return { ...entry.noun, ...names.map((english) => lexicon.narrower.get(english)).find(Boolean) };
-}
-
-function nounFor(identity: Identity, entry: KindEntry, lexicon: Lexicon): Noun {
-  const { language, grammar } = lexicon;
-  if (language !== READING_LANGUAGE) return translatedNoun(identity, entry, lexicon);
-  if (identity.kind) {
-    const { text, countable } = nameWithinKind(identity, entry);
-    return { ...entry.noun, countable, text: [...identity.modifiers, text].join(' ') };
-  }
-  const plural = looksPlural(identity.name);
-  const form = grammar.forms.findIndex((mark) => mark.endsWith('p') === plural);
-  // A phone's keyboard capitalises the first letter; other capitals are meant.
-  const text = identity.name.replace(/^\p{Lu}(?=\p{Ll}+( \p{Ll}+)*$)/u, (letter) =>
-    letter.toLowerCase(),
-  );
-  return { text, form, plural, countable: false };
-}
-
-const materialWords = new Set(
-  wordsIn(
-    `${knownMaterials.join(' ')} full top grain solid pure brushed washed waxed glazed polished reclaimed vegetable tanned genuine real vegan filled k ct carat and`,
-  ),
-);
-
-function materialInWords(typed: string, lexicon: Lexicon, noun: Noun): string | undefined {
-  const { grammar, wording, language } = lexicon;
-  const parts = readMaterials(typed)?.map(({ share, material }) => {
-    const part = wording.materials[material];
-    return (
-      fill('{share}', { grammar, noun, values: { amount: share, part } }, 'asWritten')?.text ?? part
-    );
-  });
-  if (parts) return listOf(parts, grammar);
-  const words = typed.toLowerCase().match(/\p{L}+/gu) ?? [];
-  const ordinary = words.length > 0 && words.every((word) => materialWords.has(word));
-  if (language !== READING_LANGUAGE || !ordinary || !/^[\w %-]+$/.test(typed)) return undefined;
-  return typed.replace(/\b[A-Z][a-z]+/g, (word) => word.toLowerCase());
-}
+/** Colours that go without saying, or that would cast doubt: "a gold-tone ring in 14k gold". */
+const impliedBy: Partial<Record<PlainColour, string[]>> = {
+  gold: ['gold', 'brass'],
+  silver: ['silver', 'steel', 'aluminium', 'titanium'],
+  brown: ['wood', 'oak', 'walnut', 'pine', 'beech', 'bamboo', 'copper'],
+  beige: ['wood', 'oak', 'pine', 'beech', 'bamboo', 'straw', 'rattan', 'jute'],
+};
 
 function coloursToName(
   { reading }: CopyRequest,
   traits: Traits,
   facts: SortedFacts,
 ): PlainColour[] {
-  if (traits.colourless || facts.namesColour) return [];
-  // "A gold-tone ring in 14k gold" would cast doubt on the seller's word.
-  const stated = wordsIn(facts.material);
-  const isStatedMetal = (colour: PlainColour) =>
-    ['gold', 'silver'].includes(colour) && stated.includes(colour);
+  if (traits.colourless || facts.colour) return [];
+  const material = wordsIn(facts.material);
+  const named = wordsIn([facts.name, ...facts.proseNotes].join(' '));
+  const isImplied = (colour: PlainColour) =>
+    impliedBy[colour]?.some(
+      (word) => material.includes(word) || (word === colour && named.includes(word)),
+    );
   const colours = [...new Set(reading.colours)];
-  return isStatedMetal(colours[0]) ? [] : colours.filter((colour) => !isStatedMetal(colour));
+  return isImplied(colours[0]) ? [] : colours.filter((colour) => !isImplied(colour));
 }
 
-/** A label can be misread as the product, and its brand is no noun: the seller's name may have one. */
+/** Only English has no agreement to get wrong, and "a gold ring" would claim the metal. */
+function ownColourOf({ colour }: SortedFacts, { language }: Lexicon): string | undefined {
+  const isAdjective = /^[a-z]{3,12}( [a-z]{3,12})?$/i.test(colour);
+  const misleads =
+    /gold|silver|brass|copper|bronze|oak|walnut|pine|denim|pearl|various|assorted|see|any/i;
+  return language === READING_LANGUAGE && isAdjective && !misleads.test(colour)
+    ? colour.toLowerCase()
+    : undefined;
+}
+
+/** Readings that name the packaging, or nothing. */
+const vague = /^(product|item|object|bottle|box|tube|tin|can|container|package|packet)$/i;
+
+/** Where the photo gave no noun, or a label's brand in place of one, the seller's name may have it. */
 function identityOf({ reading, facts, brand }: CopyRequest, lexicon: Lexicon): Identity {
   const identity = identify(reading, lexicon.language);
   const brands = present([facts.brand, brand.name]).map(runTogether);
-  if (identity.kind || !brands.includes(runTogether(reading.product))) return identity;
+  const isBrand = brands.includes(runTogether(reading.product));
+  if (identity.kind || !(isBrand || vague.test(reading.product))) return identity;
   const named = identify({ ...reading, product: facts.name ?? '' }, lexicon.language);
-  return named.kind
-    ? { ...named, modifiers: [] }
-    : { ...identity, name: lexicon.kinds[identity.row].noun.text, unnamed: true };
+  if (named.kind) return { ...named, modifiers: [] };
+  if (named.relative) return { ...named, name: named.relative };
+  return isBrand
+    ? { ...identity, name: lexicon.kinds[identity.row].noun.text, unnamed: true }
+    : identity;
+}
+
+function areAlike(one: string, other: string): boolean {
+  const opening = (line: string) => /^\p{L}+ \p{L}+/u.exec(line)?.[0];
+  return echoes(one, other).length > 1 || (opening(one) ?? one) === opening(other);
+}
+
+/** The kind's row, or a relative's laid over the general one, with the family's lines to fill up. */
+function entryOf({ row, relative, family }: Identity, lexicon: Lexicon): KindEntry {
+  const general = lexicon.kinds[row] ?? lexicon.kinds.any;
+  const own = relative ? lexicon.relatives.get(relative) : undefined;
+  const { leads, reasons } = own ?? (row === 'any' ? { leads: [], reasons: [] } : general);
+  const owned = [...leads, ...reasons];
+  const filling = lexicon.families[family].lines.filter(
+    (line) => !owned.some((other) => areAlike(line, other)),
+  );
+  const found = owned.length < LINES_WANTED ? [...owned, ...filling] : owned;
+  const lines = found.length > 0 ? found : general.leads;
+  const leadCount = Math.max(leads.length, LEADS_WANTED);
+  return {
+    ...general,
+    ...own,
+    leads: lines.slice(0, leadCount),
+    reasons: lines.slice(leadCount),
+    tips: own?.tips.length ? own.tips : general.tips,
+  };
+}
+
+/** A watch that does not run keeps its name and search terms, and none of its promises. */
+function recast(kind: KindEntry, family: FamilyEntry, row: string, lexicon: Lexicon) {
+  const { noun, names, terms } = kind;
+  const { terms: wider, hashtags } = family;
+  return {
+    kind: { ...(lexicon.kinds[row] ?? lexicon.kinds.any), noun, names, terms },
+    family: lexicon.families[row] ?? { ...lexicon.families.general, terms: wider, hashtags },
+  };
 }
 
 export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject {
   const lexicon = lexiconOf(language);
   const identity = identityOf(request, lexicon);
-  const kind = lexicon.kinds[identity.row];
-  const { family } = identity;
-  const traits = traitsOf(family, identity.row);
+  const kind = entryOf(identity, lexicon);
+  const family = lexicon.families[identity.family];
+  const traits = traitsOf(identity.family, identity.relative ?? identity.row);
   const facts = sortFacts(request.facts);
-  const noun = nounFor(identity, kind, lexicon);
-  const inName = (name: string) => sharesWord(name, facts.name, lexicon.grammar);
+  const naming = namingOf(identity, kind, lexicon);
+  const circumstances = circumstancesOf(facts, naming.noun, lexicon);
+  const worn = ['clothing', 'shoes'].includes(identity.kind?.category ?? request.reading.category);
+  const childSized = circumstances.forChildren && worn && identity.family !== 'baby';
+  const otherRow = circumstances.broken ? 'any broken' : childSized && 'any child';
+  const endsCompound = (name: string) =>
+    wordsIn(facts.name).some((word) => word.endsWith(name.toLowerCase()));
+  const inName = (name: string) =>
+    sharesWord(name, facts.name, lexicon.grammar) ||
+    (lexicon.grammar.compounds && endsCompound(name));
   return {
+    ...naming,
+    ...circumstances,
+    ...(otherRow ? recast(kind, family, otherRow, lexicon) : { kind, family }),
     lexicon,
-    noun,
-    untranslated:
-      identity.kind || identity.unnamed || language === READING_LANGUAGE
-        ? undefined
-        : identity.name,
-    kind,
-    family: lexicon.families[family],
-    traits,
+    traits: otherRow ? { ...traits, setting: undefined } : traits,
+    giftable:
+      !facts.flawed &&
+      !circumstances.broken &&
+      (circumstances.quality ?? 'handmade') === 'handmade',
     colours: coloursToName(request, traits, facts),
+    ownColour: ownColourOf(facts, lexicon),
     facts,
-    material: materialInWords(facts.material, lexicon, noun),
-    nameSaysKind: [noun.text, ...kind.names].some(inName),
-    worn: ['clothing', 'shoes'].includes(identity.kind?.category ?? request.reading.category),
+    material: materialWordsOf(facts.material, lexicon, naming.noun),
+    nameSaysKind: [naming.noun.text, ...kind.names].some(inName),
+    worn,
     shop: request.brand.name,
   };
 }

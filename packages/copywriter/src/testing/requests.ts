@@ -30,3 +30,8 @@ export function cardsFor(product: string, wishes: Wishes = {}): Record<CardType,
     string
   >;
 }
+
+export const everyCard = (product: string, wishes: Wishes = {}) =>
+  Object.values(cardsFor(product, wishes)).join('\n');
+
+export const posts = ['instagram', 'tiktok', 'x', 'facebook'] as const;

@@ -1,7 +1,8 @@
 import type { LanguagePack } from '../../grammar/pack';
 import { families } from './families';
 import { kinds } from './kinds';
+import { relatives } from './relatives';
 import { voices } from './voices';
 import { grammar, wording } from './wording';
 
-export const en: LanguagePack = { grammar, wording, voices, families, kinds };
+export const en: LanguagePack = { grammar, wording, voices, families, kinds, relatives };

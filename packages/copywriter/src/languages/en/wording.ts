@@ -1,6 +1,8 @@
 import { type KnownMaterial, knownMaterials } from '#contract';
 
 import type { Grammar, Wording } from '../../grammar/pack';
+import { colours } from './colours';
+import { materialNotes } from './material-notes';
 
 const smallWords = 'a an the and or for of in on to with at by from'.split(' ');
 
@@ -12,12 +14,21 @@ export const grammar: Grammar = {
     pronoun: '[it|they]',
     object: '[it|them]',
     is: '[is|are]',
+    has: '[has|have]',
     a: '[a |]{described}',
-    described: '<{colour} ><{twoColours} ><{material} >{noun}< in {blend}>< from {brand}>',
+    described: '<{colour} ><{twoColours} ><{brand} ><{material} >{noun}< in {blend}>',
+    named: 'the <{brand} >{name}< {noun}>',
+    handmade: 'handmade',
+    vintage: 'vintage',
+    secondHand: 'pre-owned',
+    qualityQuery: '{quality} {noun}',
+    blendOf: '{part} blend',
     twoColours: '{first} and {second}',
     query: '<{brand} ><{colour} ><{material} >{noun}',
-    title: '<{brand} ><{name} ><{colour} ><{material} >{noun}< {titleUse}><, {blend}><, {size}>',
-    namedTitle: '<{brand} >{name}< {titleUse}><, {colourName}><, {material}><, {blend}><, {size}>',
+    title:
+      '<{quality} ><{brand} ><{name} ><{colour} ><{material} >{noun}< {titleUse}><, {blend}><, {size}>',
+    namedTitle:
+      '<{quality} ><{brand} >{name}< {titleUse}><, {colourName}><, {material}><, {blend}><, {size}>',
     titleUse: 'for {use}',
     hashtag: '{colour} {noun}',
     giftQuery: '{noun} gift',
@@ -30,7 +41,7 @@ export const grammar: Grammar = {
     [/\bwill not\b/g, "won't"],
     [/\b(do|does|would) not\b/gi, "$1n't"],
     [/\bcannot\b/g, "can't"],
-    [/\b(it|there|here|that) is (?=\w)/gi, "$1's "],
+    [/\b(it|there|here|that) is (?!to\b)(?=\w)/gi, "$1's "],
     [/\b(they|you|we) are (?=\w)/gi, "$1're "],
     [/\b(you|we) will (?=\w)/gi, "$1'll "],
     [/\b(we) would (?=\w)/gi, "$1'd "],
@@ -57,102 +68,12 @@ export const wording: Wording = {
   colon: ': ',
   measures: '{it} measure[s|] {size}.',
   holds: '{it} hold[s|] {size}.',
-  leadIns: { flaw: 'Please note', note: 'Good to know' },
+  leadIns: { flaw: 'Please note' },
   seeCondition: 'Please read the condition notes in the listing.',
   listItem: '{use}',
   signs: { degrees: 'degrees', about: 'about' },
-  colours: {
-    black: [
-      'black',
-      'black',
-      'Black goes with nearly everything you already wear.',
-      'Black stands out against pale surfaces and anchors brighter colours.',
-    ],
-    white: [
-      'white',
-      'white',
-      'White looks crisp against dark colours and relaxed with pale ones.',
-      'White sits easily beside whatever you already own.',
-    ],
-    grey: [
-      'grey',
-      'grey',
-      'Grey is an easy neutral, softer than black and just as simple to match.',
-      'Grey is a calm neutral that lets other colours do the talking.',
-    ],
-    red: [
-      'red',
-      'red',
-      'The red stands out best against black, navy or cream.',
-      'A touch of red warms up a neutral room.',
-    ],
-    pink: [
-      'pink',
-      'pink',
-      'Pink softens grey and navy, and looks fresh with white.',
-      'Pink looks gentle beside white and livelier next to green.',
-    ],
-    orange: [
-      'orange',
-      'orange',
-      'Orange comes alive next to navy, cream or brown.',
-      'Orange brings warmth to white, grey and deep blue.',
-    ],
-    yellow: [
-      'yellow',
-      'yellow',
-      'Yellow brightens navy, grey and white.',
-      'Yellow brightens a corner even on a dull day.',
-    ],
-    green: [
-      'green',
-      'green',
-      'Green pairs easily with cream, tan and navy.',
-      'Green sits well with cream, brown and a few plants.',
-    ],
-    blue: [
-      'blue',
-      'blue',
-      'Blue is easy to wear with white, grey and tan.',
-      'Blue looks calm beside white and rich beside warm browns.',
-    ],
-    purple: [
-      'purple',
-      'purple',
-      'Purple looks its best against grey, black or cream.',
-      'Purple adds depth to a scheme of greys and creams.',
-    ],
-    brown: [
-      'brown',
-      'brown',
-      'Brown works well with cream, olive and every shade of blue.',
-      'Brown brings warmth, and sits well with cream and green.',
-    ],
-    beige: [
-      'beige',
-      'beige',
-      'Beige is a quiet neutral that suits white, black and blue alike.',
-      'Beige keeps things light and goes with most colour schemes.',
-    ],
-    gold: [
-      'gold-tone',
-      'gold-tone',
-      'The gold tone looks warm against black, white and deep green.',
-      'The gold tone adds a warm accent, especially against dark colours.',
-    ],
-    silver: [
-      'silver-tone',
-      'silver-tone',
-      'The silver tone looks cool and clean with black, white and blue.',
-      'The silver tone suits modern and traditional homes alike.',
-    ],
-    clear: [
-      'clear',
-      'clear',
-      'There is no colour to clash with whatever you are wearing.',
-      'There is no colour to clash with what you already have.',
-    ],
-  },
+  colours,
+  materialNotes,
   materials: Object.fromEntries(knownMaterials.map((name) => [name, name])) as Record<
     KnownMaterial,
     string
@@ -195,7 +116,13 @@ export const wording: Wording = {
   },
   metalLook: '(?:gold|silver)[ -]?(?:tone\\p{L}*|colou?r(?:ed)?)',
   flawWords:
-    'flaws?|defects?|damaged?|scratch(?:es|ed)?(?![ -](?:resistant|proof))|scuff(?:s|ed)?|stain(?:s|ed)?(?![ -]resistant)|chip(?:s|ped)?|crack(?:s|ed)?|dent(?:s|ed)?|holes?|tears?|torn|rips?|ripped|marks?|faded|fading|missing|broken|worn|repaired|pilling|bobbling|snags?|frayed|tarnish(?:ed)?|rust|discolou?r\\w+|peeling|signs of (?:wear|use)|some wear|second[ -]hand|pre-?(?:owned|loved)|used|not work\\w*',
+    "flaws?|defects?|damaged?|scratch(?:es|ed)?(?![ -](?:resistant|proof))(?<!from scratch)|scuff(?:s|ed)?|stain(?:s|ed)?(?![ -](?:resistant|glass))|(?<!chocolate |choc )chip(?:s|ped)?|crack(?:s|ed)?|dent(?:s|ed)?|(?<!drainage |thumb |hanging )holes?|tears?(?![ -]drop)|torn|rips?|ripped|(?<!maker's |makers )marks?|faded|fading|missing|broken|(?<!be )worn|repaired|pilling|bobbling|snags?|frayed|tarnish(?:ed)?(?![ -](?:resistant|free))|rust(?![ -](?:resistant|proof))|discolou?r\\w+|peeling|creas(?:es|ed|ing)|yellow(?:ed|ing)|wobbl[ey]s?|signs of (?:wear|use)|(?:some|light|minor|slight) wear|second[ -]hand|pre-?(?:owned|loved)|(?<!be )used(?! (?:for|as|to|in|with))|not work\\w*|faulty|untested",
+  usedWords:
+    '(?<!be )used(?! (?:as|to|in|with))|second[ -]hand|pre-?(?:owned|loved)|worn (?:once|twice|a few times|\\d+ times)',
+  brokenWords:
+    "not working|(?:does|will|would) not (?:work|run|start|charge|(?:turn|power|switch) on)(?! (?:with|on|in))|(?:doesn|won)['’]?t (?:work|run|start|charge|(?:turn|power|switch) on)(?! (?:with|on|in))|for (?:parts|spares|repair)|spares (?:or|and) repairs?|faulty|untested",
+  childWords:
+    "(?:kid|child|children|toddler|boy|girl)['’]?s['’]?|toddler|age[sd]? \\d{1,2}|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:years|yrs|y|months|mths)",
   filler:
-    'elevate your|must-have|game[ -]changer|next level|look no further|unleash|perfect for any occasion',
+    'elevate your|must-have|game[ -]changer|next level|look no further|unleash|perfect for any occasion|an easy choice|a good choice',
 };

@@ -1,0 +1,616 @@
+export const carried = `
+handbag: handbag s | workdays, dinners out, weekends in town, lunch with friends, family occasions
+  | {it} carries the essentials and finishes the outfit at the same time.
+    // From the morning's first errand to a late dinner, {it} keeps phone, keys and wallet in one place.
+    // {it} keeps the day's essentials together and makes the rest of the outfit look planned.
+    // Take {them} to work in the morning and straight on to dinner afterwards.
+  | Match it to your shoes, or let it be the one contrast in what you wear.
+    // Empty it now and then, and store it somewhere dry, out of the sun.
+  | purse, everyday handbag, day bag, fashion handbag
+  | Set down beside you at a table, {it} is as much a part of the outfit as your shoes.
+    // Keep {them} packed by the door and leaving the house takes seconds.
+    // Pockets only go so far, and {this} takes over where they give up.
+    // Even your oldest coat looks different beside {this}.
+    // With {this} on your arm, the simplest clothes look like a proper outfit.
+  | Jeans, a plain top and {this}. That is the whole outfit.
+    // Today's outfit was planned around {this}.
+    // Wherever today is going, {this} is going too.
+  | Getting dressed is quicker when you start with {this} and work backwards.
+    // Some days the bag is the outfit. Today it is {this}.
+    // You do have a bag already. You do not have {this}.
+
+tote bag: tote bag/tote/shopper/beach bag/shopping bag s | shopping, the commute, errands, market mornings, library trips, days out
+  | When the day involves a bit of everything, {this} is the one to grab on the way out.
+    // One bag instead of three: {it} takes the odds and ends that a day collects.
+    // {it} is the bag for days with more than one stop.
+    // Shopping, work things or whatever the day hands you, {this} carries it without fuss.
+  | Keep a small pouch inside so that your keys are easy to find.
+    // Put the heaviest things in first, and it will hang better.
+  | shopper bag, carryall, everyday tote, shopping bag
+  | Keep {them} by the door, and the trip to the shops needs no carrier bag.
+    // A book, a snack and a spare layer can all go in {this}, with no packing plan required.
+    // On a weekday {it} goes to work, and on Saturday to the market.
+    // Carried with a smart coat or with shorts, {it} never looks out of place.
+    // There is nothing to work out with {this}: drop your things in and go.
+  | Out for one thing, home with six. Good thing {this} came along.
+    // Packed for wherever the day goes: {this}.
+    // Off to the market with a short list and high hopes for {this}.
+  | A book, lunch and whatever you pick up on the way: it all goes in {this}.
+    // You will only need a small bag, you said. Take {this} anyway.
+    // Just popping out for milk? Bring {this}. We know how that goes.
+
+shoulder bag: shoulder bag/hobo bag/baguette bag s | workdays, lunch with friends, city weekends, dinners out, shopping trips
+  | Carried on the shoulder, {it} keeps your things close and your hands free.
+  | It looks as much at home over a coat as with a T-shirt and jeans.
+  | handbag, shoulder purse, day bag
+  | Dressed up or down, {it} moves from daytime to evening without a swap.
+    // You can reach into {this} without breaking stride.
+    // Over a coat in winter or a bare arm in summer, {it} is in use all year.
+    // With {this} on your shoulder, even the plainest clothes look thought about.
+  | Over the shoulder and out of the door with {this}.
+    // A slow walk through town with {this}.
+  | One bag for the whole week, and it is {this}.
+    // Shoulder, meet {this}. You will be seeing a lot of each other.
+
+crossbody bag: crossbody bag/saddle bag/sling bag s | sightseeing, concerts, errands, travel days, dog walks
+  | Worn across the body, {it} keeps your essentials in reach and both hands free.
+  | Swing it round to the front in a crowd.
+  | crossbody purse, cross body bag, hands free bag
+  | On a day of walking, {it} stays put while you hold a coffee, a map or someone's hand.
+    // On a busy train or in a market, {it} sits where you can keep an eye on it.
+    // There is no need to put {them} down, so there is less chance of leaving it behind.
+    // Over a coat or a T-shirt, {it} goes on in one move.
+  | Coffee in one hand, camera in the other, everything else in {this}.
+    // Off to see the city, with {this} and not much else.
+  | Hands free, keys found, plans open. That is a day with {this}.
+    // Two free hands, courtesy of {this}.
+
+clutch: clutch/clutch bag/evening bag s | weddings, parties, dinner dates, cocktails, the theatre
+  | On evenings when you only need the essentials, {it} is all there is to carry.
+  | Tuck it under your arm and keep the rest of the outfit simple.
+  | evening bag, clutch purse, occasion bag
+  | Held in one hand, {it} dresses up a simple outfit the way a piece of jewellery does.
+    // Resting on the table beside your plate, {it} is part of the look all evening.
+    // The outfit you wore to the last wedding looks different with {this} in your hand.
+  | Phone, lipstick, keys and {this}. The evening can start.
+    // All dressed up, with {this} to finish.
+  | Pack for the party, not for every emergency. {it} will keep you honest.
+
+bucket bag: bucket bag s | weekends, lunch dates, days in town, shopping trips, holidays
+  | With its rounded shape, {it} takes the odds and ends that flat bags struggle with.
+  | It softens a tailored jacket and suits a summer dress just as well.
+  | bucket purse, handbag, day bag
+  | Relaxed without being scruffy, {it} looks right on weekdays and weekends alike.
+    // Among so many square bags, {it} stands out by shape alone.
+    // There is no careful packing with {this}: things simply drop in.
+  | Drop it all in {this} and go.
+    // Out for the afternoon with {this}.
+  | If your packing method is to throw it in, {this} understands.
+
+belt bag: belt bag/bum bag/fanny pack/waist bag s | festivals, dog walks, travel days, sightseeing, concerts
+  | {it} keeps the small essentials on you and your hands free.
+  | Wear it at the waist, or slung across your chest.
+  | bum bag, fanny pack, waist bag
+  | When your outfit has no pockets, {this} supplies one where you can see it.
+    // With {this} on, there is nothing to hold and nothing to put down.
+    // Tickets and keys stay within reach in {this}, even in a crowd.
+  | Dancing, walking or running for a train, {this} stays on.
+    // Travelling light today, with {this}.
+  | No pockets? No problem. {it} goes where you go.
+
+bag: bag s | errands, workdays, weekends, days out, travel
+  | {it} gives the things you carry every day one place to be.
+  | Keep it packed by the door and mornings get easier.
+  | day bag, everyday bag, casual bag
+  | Whatever the plan turns out to be, {this} means not carrying it all in your hands.
+    // Pick up {this} on the way out and your pockets can stay empty.
+    // A change of bag is the quickest change of look, and {this} is a good place to start.
+  | Keys, phone and the rest of the day, all in {this}.
+    // Packed and ready by the door: {this}.
+  | Somewhere to put everything, and nice to look at too: {this}.
+
+backpack: backpack/rucksack/daypack s | commuting, travel, college, day trips, weekends away, days in town
+  | {it} carries what the day needs and leaves both hands free.
+    // With the load spread over both shoulders, {it} makes the walk, the bike or the stairs easier.
+    // {it} keeps everything for the day in one place and out of your hands.
+    // From the morning commute to a day out of town, {it} is the one bag that does both.
+  | Pack the heaviest things closest to your back and use both straps.
+    // Adjust the straps so that it sits high on your back.
+  | rucksack, daypack, everyday backpack, commuter backpack, travel backpack
+  | On a crowded platform, {it} leaves you a hand for the rail and one for the coffee.
+    // Pack {them} the night before and the morning is one job shorter.
+    // Lunch, a spare layer and something to read can all come along in {this}.
+    // When you are on your feet all day, {this} is easier to carry than a bag on one arm.
+  | Packed last night and waiting by the door: {this}.
+    // All you need for a day away is a train ticket and {this}.
+    // Wherever today goes, {this} is coming too.
+  | Both hands free and the whole day on your back, thanks to {this}.
+    // Carry it all and still hold a coffee. That is the point of {this}.
+    // Where to? {it} is not fussy.
+
+messenger bag: messenger bag/satchel s | commuting, lectures, city cycling, the office, days in town
+  | Worn at your side, {it} lets you reach your things without taking it off.
+  | Wear it across the body when you are walking any distance.
+  | satchel, courier bag, work bag
+  | Between the train, the bike and the desk, {it} keeps the working day within reach.
+    // Swing {them} to the front on a busy train, and round to the back for the walk.
+    // Less formal than a briefcase and tidier than a backpack, {it} suits most places of work.
+  | Swing {this} round, grab what you need, keep moving.
+    // The morning commute, with {this} across one shoulder.
+  | For people who are always on their way somewhere: {this}.
+
+briefcase: briefcase s | the office, client meetings, business trips, interviews, the commute
+  | {it} keeps the working day in order, from the first train to the last meeting.
+  | It sharpens up a casual jacket as readily as it goes with a suit.
+  | work bag, business bag, document bag
+  | Set down beside a meeting table, {it} says that you came prepared.
+    // Papers arrive flat and in order when they travel in {this}.
+    // Close {them} at the end of the day, and work stays inside until morning.
+  | Monday looks a little more organised with {this}.
+    // The working week looks better with {this} beside the desk.
+  | Papers in, head clear. {it} is ready for work if you are.
+
+laptop bag: laptop bag s | commuting, lectures, working away, business trips, the office
+  | When your desk changes from day to day, {this} takes the computer along.
+  | Measure your laptop before you order, as screen size alone can mislead.
+  | computer bag, work bag, laptop carrier
+  | By giving your computer a place of its own, {this} keeps it apart from keys and lunch.
+    // Pack {them} once and any table can be your desk.
+    // Between home and the office, {it} keeps the working day in one piece.
+  | Café today, library tomorrow, {this} every time.
+  | Your office, ready to leave when you are: {this}.
+
+duffel bag: duffel bag/duffle bag/holdall/gym bag/travel bag/weekend bag/sports bag s | weekends away, the gym, road trips, overnight stays, match days
+  | For the trips that do not call for a suitcase, {it} is the one to pack.
+  | Roll your clothes and put shoes in first to make the most of the space.
+  | holdall, weekender bag, overnight bag, gym bag
+  | Easy to swing into a car or onto a luggage rack, {it} suits last-minute plans.
+    // There is no system to packing {them}: clothes go in, and off you go.
+    // Gym kit on Tuesday and a change of clothes on Friday, {it} takes both.
+  | Friday evening, {this} and somewhere else to be.
+    // Packed in ten minutes, gone for two days, with {this}.
+  | Two nights away and ten minutes to pack. {it} was waiting for this.
+
+suitcase: suitcase s | holidays, business trips, city breaks, family visits, weekends away
+  | From the bedroom floor to the hotel room, {it} keeps a whole trip in one place.
+  | Check your airline's size limits before you fly.
+  | luggage, travel case, holiday luggage
+  | Open on the bed a week early, {it} is the first sign that a trip is really happening.
+    // With everything folded into {this}, there is only one thing to keep track of.
+    // Between trips, {it} is somewhere to keep the out-of-season clothes.
+  | The holiday starts the moment {this} comes out.
+    // Passport found, tickets booked, and {this} is ready to go.
+  | Step one: get {this}. Step two: decide where.
+
+toiletry bag: toiletry bag/wash bag s | holidays, the gym, overnight stays, business trips, camping
+  | {it} keeps toothbrush, tubes and bottles together and away from your clothes.
+  | Leave it packed with travel sizes and you are always half ready to go.
+  | wash bag, dopp kit, travel toiletry bag
+  | In an unfamiliar bathroom, {it} keeps your routine exactly where you left it.
+    // When everything lives in {this}, packing the bathroom takes a minute.
+    // At home, {it} keeps a shared shelf from turning into a muddle.
+  | Toothbrush, razor, tiny shampoo: all aboard {this}.
+  | Never unpack a loose toothbrush again. Use {this}.
+
+makeup bag: makeup bag/cosmetic bag s | travel, the bathroom shelf, touch-ups on the go, overnight stays, the gym
+  | {it} rounds up the lipsticks and brushes that otherwise roam around your bag.
+  | Keep your daily favourites in it and leave the rest at home.
+  | cosmetic bag, makeup pouch, beauty bag
+  | At home or away, {it} means no more digging for the one thing you need.
+    // Getting ready somewhere else is easier when it all comes out of {this}.
+    // With the everyday things in {this}, the edge of the sink stays clear.
+  | All the daily favourites, finally together in {this}.
+  | The missing lipstick was never missing. It just needed {this}.
+
+pouch: pouch s | cables, cosmetics, travel odds and ends, pens, receipts
+  | {it} gathers up the small things that sink to the bottom of a bag.
+  | Move it from one bag to the next and nothing gets left behind.
+  | small pouch, travel pouch, organiser pouch
+  | In a tote, a drawer or a suitcase, {it} turns a jumble into one thing to pick up.
+    // Give {them} one job, such as cables or cosmetics, and you will always know where to look.
+    // Changing bags is one move when the small things are already in {this}.
+  | Charger, lip balm, spare hair tie: {this} has the lot.
+  | The fix for the bottom of your bag is {this}.
+
+wallet: wallet s | everyday use, travel, nights out, the commute, weekend errands
+  | {it} keeps cards and cash together, so you are not hunting for them at the till.
+    // Taken out several times a day, {it} is one of the things you see and handle most.
+    // {it} keeps the things you pay with in one tidy place.
+    // Used several times a day, {it} is a small thing worth choosing well.
+  | Moving in is a good moment to clear out the old receipts.
+  | card wallet, money wallet, everyday wallet
+  | With everything in {this}, there is only one thing to check for at the door.
+    // On the café table or the shop counter, {it} is seen more often than you might think.
+  | Paying is never fun, but {this} helps a little.
+    // Keys, phone and {this}. All present.
+  | Is your old wallet held together by receipts? {it} would like a word.
+    // It will not make the bill any smaller, but {this} makes paying look better.
+
+card holder: card holder s | nights out, commuting, travelling light, travel, everyday use
+  | If you rarely carry cash, {it} is all the wallet you need.
+  | Put the card you use most at the front.
+  | card case, card wallet, travel card holder
+  | With only what you really use inside, {it} leaves your pockets lighter.
+    // At the ticket gate or the till, {it} has the right card close to hand.
+    // On a night out, {it} lets the big wallet stay at home.
+  | Bank card, travel pass, {this} and out.
+  | Carry the cards, lose the clutter. Switch to {this}.
+
+coin purse: coin purse s | loose change, market days, holiday money, parking money, small keepsakes
+  | {it} stops coins from rattling around your pockets.
+  | It is just as handy for rings or earbuds when you travel.
+  | change purse, coin pouch, small purse
+  | At the market stall or the parking meter, {it} has the right change ready.
+    // With the coins in {this}, your wallet can stay flat.
+    // Dropped into any bag, {it} keeps the smallest things findable.
+  | A small home for small change: {this}.
+  | All those coins in all those coat pockets could be living in {this}.
+
+keyring: keyring/keychain s | house keys, car keys, a first home, spare keys, a new driver
+  | {it} makes your keys easier to spot, and harder to mix up with anyone else's.
+  | Hang it from a bag if your keys already have company.
+  | keychain, key ring, key holder
+  | Every time you come home, {it} is the first thing in your hand.
+    // Put the spare set on {this} and you will know at a glance which is which.
+    // For something so small, {it} gets seen a great many times a day.
+  | New keys or old, they look better on {this}.
+    // Home again, with {this} in the lock.
+  | Your keys are in there somewhere. {it} will help you spot them.
+
+phone case: phone case s | everyday use, travel, a new phone, a change of look
+  | You look at your phone all day, and {this} makes it recognisably yours.
+  | Check your exact phone model before you order.
+  | phone cover, mobile case, phone accessory
+  | For a change that takes seconds, {it} makes a familiar phone feel different.
+    // Face down on the table, a phone in {this} is easy to pick out from the rest.
+    // {it} is the one accessory that comes with you whatever you are wearing.
+  | Same phone, different outfit, thanks to {this}.
+    // New look for an old phone: {this}.
+  | Which phone on the table is yours? The one in {this}.
+
+sunglasses: sunglasses p | holidays, summer days, city walks, lunches outside, festivals, weekends away
+  | When the sun comes out, {this} finish whatever you are wearing.
+    // Worn on your face or pushed up into your hair, {it} make the simplest outfit look ready for a holiday.
+    // {it} are the first thing to pick up on a bright morning.
+    // Any outfit looks like summer once you add {this}.
+  | Keep them in a case between outings, away from your keys.
+    // Clean the lenses with a soft cloth, not the hem of your T-shirt.
+    // Take them off with both hands, and the frame keeps its shape for longer.
+  | shades, summer sunglasses, fashion sunglasses, sunnies
+  | Keep {them} in your bag, and a sunny afternoon will never catch you out.
+    // Nothing changes a face as quickly as a frame, and {this} go on in a second.
+    // There are bright days in every season, so you can wear {them} all year.
+    // Even hooked over a collar, {it} add something to an outfit.
+  | An afternoon with no plans looks better through {this}.
+    // The first table outside this year calls for {this}.
+    // Blue sky is all the excuse we need for {this}.
+  | The quickest way to look as if you are on holiday: {this}.
+    // The sun came out for five minutes. Naturally, so did {this}.
+    // Late night? Nobody needs to know. Put on {this}.
+
+glasses: glasses/eyeglasses p | work, weekends, a change of look, everyday wear, a spare pair
+  | Worn more often than anything else you own, {it} become part of how people picture you.
+  | Compare the measurements with those printed inside your current pair.
+  | eyeglasses, spectacles, glasses frames
+  | A different frame is a different look, and {this} manage it without a single new piece of clothing.
+    // In every conversation and every photograph, {it} are right at the centre.
+    // Keep {them} as a second pair, and you have a choice in the morning.
+  | A fresh look for a familiar face: {this}.
+  | The one accessory you wear all day may as well be {this}.
+
+reading glasses: reading glasses p | books, close work, menus, the bedside table
+  | {it} are the pair to keep wherever the small print turns up.
+  | Check the strength you need before you order.
+  | readers, reading spectacles, reading eyewear
+  | By the bed or in your bag, {it} save you holding things at arm's length.
+    // Leave {them} where you read most, and stop searching the house.
+    // For a label in a shop or a recipe in the kitchen, {it} are good to have close by.
+  | One more chapter is no effort with {this}.
+  | The menu did not get smaller. Still, {this} will help.
+
+necklace: necklace s | everyday wear, special occasions, dinners out, work, weddings, date nights
+  | {it} draws the eye to the neckline and makes a plain top look dressed.
+    // Worn alone or layered with others, {it} is an easy way to finish whatever you have on.
+    // {it} is the finishing touch for an open collar, a plain tee or an evening out.
+    // Wear {them} by day with a shirt, and leave it on for the evening.
+  | Give it an open collar or a simple crew neck to sit against.
+    // Put it on after your perfume, and take it off before bed.
+    // Hang it up or lay it flat, away from other pieces, to avoid tangles.
+  | everyday necklace, fashion necklace, necklace gift, occasion necklace
+  | Against a white shirt or a dark jumper, {it} is all the decoration you need.
+    // Put {them} on last, and clothes you have had for years look freshly chosen.
+    // Worn often enough, {it} becomes the piece that people know you by.
+    // Across a table or on a video call, {it} is right where people look.
+  | The last thing on before leaving the house: {this}.
+    // A plain neckline, and {this} to finish it.
+    // A white shirt needs nothing more than {this}.
+  | Outfit missing something? Try {this}.
+    // Your plainest top has been waiting for {this}.
+    // No time to change? Add {this} and go.
+
+pendant: pendant/pendant necklace/locket s | everyday wear, special occasions, birthdays, anniversaries, work
+  | Close to the heart and easy to wear, {it} is the kind of piece that gathers meaning.
+    // {it} sits at the centre of an outfit and gives it a point of focus.
+  | A V-neck frames it especially well.
+    // Take it off at night and lay it flat, so that it does not tangle.
+  | pendant necklace, everyday necklace, pendant gift
+  | Over a jumper or inside an open collar, {it} sits where people look.
+    // Given for a birthday or bought for no reason, {it} soon has a story attached.
+    // With {this} on, a plain top needs nothing else.
+  | One small detail for today: {this}.
+    // Leave the collar open today, and let {this} show.
+  | Some pieces you put on and forget to take off. {it} may be one.
+
+choker: choker s | parties, evenings out, gigs, date nights, festivals
+  | Sitting close to the neck, {it} makes the most of an open neckline.
+  | Wear it alone, or above a longer chain.
+  | choker necklace, short necklace, party choker
+  | With an evening outfit or a plain tee, {it} changes the mood in one step.
+    // Where a long necklace would get lost, {this} stays in view.
+    // With your hair up, {it} is the only jewellery you need.
+  | Put your hair up and let {this} do the rest.
+  | Short necklace, strong opinion: {this}.
+
+earrings: earrings p | everyday wear, special occasions, parties, weddings, work, dinners out
+  | {it} frame the face and make even a T-shirt look dressed.
+    // On video calls and across dinner tables, {it} are the jewellery people notice first.
+    // {it} are the quickest way to finish an outfit, whatever you are wearing.
+    // Put on {this} and a simple top is ready to go out.
+  | Put your hair up, or tuck it behind one ear, to show them off.
+    // Store them as a pair, and put them on after hairspray and perfume.
+  | everyday earrings, occasion earrings, fashion earrings, earrings gift
+  | When there are only two minutes to get ready, spend them on {this}.
+    // Scarves and high collars hide a necklace, but {this} stay in view.
+    // With your hair up {it} take centre stage, and with it down they show in glimpses.
+    // Small enough to pack anywhere, {it} give a holiday wardrobe an extra look.
+  | The finishing touch for today: {this}.
+    // Tuck your hair back and let {this} be seen.
+    // The plainest top is ready to go out once you add {this}.
+  | No time to get ready? Put on {this} and nobody will know.
+    // Hair up. {it} have come to be seen.
+    // The outfit was fine. Then came {this}.
+
+hoop earrings: hoop earrings p | workdays, weekends, nights out, holidays, parties
+  | Hoops never really go out of fashion, and {this} show why.
+  | Put your hair up and let them do the rest.
+  | hoops, everyday hoops, round earrings
+  | With a sweatshirt or with a suit, {it} look as though they belong.
+    // The simple curve of {this} suits almost any neckline.
+    // Put {them} on in the morning and they will still look right at midnight.
+    // With your hair down, {it} show just enough.
+  | Any outfit, plus {this}. It always works.
+    // Hair pulled back to show off {this}.
+  | When nothing else is working, try {this}.
+
+stud earrings: stud earrings p | work, everyday wear, second piercings, travel, special occasions
+  | Sitting close to the ear, {it} add a detail without getting in the way.
+  | Wear them alone, or next to a hoop.
+  | studs, ear studs, small earrings
+  | Quiet enough for work and right for everything after, {it} rarely need changing.
+    // With nothing dangling, {it} keep clear of scarves and collars.
+    // Beside a bold necklace or on their own, {it} never crowd an outfit.
+  | Put on {this} in the morning and forget about them.
+    // A small detail, close up: {this}.
+  | Small, simple and right with everything: {this}.
+
+bracelet: bracelet s | everyday wear, special occasions, evenings out, work, holidays, weddings
+  | Peeking from under a cuff or stacked with others, {it} shows a little with every gesture.
+    // {it} adds a detail at the wrist, where you can enjoy it all day.
+    // Wear {them} alone for a simple look, or beside your watch for a fuller one.
+  | To check the size, measure your wrist and allow a finger's width.
+    // Put it on after hand cream and perfume, and take it off at night.
+  | fashion bracelet, stacking bracelet, everyday bracelet, bracelet gift
+  | Short sleeves leave room for one good detail, and {this} supplies it.
+    // At the keyboard or across a dinner table, {it} is always in view.
+    // Start a stack with {this}, or let it have the wrist to itself.
+    // However plain the outfit, {this} shows that you gave it a thought.
+    // Given to mark a day, {it} is a reminder that can be worn on all the others.
+  | Sleeves pushed up to make room for {this}.
+    // Today's finishing touch is {this}.
+    // Even holding a coffee looks better with {this}.
+  | A small thing to glance at on a long day: {this}.
+    // Expect to talk with your hands more in {this}.
+    // One wrist is looking a little bare. Try {this}.
+
+bangle: bangle/cuff bracelet s | everyday wear, parties, summer outfits, weddings, holidays
+  | {it} draws one clean line around the wrist.
+  | Measure around the widest part of your hand to check the size.
+  | bangle bracelet, stacking bangle, fashion bracelet
+  | Worn alone or stacked with others, {it} draws the eye whenever you move.
+    // Over a close sleeve or on a bare arm, {it} holds its own.
+    // When you want just one piece of jewellery, {this} is enough.
+  | One bare arm and {this}. Nothing else needed.
+  | One is elegant, three is a party. Start with {this}.
+
+anklet: anklet s | the beach, festivals, summer days, holidays, garden parties
+  | As soon as ankles are out, {this} comes into its own.
+  | Wear it with sandals or bare feet.
+  | ankle bracelet, summer jewellery, beach jewellery
+  | Glimpsed rather than shown, {it} is jewellery that you wear mostly for yourself.
+    // Below a cropped hem or a long skirt, {it} shows with each step.
+    // Put {them} on for a holiday and you may not want to take it off at home.
+  | Sandal season is not complete without {this}.
+  | Summer is officially open once {this} goes on.
+
+ring: ring s | everyday wear, special occasions, anniversaries, dinners out, celebrations
+  | {it} catches your eye every time you reach for something.
+    // {it} is a small piece of jewellery that you get to enjoy all day long.
+    // Wear {them} alone, or let it join the rings you never take off.
+  | Measure your finger at the end of the day, when it is at its largest.
+    // Take it off for the gym and the washing-up, and always leave it in the same place.
+  | everyday ring, fashion ring, ring gift, finger ring
+  | Round a cup or over a keyboard, your hands look dressed with {this}.
+    // {it} can mark an occasion, or simply be something that you liked.
+    // No neckline or sleeve gets in the way of {this}, so it goes with whatever you wear.
+    // Wear {them} every day and you will feel its absence when you do not.
+    // Within a week, {it} will feel like part of your hand.
+  | A close look at {this}.
+    // One hand, one detail: {this}.
+    // You will catch yourself looking at {this} all day.
+  | You do not need an occasion to wear {this}. A finger will do.
+    // Expect to do a lot more pointing in {this}.
+    // Ten fingers, and not one of them wearing {this}. Yet.
+
+brooch: brooch s | lapels, scarves, special occasions, coats, weddings
+  | Pinned to a coat you have had for years, {this} makes it look different.
+  | Try it on a hat or a bag, too.
+  | brooch pin, lapel brooch, coat brooch
+  | Moved from jacket to jumper to bag, {it} gives you a different look each time.
+    // There is no size to get right with {this}, which makes it simple to give.
+    // At the collar of a plain shirt, {it} does the work of a necklace.
+  | Old coat, meet {this}.
+  | The quickest alteration there is: pin on {this}.
+
+pin badge: pin badge/enamel pin/lapel pin/badge s | jackets, bags, lanyards, a collection, hats
+  | {it} shows what you like without your having to say a word.
+  | Wear it alone on a lapel, or in a cluster with others.
+  | lapel pin, badge, collectible pin
+  | Moved from jacket to bag to hat, {it} makes each of them yours.
+    // Small enough to post, {it} turns a card into a present.
+    // Someone who likes the same things will spot {them} across a room.
+  | Old jacket, newly decorated with {this}.
+  | There is always room on the jacket for {this}.
+
+cufflinks: cufflinks p | weddings, black-tie evenings, the office, graduations, anniversaries
+  | {it} add a little character to the most formal shirt.
+  | You will need a shirt with buttonholes on both sides of the cuff.
+  | cuff links, groom gift, suit accessories
+  | Seen only when you reach for something, {it} are a detail for those who notice.
+    // Worn for a wedding, {it} bring the day back every time they come out.
+    // With a plain white shirt, {it} are where your own taste shows.
+  | The last step before the big day: {this}.
+  | A suit is a uniform until you add {this}.
+
+hat: hat/fedora/panama hat/trilby s | everyday wear, days out, weekends, travel, time outdoors
+  | {it} makes the simplest clothes look like an outfit.
+    // {it} is the last thing you put on and the first thing that people see.
+  | Measure around your head, just above the ears, to check the size.
+    // Hang it up or rest it on a shelf between outings, with nothing on top.
+  | casual hat, fashion hat, everyday hat
+  | On the days when your hair has its own ideas, {this} settles the matter.
+    // Put {them} on with clothes you already own and they look newly chosen.
+    // In a crowd, {it} makes you easy for your friends to find.
+  | Everything else is simple today. {it} is doing the talking.
+    // Some outfits are only waiting for {this}.
+  | Not a hat person? You have yet to try {this}.
+
+cap: cap/baseball cap s | everyday wear, weekends, match days, travel, dog walks
+  | {it} keeps the sun out of your eyes and asks no questions about your hair.
+  | Wear it with a hoodie, or use it to relax a smart coat.
+  | baseball cap, peaked cap, casual hat
+  | Forwards or backwards, {it} is the quickest way to look off duty.
+    // Keep {them} by the door for early starts and quick errands.
+    // With a T-shirt or with a long coat, {it} keeps the look relaxed.
+  | Early coffee run in {this}.
+  | Five more minutes in bed, brought to you by {this}.
+
+bucket hat: bucket hat s | festivals, beach days, city summers, holidays, picnics
+  | With its brim all the way round, {it} gives any outfit a day-off feel.
+  | It goes best with a loose tee and no plans.
+  | festival hat, summer hat, fisherman hat
+  | Easy to wear and hard to take too seriously, {it} belongs outdoors.
+    // Pull {them} on with a T-shirt and the outfit has a point of view.
+    // In a festival crowd, {it} is how your friends will find you.
+  | Any day in a field is better under {this}.
+  | Summer has a shape, and it is {this}.
+
+belt: belt s | everyday wear, jeans, work, smart occasions
+  | {it} marks the waist and ties the two halves of an outfit together.
+  | To check the size, measure a belt you own from the buckle to the hole you use.
+  | waist belt, trouser belt, everyday belt
+  | Through the loops or over a dress, {it} makes clothes look as though they were meant together.
+    // Tuck in your shirt, add {them}, and the same clothes look sharper.
+    // Worn most days of the week, {it} is a small thing that is worth getting right.
+  | Shirt tucked in to show off {this}.
+  | The outfit was nearly there. Then came {this}.
+
+tie: tie/necktie s | weddings, interviews, the office, graduations, formal dinners
+  | {it} is the part of a suit where you get to have an opinion.
+  | Tie it so that the tip just reaches your belt.
+  | necktie, suit tie, wedding tie
+  | With the same suit and shirt, {it} gives you a different look altogether.
+    // Against a plain shirt, {it} is where the eye goes first.
+    // Keep {them} in a desk drawer and you are ready for any meeting.
+  | Straighten {this}, take a breath, and go in.
+  | One suit, many moods. Today's is {this}.
+
+bow tie: bow tie s | weddings, formal dinners, parties, proms, photographs
+  | {it} tells everyone that you made an effort.
+  | A plain shirt gives it the best backdrop.
+  | bowtie, wedding bow tie, formal wear
+  | In a room full of ordinary ties, {it} is the one that gets remembered.
+    // With a jacket or just a shirt, {it} gives the outfit a centre.
+    // In the photographs afterwards, {it} is the detail that shows.
+  | The invitation said to dress up, so: {this}.
+  | Be the one who wore {this}.
+
+bandana: bandana s | festivals, hikes, summer days, holidays, weekends
+  | At the neck, in your hair or tied to a bag, {it} always finds a job.
+  | Fold it corner to corner and roll it to make a headband.
+  | neckerchief, square scarf, festival bandana
+  | Small enough for a pocket, {it} adds a detail wherever you tie it.
+    // Knotted loosely over a T-shirt, {this} turns it into an outfit.
+    // On a windy day, {it} keeps your hair where you put it.
+  | Hair today, neck tomorrow: {this} gets around.
+  | One square, a dozen ways to wear it: {this}.
+
+watch: watch/wristwatch s | everyday wear, work, weekends, special occasions, travel
+  | With {this} on your wrist, you can check the time and leave your phone where it is.
+    // Under a shirt cuff or with a T-shirt, {it} is the accessory that also has a job to do.
+    // {it} tells the time and finishes the outfit, all day long.
+    // Wear {them} to work, to dinner and everywhere in between.
+  | Compare the case size with a watch you already wear.
+    // Wipe it with a soft cloth now and then, and give it a regular place to spend the night.
+  | wristwatch, timepiece, everyday watch
+  | In a meeting or at dinner, a glance at {this} is politer than a look at a screen.
+    // If you wear no other accessory, {it} is enough.
+    // Put {them} on each morning and it soon becomes part of getting dressed.
+    // You will look at {this} many times a day, so it helps to like what you see.
+    // Given for a birthday or a new job, {it} is a daily reminder of the occasion.
+  | Right on time, thanks to {this}.
+    // The day starts when {this} goes on.
+    // Push your sleeve back. {it} deserves to be seen.
+  | Check the time without checking everything else. Wear {this}.
+    // Still late, but looking good about it in {this}.
+    // Ask us the time. Go on. We are wearing {this}.
+
+hair clip: hair clip/claw clip/barrette s | busy mornings, work, parties, weddings, holidays
+  | {it} gets your hair out of the way and makes it look like a decision.
+  | Try it with a half-up twist.
+  | hair accessory, barrette, hair slide
+  | In a few seconds and without a mirror, {it} takes hair from down to done.
+    // Keep {them} in your bag for the moment when your hair has had enough.
+    // With {this}, the simplest style has a detail to look at.
+  | Twist, clip, go, with {this}.
+  | Running late looks good with {this}.
+
+scrunchie: scrunchie s | ponytails, messy buns, the gym, busy mornings, days at home
+  | {it} turns a quick ponytail into a hairstyle.
+  | Keep it on your wrist until you need it.
+  | hair tie, hair accessory, ponytail holder
+  | High, low or half up, {it} adds some volume to the simplest style.
+    // Match {them} to your outfit, or let it be the one bright spot.
+    // Small enough for any pocket, {it} is there when the wind gets up.
+  | Put your hair up with {this} and get on with the day.
+  | It is a hair tie. It is a bracelet. It is {this}.
+
+headband: headband s | everyday wear, parties, growing out a fringe, work, weddings
+  | {it} keeps hair off your face and looks like far more effort than it is.
+  | Wear it with your hair down or with a low bun.
+  | hairband, hair accessory, head band
+  | On second-day hair or for a party, {it} is a whole hairstyle in one move.
+    // With {this} on, a plain outfit needs little else.
+    // On a windy day, {it} keeps things roughly where you left them.
+  | Slide on {this} and call it styled.
+  | Good hair days on demand, with {this}.
+
+umbrella: umbrella s | commuting, school runs, rainy city breaks, dog walks, outdoor weddings
+  | With {this} to hand, the forecast matters a little less.
+  | Leave it open to dry before you put it away.
+  | rain umbrella, everyday umbrella, brolly
+  | When the sky opens, {this} is the difference between arriving and arriving soaked.
+    // Keep {them} at work or in the car, where the rain always finds you.
+    // Held over two, {it} is a good excuse to walk closer.
+  | Grey day, improved by {this}.
+  | Take {this} and it probably will not rain. Worth it either way.
+`;

@@ -1,0 +1,773 @@
+export const home = `
+mug: mug/coffee mug s | coffee, tea, hot chocolate, the office, slow breakfasts, evenings on the sofa
+  | Every cupboard has a favourite, and {this} could be yours.
+    // At the kitchen table or beside the keyboard, {it} turns a hot drink into a proper break.
+    // {it} is for the first coffee of the morning and the last tea at night.
+    // Pour your usual into {this} and take five minutes for yourself.
+    // Start the day with {this} and something hot.
+  | Warm it with a splash of hot water and your drink stays hot for longer.
+    // Rinse it soon after tea or coffee, and it stays easier to clean.
+  | coffee mug, tea mug, coffee cup, coffee lover gift, drinkware, tea lover gift
+  | Take {them} to work and there is no doubt about whose drink is whose.
+    // On a cold morning, {it} is as good for warming your hands as for drinking from.
+    // Used every single day, {it} is a small thing that makes a real difference.
+    // Left out on a shelf or a hook, {it} is part of how the kitchen looks.
+    // Hand {them} to a visitor and the conversation has already started.
+    // Made just the way you like it, a drink tastes even better from {this}.
+  | Both hands around {this}, and five minutes of quiet.
+    // The best part of the morning comes in {this}.
+    // Put the kettle on. {it} is ready.
+    // Rainy afternoons were made for a good book and {this}.
+  | Same coffee, better morning. It must be {this}.
+    // You do not need another mug. You need {this}.
+    // Fair warning: everyone in the house will want {this}.
+    // Your tea will still go cold, but it will look lovely in {this}.
+
+cup: cup/teacup/coffee cup/espresso cup s | tea, coffee, breakfast, visitors, slow afternoons
+  | {it} is a reason to sit down with your drink for once.
+  | Mix it with the cups you already have, as they need not match.
+  | coffee cup, tea cup, drinkware
+  | {it} makes a small occasion of an ordinary hot drink.
+    // Bring out {this} when someone calls round, or keep it just for you.
+    // Between drinks, {it} looks at home on an open shelf.
+  | A sunny windowsill and {this}, freshly filled.
+  | Some drinks are for rushing. The one in {this} is not.
+
+teapot: teapot s | afternoon tea, loose leaf tea, slow breakfasts, visitors, rainy Sundays
+  | With {this}, tea has time to brew properly and you have time to sit down.
+    // Set in the middle of the table, {it} invites everyone to stay a little longer.
+    // {it} turns a quick cup of tea into a proper pause.
+  | Warm the pot first, then give the leaves a few minutes.
+    // Rinse it after each brew, and leave the lid off while it dries.
+  | tea pot, teaware, tea lover gift
+  | Leaves have room to open in {this}, as they never do in a bag.
+    // Between brews, {it} is worth leaving out on the shelf.
+  | Leaves in, lid on, and {this} does the rest.
+    // Four o'clock, and {this} is on the table.
+  | A mug is a drink. {it} is an afternoon.
+    // Whatever the problem is, start by filling {this}.
+
+coffee maker: coffee maker/french press/moka pot/coffee machine s | morning coffee, weekend brunch, working from home, visitors
+  | With {this} in the kitchen, the nearest coffee is a few steps away.
+  | Match the grind to the method, and use fresh water.
+  | coffee brewer, home coffee, coffee lover gift
+  | On a slow Sunday or a rushed Tuesday, {this} lets you make it just as you like it.
+    // Making the first cup with {this} soon becomes the part of the morning you look forward to.
+    // With {this} you choose the beans, the strength and the cup.
+  | The morning officially begins with {this}.
+  | Skip the queue. You have {this}.
+
+kettle: kettle s | morning tea, coffee breaks, bedtime drinks, visitors, a first home
+  | First on in the morning and last at night, {it} earns its place in the kitchen.
+  | Boil only what you need, and descale it from time to time.
+  | tea kettle, water kettle, kitchen kettle
+  | For tea, coffee and everything else that starts with hot water, {it} is in use all day.
+    // When someone comes through the door, {this} is the first thing to go on.
+    // Out on show all day, {it} is part of how the kitchen looks.
+  | Whatever has happened, put {this} on.
+  | Most problems look smaller once {this} is on.
+
+travel mug: travel mug s | commuting, road trips, dog walks, the office, match days
+  | When there is no time to finish your coffee, {this} lets you take it along.
+  | Rinse it with hot water before you fill it.
+  | reusable cup, commuter mug, travel cup
+  | On the platform or in the park, {it} saves you a throwaway cup.
+    // Fill {them} at home and you can walk past the café queue.
+    // On a cold touchline or an early train, {it} brings your own drink along.
+  | Made at home, finished on the way, in {this}.
+  | Late again? Pour it into {this} and run.
+
+coffee: coffee s* | breakfast, home brewing, the mid-morning break, weekend brunch, visitors
+  | {it} is a good reason to get up.
+  | Keep it sealed, somewhere cool and dark.
+  | morning coffee, coffee lover gift, home brew coffee
+  | However you like to brew it, {this} gives the morning something to start from.
+    // Opening {them} is the first pleasure, before the water has even boiled.
+    // With {this} in the cupboard, you have something good to offer whoever calls.
+  | The kitchen smells of {this} and the day can begin.
+  | First {this}, then the inbox.
+
+tea: tea s* | breakfast, afternoon breaks, quiet evenings, visitors, rainy days
+  | Put the kettle on: {it} is worth stopping for.
+  | Use freshly drawn water, and keep an eye on the steeping time.
+  | tea lover gift, tea time, cup of tea
+  | By the cup or by the pot, {it} puts a few quiet minutes in the day.
+    // Keep {them} at work and the afternoon has something to look forward to.
+    // Brewed light or strong, {it} is yours to get just right.
+  | Put your phone down while {this} brews.
+  | It can wait until you have had some of {this}.
+
+bowl: bowl s | everyday meals, serving, snacks, side dishes, the kitchen table
+  | From breakfast to the last snack of the evening, {it} will rarely see the cupboard.
+  | Between meals, leave it out with a little fruit in it.
+  | serving bowl, breakfast bowl, snack bowl
+  | In your hands on the sofa or in the middle of the table, {it} suits the way people really eat.
+    // Food looks more inviting in {this}, even when it took five minutes.
+    // Empty on a shelf, {it} is still worth looking at.
+    // Mix {them} with what you already have, as a table need not match.
+  | Yoghurt, berries and {this}. Breakfast is served.
+    // Something simple for lunch, served in {this}.
+  | Everything tastes better out of {this}. We have tested widely.
+
+plate: plate/platter s | weeknight dinners, long lunches, guests, breakfast, sharing food
+  | {it} gives even a quick supper a proper setting.
+  | Mix it with the plates you already own for a relaxed table.
+  | dinnerware, serving plate, dish
+  | Whether you cooked for hours or made toast, {this} makes it look like a meal.
+    // Set {them} in the middle of the table and let everyone help themselves.
+    // Stood on a shelf between meals, {it} is part of the room.
+  | Whatever is for dinner, it is going on {this}.
+  | Leftovers, but on {this}.
+
+drinking glass: drinking glass/tumbler s | water, juice, evening drinks, guests, the bedside table
+  | Even tap water feels like a proper drink in {this}.
+  | Dry it straight after washing to avoid water marks.
+  | tumbler, drinkware, water glass
+  | On the table, the desk or the bedside, {it} is in use from morning to night.
+    // Add ice and a slice of something, and {this} is ready for company.
+    // You pick one up many times a day, so it may as well be {this}.
+  | All that {this} needs is ice and a slice of lemon.
+  | Drink more water. {it} makes it tempting.
+
+wine glass: wine glass s | dinner parties, toasts, quiet evenings, celebrations, weekend lunches
+  | {it} makes an occasion of whatever you have opened.
+  | Fill it only a third of the way, to leave room for the aroma.
+  | stemware, wine lover gift, barware
+  | At a full table or on a quiet night in, {it} gives what you pour its due.
+    // Set beside a plate, {it} makes a weeknight table look laid.
+    // Even sparkling water feels like a celebration in {this}.
+  | Something good, poured into {this}.
+  | Do not save {this} for best. Tuesday counts.
+
+jug: jug/pitcher/carafe s | water, lemonade, cut flowers, the breakfast table, meals outside
+  | With {this} on the table, nobody has to get up for a refill.
+  | Between meals, it doubles as a vase.
+  | pitcher, water jug, serving jug
+  | Filled with water, ice and a little mint, {it} makes a table look looked after.
+    // Pour from {this} and the carton can stay in the kitchen.
+    // On a shelf between meals, {it} is a good shape to have around.
+  | Long lunch, full table, {this} going round.
+  | Water today, tulips tomorrow: {this}.
+
+cutlery set: cutlery set s | everyday meals, dinner parties, a first home, guests, Sunday lunch
+  | In your hands at every meal, {it} is one of the most used things in the house.
+  | Dry each piece after washing to keep it looking its best.
+  | flatware, cutlery, knives and forks
+  | Laid beside plain plates, {it} makes the whole table look more thought through.
+    // When the knives match the forks, as they do in {this}, the table is half laid already.
+    // Setting up a home starts with things like {this}, used from the first night.
+  | Table laid with {this}, dinner in five.
+  | Still eating with forks that do not match? Meet {this}.
+
+tray: tray/serving tray s | breakfast in bed, drinks, the coffee table, afternoon tea, the hallway
+  | {it} turns three trips from the kitchen into one.
+  | Group a few small things on it and clutter becomes a display.
+  | serving tray, decorative tray, drinks tray
+  | Carrying tea or holding keys and candles, {it} is useful even when it stays put.
+    // Load {them} up and lunch can move to the garden.
+    // On a dressing table, {it} gives bottles and small things a boundary.
+  | Coffee, toast and {this}, delivered to bed.
+  | Put it on {this} and it counts as styling.
+
+coaster: coaster s | the coffee table, your desk, the bedside, guests, morning coffee
+  | {it} gives your drink a place of its own, off the tabletop.
+  | Leave it wherever your cup usually ends up.
+  | drink coaster, drinks mat, table coaster
+  | Under a hot mug or a cold drink, {it} takes the ring so that the table does not.
+    // Put {them} out and guests know where their drink can go.
+    // Between drinks, {it} is a small piece of decoration.
+  | A place for your cup, on {this}.
+  | No need to say anything. Just slide {this} across.
+
+salt and pepper mills: salt and pepper mills/salt and pepper grinders/salt and pepper shakers p | the dinner table, everyday cooking, family meals, guests, lunches outside
+  | {it} let everyone season their own plate, just as they like it.
+  | Keep them away from the steam of the hob, so that the salt stays dry.
+  | salt and pepper set, seasoning set, cruet set
+  | Beside the cooker or in the middle of the table, {it} are reached for at every meal.
+    // Left out between meals, {it} are part of how the table looks.
+    // With {this} to hand, the packets can stay in the cupboard.
+    // Almost every dish gets its last touch from {them}.
+  | Dinner is served. Could someone pass {this}?
+    // The table is not laid until {this} are on it.
+  | The most passed-around pair at the table: {this}.
+
+tablecloth: tablecloth s | Sunday lunch, celebrations, meals outside, birthdays, everyday meals
+  | Spread {this} and the everyday table is ready for company.
+  | Measure your table and allow for a drop on every side.
+  | table cloth, table cover, dining decor
+  | Over a table that has seen better days, {it} changes the whole room in a minute.
+    // Everyday plates look like the good ones on {this}.
+    // Take {them} outside and a garden table is ready for lunch.
+  | Friends are on their way, so out comes {this}.
+  | Same table, same pasta, but with {this} it is a dinner party.
+
+cutting board: cutting board/chopping board s | the kitchen, serving, everyday cooking, sharing platters, weekend baking
+  | Nearly every meal starts on {this}.
+  | Put a damp cloth underneath to keep it steady.
+    // Dry it upright after washing, so that air reaches both sides.
+  | chopping board, serving board, kitchen board
+  | From chopping onions to carrying cheese to the table, {it} rarely gets put away.
+    // With {this} under the knife, the worktop is spared.
+    // Propped against the wall, {it} is always within reach.
+    // Pile bread and cheese on {this} and there is no need for a serving dish.
+  | Bread, tomatoes and {this}. Lunch is under way.
+  | Dinner starts here, on {this}.
+
+kitchen knife: kitchen knife s | daily prep, weeknight dinners, weekend cooking, keen cooks, a first kitchen
+  | Most of cooking is cutting, and {this} is there for that part.
+  | Wash and dry it by hand, and store it away from other cutlery.
+  | cooking knife, cooks knife, knife
+  | For onions, herbs and everything after, {it} is the tool that you pick up first.
+    // Use {them} daily and your hand soon knows it by heart.
+    // A board and {this} are all the equipment that many meals need.
+  | Dinner starts with an onion and {this}.
+  | Forget the gadgets. Start with {this}.
+
+frying pan: frying pan/skillet s | eggs, pancakes, quick suppers, weekend breakfasts, weeknight dinners
+  | From breakfast to supper, {it} will spend more time on the hob than in the cupboard.
+  | Check that it suits your hob before you order.
+  | skillet, fry pan, cookware
+  | For meals that take ten minutes, {it} is often the only pan you need.
+    // Start some onions in {this} and dinner is already under way.
+    // In a first kitchen, {it} is the pan to buy before any other.
+  | Butter melting in {this}. Good things follow.
+  | What is for dinner? Whatever fits in {this}.
+
+cooking pot: cooking pot/saucepan s | soups, stews, pasta nights, batch cooking, family dinners
+  | {it} is for the meals that bring people into the kitchen to ask what is cooking.
+  | Check that it suits your hob before you order.
+  | cookware, kitchen pot, stew pot
+  | Left to simmer on a Sunday, {it} does most of the work for you.
+    // From morning porridge to evening soup, {it} stays near the hob.
+    // When dinner all goes into {this}, there is only one thing to wash.
+  | Lid on {this}, and an hour to wait.
+  | Soup weather calls for {this}.
+
+storage jar: storage jar/jar/canister s | the pantry, the worktop, odds and ends, the bathroom shelf, craft supplies
+  | {it} replaces a half-open packet with something you do not mind seeing.
+  | Make sure it is completely dry before you fill it.
+  | kitchen canister, pantry jar, kitchen storage
+  | For pasta, tea or buttons, {it} keeps things together and easy to find.
+    // Stand {them} on an open shelf and storage becomes part of the decoration.
+    // Refilled again and again, {it} outlasts any packet.
+  | One shelf sorted, starting with {this}.
+  | Decanting things into {this} counts as tidying.
+
+pepper mill: pepper mill/pepper grinder s | pasta, salads, the dinner table, everyday cooking, weekend breakfasts
+  | A turn or two of {this} finishes almost any dish.
+  | Grind at the last moment, when the aroma is strongest.
+  | pepper grinder, table pepper mill, kitchen pepper mill
+  | Kept within reach of the plate, {it} puts the seasoning in your hands.
+    // Pepper is at its best just ground, which is the whole case for {this}.
+    // Between the hob and the table, {it} rarely stays in one place.
+  | One last twist of {this} and it is ready.
+  | Say when. {it} can keep going.
+
+apron: apron s | baking, barbecues, messy projects, everyday cooking, gardening
+  | Tie on {this} and you can cook in the clothes you plan to eat in.
+  | Hang it where you can see it, or you will remember it too late.
+  | kitchen apron, cooking apron, baking gift
+  | Between you and the flour, the sauce or the paint, {it} takes what comes.
+    // Putting on {this} is the moment when cooking really starts.
+    // On its hook, {it} makes a kitchen look used and loved.
+  | Tie on {this} and see what is in the fridge.
+  | You look as if you can cook as soon as {this} goes on.
+
+tea towel: tea towel s | the kitchen, drying up, baking days, a new home
+  | {it} is the hardest-working bit of decoration in a kitchen.
+  | Hang it open so that it dries between uses.
+  | dish towel, kitchen towel, dish cloth
+  | Over your shoulder or on a hook, {it} is always wanted for something.
+    // Folded over the oven door, {it} is the quickest change you can make to a kitchen.
+    // Wrap {them} around a loaf or a bottle, and the wrapping is part of the present.
+  | Washing-up, slightly improved by {this}.
+  | You wash, {this} dries.
+
+lunch box: lunch box/bento box s | work, school, picnics, day trips, leftovers
+  | With {this}, last night's dinner becomes today's lunch.
+  | Pack it the evening before and the morning is easier.
+  | lunchbox, packed lunch box, meal prep box
+  | At a desk or on a park bench, {it} means eating what you chose and not what was left.
+    // In a shared fridge, {it} is easy to recognise as yours.
+    // Fill {them} at home and the lunchtime queue is someone else's problem.
+  | Midday, and {this} has something good inside.
+  | Your future self says thanks for packing {this}.
+
+toaster: toaster s | breakfast, quick lunches, late-night snacks, a first home, weekend brunch
+  | {it} looks after the toast while you see to the coffee.
+  | Unplug it and shake out the crumbs now and then.
+  | bread toaster, kitchen toaster, kitchen appliance
+  | For breakfast and for the evenings when toast is dinner, {it} earns its place on the worktop.
+    // On the busiest morning, {it} has breakfast ready in minutes.
+    // Out on the worktop all day, {it} is part of how the kitchen looks.
+  | Butter ready, waiting on {this}.
+  | Toast solves a lot. {it} supplies the toast.
+
+blender: blender s | smoothies, soups, sauces, pancake batter, milkshakes
+  | {it} turns what is left in the fruit bowl into breakfast.
+  | Put the liquid in first and the rest on top.
+  | smoothie maker, kitchen appliance, liquidiser
+  | From a morning smoothie to an evening soup, {it} does the work in moments.
+    // Vegetables, stock and a moment in {this} add up to soup.
+    // With {this}, you know exactly what went into your drink.
+  | Breakfast takes a minute with {this}.
+  | Those spotty bananas have a future in {this}.
+
+candle: candle s | quiet evenings, the living room, bath time, dinner with friends, slow Sundays, dark winter afternoons
+  | Light {them}, turn the lamps down, and the room feels different.
+    // On the table, by the bath or beside a book, {it} marks the point where the day slows down.
+    // {it} brings a soft glow to the table, the bathroom or a quiet corner.
+    // End the day by the light of {this}.
+  | Trim the wick before each use, and never leave it burning unattended.
+    // Stand it on a heatproof surface, away from draughts, and stay in the room while it burns.
+  | home candle, decorative candle, candle lover gift
+  | Even unlit, {it} makes a shelf or a side table look finished.
+    // When the afternoons turn dark, {this} gives you something to look forward to.
+    // No screen is as restful to watch as the flame of {this}.
+    // A room feels ready for guests once {this} is lit.
+    // Even a weeknight supper feels like an occasion beside {this}.
+  | Turn the lamps off, light {this} and let the evening begin.
+    // Rain at the window is a good reason to light {this}.
+    // The dishes are done, and it is time to light {this}.
+  | The quickest way to change a room is a match and {this}.
+    // Tidying up is optional. Just light {this} and dim the lamps.
+    // Too nice to burn? Light {this} anyway.
+
+candle holder: candle holder/candlestick s | the dinner table, the mantelpiece, winter evenings, the windowsill, celebrations
+  | {it} gives candlelight a proper place to stand.
+  | Check which size of candle it takes, and set it on a steady surface.
+  | candle stand, table candle holder, decorative candle holder
+  | Lit or unlit, {it} gives a table or a shelf something to gather around.
+    // Change the candle and {this} has a different look for each season.
+    // Put {them} on the table and people stay sitting a little longer.
+  | Dinner by the light of {this}.
+  | Even a takeaway looks romantic next to {this}.
+
+reed diffuser: reed diffuser s | the hallway, the bathroom, the bedroom, the living room, a home office
+  | With no flame to watch, {it} scents a room while you get on with the day.
+  | Turn the reeds now and then to refresh the scent.
+  | home fragrance, room diffuser, scent diffuser
+  | Left on a shelf, {it} is the first thing you notice when you come in.
+    // Set {them} up once and there is nothing to switch on or off.
+    // In a room where a candle would be forgotten, {it} carries on by itself.
+  | Coming home to {this}.
+  | Nothing to light and nothing to remember. Just {this}.
+
+wax melts: wax melts p | quiet evenings, the living room, a change of scent, slow Sundays, the hallway
+  | Warmed in a burner, {it} scent a room while you get on with the evening.
+  | Use a burner meant for wax, and never leave it unattended.
+  | scented wax, home fragrance, wax tarts
+  | {it} make it easy to try a scent without buying a whole candle.
+    // With {this}, you decide how much scent a room gets.
+    // Warm {them} before guests arrive and the house feels ready.
+  | Warm {this}, put your feet up, and breathe in.
+  | Want the house to smell as if you cleaned? Try {this}.
+
+jewellery box: jewellery box/jewelry box s | the dressing table, the bedside, keepsakes, rings, earrings
+  | {it} gives rings, chains and earrings one place to come home to.
+  | Fasten chains before you put them away, and they tangle less.
+  | jewelry box, jewellery storage, keepsake box
+  | With everything together in {this}, you wear more of what you own.
+    // On a dressing table, {it} turns a tangle into something to look at.
+    // Along with the jewellery, {it} tends to collect the small things you cannot part with.
+  | Everything that sparkles, finally together in {this}.
+  | The other earring would still be here if you had owned {this}.
+
+trinket dish: trinket dish/ring dish/trinket tray s | rings, keys, loose change, the bedside table, earrings
+  | {it} catches the small things that you take off at the end of the day.
+  | Put it where your rings already end up.
+  | ring dish, jewellery dish, catchall tray
+  | By the bed, the sink or the front door, {it} makes odds and ends look arranged.
+    // Leave {them} by the sink and your rings have somewhere to wait.
+    // Even empty, {it} adds a little detail to a shelf.
+  | Rings off and into {this}. Goodnight.
+  | Where did you leave your ring? From now on, in {this}.
+
+wreath: wreath s | the front door, the mantelpiece, a bare wall, celebrations, the dining table
+  | {it} says welcome before anyone has opened the door.
+  | Hang it at eye level, somewhere sheltered from the weather.
+  | door wreath, wall wreath, seasonal decor
+  | Hung on a wall or laid on a table, {it} decorates a room with one piece.
+    // Put up {this} and the whole entrance looks cared for.
+    // One hook is all that {it} asks of a wall or a door.
+  | One hook, {this}, and the house is dressed.
+  | Your front door has nothing to wear. Try {this}.
+
+vase: vase s | flowers, dried stems, the dining table, the mantelpiece, a hallway shelf
+  | With flowers or without, {it} gives a table something to look at.
+    // Holding a full bunch or one branch from a walk, {this} makes it look arranged.
+    // {it} gives a few stems a place to be admired.
+  | Cut the stems at an angle, and change the water every other day.
+    // Put a mat under it on a polished surface.
+  | flower vase, decorative vase, table decor
+  | Supermarket flowers look like a florist's once they are in {this}.
+    // Stand {them} beside a few books and a bare shelf is finished.
+    // With {this} in the house, a surprise bouquet never has to go in the sink.
+    // Change what is in {this} and the room follows the seasons.
+  | Market flowers, home and into {this}.
+    // Three stems and {this}. Nothing more needed.
+  | Buy yourself the flowers. {it} is ready for them.
+    // No flowers yet? {it} can manage on its own.
+
+figurine: figurine/sculpture/statuette s | a bookshelf, your desk, the mantelpiece, a collection, the windowsill
+  | {it} gives a shelf a bit of personality.
+  | Stand it on a short stack of books to give it height.
+  | ornament, statuette, shelf decor
+  | Among books and plants, {it} is the piece that visitors pick up and ask about.
+    // Move {them} from room to room until it finds its place.
+    // {it} has no job except to be looked at, and a home needs a few such things.
+  | The shelf has a new resident: {this}.
+    // A quiet corner, and {this} keeping watch.
+  | Every shelf needs one thing that is just for looking at. Try {this}.
+
+picture frame: picture frame/photo frame s | family photos, postcards, small prints, wedding photos, children's drawings
+  | {it} gets a favourite picture off your phone and into the room.
+  | Measure your picture before you order.
+  | photo frame, photo display, frame
+  | Around a holiday snap or a child's drawing, {it} says that this one matters.
+    // Put a shared memory in {this} and you have a present nobody else could give.
+    // When you want a change, {this} stays and only the picture moves on.
+  | A good day, kept in {this}.
+  | Thousands of photos on your phone, and one of them deserves {this}.
+
+basket: basket s | storage, the living room, the hallway, everyday clutter
+  | {it} makes tidying up a matter of dropping things in.
+  | Put it where the clutter already gathers.
+  | storage basket, home storage, decorative basket
+  | By the sofa or in the hall, {it} keeps things close without keeping them on show.
+    // Full or empty, {it} looks better than the pile it replaces.
+    // As the household changes, {this} simply takes on another job.
+  | The secret of this tidy room is {this}.
+  | Guests in five minutes? Everything goes in {this}.
+
+alarm clock: alarm clock s | early starts, the bedside table, the guest room, a student room, school mornings
+  | With {this} by the bed, your phone can spend the night in another room.
+  | Put it out of arm's reach if you are a serial snoozer.
+  | bedside clock, table clock, bedroom clock
+  | With one job and no notifications, {it} makes for a calmer start and end to the day.
+    // One look at {this} tells you the time, and nothing else that might keep you awake.
+    // On a bedside table, {it} is as much an ornament as a timekeeper.
+    // Set {them} at night and the morning is someone else's job.
+  | Last thing at night, first thing in the morning: {this}.
+    // Set {this}, turn out the light, and leave tomorrow until tomorrow.
+  | Wake up to {this} instead of to your inbox.
+
+clock: clock/wall clock s | the living room, the kitchen, the bedroom, a home office, the hallway
+  | {it} tells you the time without showing you your messages.
+  | Put it where you can see it from the door.
+  | decorative clock, home clock, clock decor
+  | Looked at many times a day, {it} is as much decoration as timekeeper.
+    // With {this} in view, you can leave your phone in another room.
+    // On a busy morning, one glance at {this} keeps everyone moving.
+    // In the kitchen or the hall, {it} gives everyone the same idea of how late they are.
+  | A slow afternoon, measured by {this}.
+    // Keeping the whole house on time: {this}.
+  | You may still be late, but {this} will make it look good.
+    // Check the time without checking your messages. Get {this}.
+
+ornament: ornament/bauble s | a shelf, the mantelpiece, celebrations, a collection
+  | {it} is the sort of small thing that gets kept for years.
+  | Wrap it well whenever you put it away.
+  | decoration, keepsake, decorative ornament
+  | Among the pieces you already have, {it} adds one more with a story.
+    // Given to mark a year or a place, {this} brings it back each time you see it.
+    // It takes only a little space for {this} to change a corner.
+  | Finding just the right spot for {this}.
+  | Traditions have to start somewhere. Try {this}.
+
+art print: art print/poster s | the living room, the hallway, a home office, the bedroom, a gallery wall
+  | {it} gives a bare wall something to say.
+  | Hang it with its centre at eye level, out of direct sun.
+  | wall art, wall print, art print gift
+  | On its own or among other pictures, {it} makes a room look lived in and chosen.
+    // In a rented room, {it} is a big change that leaves with you.
+    // Lean {them} on a shelf if you would rather not put up a hook.
+    // Pick out one colour from {this} for a cushion, and the room hangs together.
+  | That empty spot above the sofa, solved by {this}.
+    // Up on the wall at last: {this}.
+  | One nail and {this}. Room changed.
+
+painting: painting s | the living room, the bedroom, the hallway, the dining room, a study
+  | {it} gives a room somewhere for the eye to rest.
+  | Hang it at eye level, away from radiators and direct sun.
+  | wall art, artwork, art lover gift
+  | Seen every day in different light, {it} keeps giving you something to notice.
+    // Start with {this} and let the room's colours follow.
+    // Visitors will stop in front of {this}, and so will you.
+  | The wall was waiting for {this}.
+  | Buy the art that you keep coming back to. Such as {this}.
+
+wall hanging: wall hanging/tapestry s | the bedroom, the living room, the hallway, a reading corner, a home office
+  | {it} gives a bare wall some warmth and interest.
+  | Hang it out of direct sun, and check the drop before you order.
+  | wall decor, wall art, hanging decor
+  | Above a bed or a sofa, {it} gives the room a centre.
+    // Among framed pictures, {it} brings a change of texture.
+    // In a rented room, {it} is a big change that leaves with you.
+  | The wall above the bed, finished with {this}.
+  | One hook and {this}. Room changed.
+
+mirror: mirror s | the hallway, the bedroom, a dark corner, the living room, a dressing area
+  | {it} passes light around a room and gives you a last look before you leave.
+  | Place it opposite a window to make the most of the daylight.
+  | decorative mirror, home mirror, hallway mirror
+  | In a narrow hall or a small room, {it} gives a feeling of more space.
+    // Put {them} behind a lamp and you get the light twice.
+    // Useful every morning, {it} is decoration for the rest of the day.
+  | Afternoon light, doubled by {this}.
+  | The nearest thing to another window is {this}.
+
+cushion: cushion/throw pillow/pillow/cushion cover s | the sofa, the bed, a reading chair, a window seat, the guest room
+  | {it} is a quick way to freshen up a sofa or a bed.
+    // {it} makes a sofa, a chair or a bed look more inviting.
+  | Mix it with cushions of other sizes for a relaxed look.
+  | throw pillow, scatter cushion, decorative pillow
+  | Add {them} and the sofa you have had for years looks different.
+    // {it} lets you try a colour without committing a wall to it.
+    // Move {them} from the sofa to the bed whenever you want a change.
+    // Behind your back or just for show, {it} earns its corner.
+  | Claim the best corner of the sofa, and bring {this}.
+    // The corner seat, improved by {this}.
+  | Too many cushions? There is always room for {this}.
+
+blanket: blanket/throw/quilt s | the sofa, the bedroom, film nights, cool evenings, the guest room
+  | Keep {this} within reach of the sofa and see who gets to it first.
+  | Fold it over an armrest when it is not in use.
+  | throw blanket, sofa throw, bed throw
+  | Draped over a chair or pulled up to your chin, {it} makes a room feel more welcoming.
+    // Take {them} outside and a summer evening lasts another hour.
+    // Across the end of a bed, {it} adds a layer and finishes the room.
+    // For an afternoon nap, {it} is the only equipment needed.
+  | Rain outside is good news when you have {this}.
+  | Before you touch the heating, try {this}.
+
+rug: rug s | the living room, the bedroom, the hallway, a home office, a reading corner
+  | {it} pulls the furniture together and makes a room feel finished.
+  | Mark out the size on the floor with tape before you order.
+  | area rug, floor rug, carpet
+  | Under a table or beside a bed, {it} marks out a space and softens a bare floor.
+    // In a rented home, {it} is a new floor that you can take with you.
+    // Choose {them} first and the rest of the room's colours follow.
+  | Everything in the room makes sense around {this}.
+  | The room was not missing furniture. It was missing {this}.
+
+towel: towel/bath towel s | the bathroom, guests, the gym, holidays, a new home
+  | {it} is the first thing you reach for after a shower, and part of the room the rest of the day.
+  | Hang it spread out so that it dries between uses.
+  | bath towel, bathroom towel, guest towel
+  | On the rail or folded for a guest, {it} is an easy way to freshen up the bathroom.
+    // Leave {them} folded on the spare bed and a guest feels expected.
+    // Used every day, {it} is a good reason to retire the oldest one in the cupboard.
+  | Hot shower, then {this}.
+  | The quickest bathroom makeover is {this}.
+
+bedding set: bedding set/duvet cover s | the bedroom, the guest room, a new home, a student room
+  | The bed is the biggest thing in the room, so {it} changes the whole look.
+  | Check the measurements of your duvet and pillows first.
+  | bed set, bedroom bedding, bedroom decor
+  | Seen every morning and every night, {it} is a change that you really notice.
+    // With {this} on, making the bed is all the decorating that the room needs.
+    // Keep {them} as a second set and wash day no longer has a deadline.
+  | An early night is hard to resist with {this}.
+  | Getting up just got harder. Blame {this}.
+
+sofa: sofa/couch s | the living room, everyday lounging, film nights, Sunday naps, quiet evenings
+  | {it} is the seat that the rest of the living room arranges itself around.
+    // From the first coffee to the last episode, {it} is where most of home life happens.
+    // {it} is where the household will end up at the end of the day.
+  | Add a throw and a few cushions, and put a lamp at one end.
+    // Leave a little space behind it, and the room will feel larger.
+  | couch, settee, living room sofa
+  | As the biggest thing in the room, {it} sets the style for everything else.
+    // Change the cushions and {this} takes on a different look each season.
+  | Shoes off, feet up, room for everyone on {this}.
+    // Sunday afternoon, as seen from {this}.
+  | Going out is overrated once you have {this}.
+
+armchair: armchair/accent chair/lounge chair s | a reading corner, the living room, the bedroom, a study, a window spot
+  | {it} turns an empty corner into the seat that everyone wants.
+  | Give it a lamp and somewhere to put a cup.
+  | accent chair, lounge chair, reading chair
+  | Pulled up to a window or set beside the sofa, {it} is a place to be on your own in company.
+    // {it} need not match the sofa, and often looks better if it does not.
+    // In a bedroom, {it} gives you somewhere to sit that is not the bed.
+  | A book, a lamp and {this}. Do not disturb.
+  | Every home has a best seat. Here it is {this}.
+
+chair: chair s | the living room, the bedroom, a home office, a spare corner, extra guests
+  | {it} adds a seat, and some character, to whichever room needs one.
+  | Check the seat height against whatever it will stand beside.
+  | accent chair, occasional chair, side chair
+  | On its own or beside others, {it} changes the look of a room as well as the seating.
+    // When one more person turns up, you will be glad of {this}.
+    // Chairs need not match, so {it} can join the ones you already have.
+    // Near a window, {it} gives you somewhere to take your coffee.
+  | That empty corner has found its purpose in {this}.
+    // A patch of sun, and {this} right in it.
+  | Pull up {this} and stay a while.
+    // Officially, {this} is for sitting on. Unofficially, for yesterday's clothes.
+
+stool: stool s | the kitchen, a dressing table, extra guests, a workspace, a spare corner
+  | A seat one minute and a side table the next, {it} is always being borrowed.
+  | Check the height against the surface it will sit beside.
+  | kitchen stool, small seat, occasional stool
+  | Tucked away until it is wanted, {it} adds a seat without taking over the room.
+    // Pull {them} up to the worktop and the cook has company.
+    // Where a chair would crowd the room, {this} fits.
+  | One more for dinner? Fetch {this}.
+  | Seat, plant stand, bedside table: {this} does not mind which.
+
+table: table s | the kitchen, the dining room, everyday use, a first home
+  | Put {them} in a room and people have somewhere to gather.
+  | Leave enough space around it to pull out the chairs.
+  | home table, table furniture
+  | Laid for a meal or covered in projects, {it} soon becomes the busiest surface in the house.
+    // Add a lamp or a jug of flowers, and {this} looks settled from the first day.
+    // Breakfast, homework and the post will all find their way to {this}.
+  | Everyone home, everyone around {this}.
+  | The good conversations will happen at {this}.
+
+coffee table: coffee table s | the living room, everyday use, drinks, board games
+  | {it} gives the sofa something to face and your cup somewhere to land.
+  | It works best at about the height of your sofa's seat.
+  | living room table, low table, sofa table
+  | With a few books and a candle on top, {it} becomes the centre of the living room.
+    // On a film night, {it} keeps the snacks within everyone's reach.
+    // A group of seats becomes a place to talk once {it} is in the middle.
+  | Sunday morning spreads itself out across {this}.
+  | Somewhere for the snacks at last: {this}.
+
+side table: side table/bedside table/nightstand s | the living room, the bedroom, a reading corner, the hallway
+  | {it} keeps a lamp, a book and a drink within arm's reach.
+  | Aim for about the height of the armrest or mattress beside it.
+  | end table, bedside table, accent table
+  | {it} goes wherever a surface is missing.
+    // With a lamp on top, {it} turns a dark corner into a useful one.
+    // Beside a guest bed, {it} gives visitors somewhere for their things.
+  | Tea within reach, thanks to {this}.
+  | Stop putting your cup on the floor. Get {this}.
+
+desk: desk s | working from home, studying, creative projects, homework, a spare room
+  | {it} gives work a place of its own, so that you can walk away from it.
+  | Set it side-on to a window to keep glare off your screen.
+  | writing desk, home office desk, study desk
+  | With a lamp and a chair, {it} turns a spare corner into an office.
+    // At {this} you can leave things out and pick up where you stopped.
+    // Sitting down at {this} each morning tells your head that work has begun.
+  | A new project deserves a clear space, like {this}.
+  | The kitchen table would like its job back. Get {this}.
+
+bookcase: bookcase/bookshelf s | the living room, a study, the bedroom, a home office, the hallway
+  | {it} gets the books off the floor and back where you can see them.
+  | Put the heaviest books at the bottom, and fix it to the wall.
+  | bookshelf, shelving unit, book storage
+  | With photos and plants among the spines, {it} tells visitors who lives here.
+    // By going upwards, {it} finds storage in very little floor.
+    // Add a few baskets and {this} hides as much as it shows.
+  | By colour or by author? {it} is ready either way.
+  | You do not have too many books. You just need {this}.
+
+chest of drawers: chest of drawers/dresser s | the bedroom, the hallway, a guest room, a child's room, spare bedding
+  | {it} hides the clutter and gives you a surface for the things you like.
+  | Allow room for the drawers to open, and fix it to the wall.
+  | dresser, drawer unit, bedroom storage
+  | With everything folded away inside, {it} makes the rest of the room feel calmer.
+    // With a mirror above it, {it} doubles as a dressing table.
+    // Give each drawer of {this} one job and mornings go faster.
+  | A place for everything, most of it in {this}.
+  | The chair can stop holding your clothes now that there is {this}.
+
+lamp: lamp/table lamp/desk lamp s | the living room, the bedroom, your desk, a reading corner, the hallway
+  | {it} puts light where you need it and lets the ceiling light have the evening off.
+  | A warm bulb makes for a softer evening.
+  | accent lamp, home lamp, room lighting
+  | Switched on at dusk, {it} makes a room feel more welcoming.
+    // Put {them} in the darkest corner and the whole room feels larger.
+    // With {this} beside you, there is no getting up to turn out the light.
+    // By day {it} is an ornament, and by night it is the centre of the room.
+  | Turn off the big light and switch on {this}.
+  | Evenings look better by the light of {this}.
+
+floor lamp: floor lamp s | the living room, the bedroom, a reading corner, a home office
+  | {it} lights a corner without taking up a table.
+  | Stand it just behind your shoulder for reading.
+  | standing lamp, standard lamp, living room lamp
+  | Moved wherever it is needed, {it} adds height as well as light.
+    // With no wiring to do, {it} puts light where the ceiling cannot.
+    // Beside an armchair, {it} turns a seat into a reading spot.
+  | Your reading corner is only missing {this}.
+  | That gloomy corner just needs {this}.
+
+pendant light: pendant light/ceiling light/chandelier s | the dining table, the kitchen, the hallway, the bedroom, the living room
+  | On or off, {it} gives a room a centre.
+  | Check the drop against your ceiling height.
+  | ceiling light, hanging lamp, pendant lamp
+  | Hung low over a table or high in a hall, {it} is the first thing that people look up at.
+    // Up out of the way, {it} changes a room without using any of the floor.
+    // Swap a tired fitting for {this} and the whole ceiling looks newer.
+  | Dinner under {this}.
+  | Still living with a bare bulb? Look up and picture {this}.
+
+lantern: lantern s | quiet evenings, the mantelpiece, the dinner table, a dark corner
+  | {it} brings a small glow to wherever the evening has moved.
+  | Stand it on a level surface, clear of curtains.
+  | decorative lantern, lantern light, home lantern
+  | On a step, a shelf or a table, {it} makes people want to stay a little longer.
+    // Unlit, {it} is still a good shape to have on a shelf.
+    // When the main light is too much, {this} is just enough.
+  | Dusk, and {this} comes into its own.
+  | Stay out a bit longer. Bring {this}.
+
+plant: plant/houseplant/potted plant s | the living room, a home office, a bright corner, a new home
+  | {it} softens the hard edges of a room as only greenery can.
+  | Find out how much light it likes before you choose its spot.
+    // Check the soil with a finger before you water.
+  | potted plant, plant decor, plant gift
+  | Among books, screens and furniture, {it} is the thing that makes a room feel alive.
+    // Stand {them} in a bare corner and the corner is done.
+    // Put {them} where you work and your eyes have somewhere to rest.
+    // On its own or among others, {it} brings a little of the garden closer.
+  | The newest member of the household: {this}.
+    // A little more green around here, thanks to {this}.
+  | The room was fine. Then {this} moved in and it was better.
+
+succulent: succulent/cactus s | a sunny windowsill, your desk, a first plant, a bright shelf, a student room
+  | {it} brings a bit of greenery to the smallest space.
+  | Give it plenty of light, and go easy on the water.
+  | small plant, desk plant, indoor plant
+  | Asking for little more than light, {it} suits busy and forgetful people.
+    // Slow to change, {it} keeps its shape for a long time.
+    // Group {them} with a few others and a windowsill becomes a small garden.
+  | That sunny sill has a vacancy for {this}.
+  | Not good with plants? Start with {this}.
+
+plant pot: plant pot/planter/flower pot s | houseplants, herbs, the windowsill, a shelf, a new cutting
+  | {it} makes a plant look as if it has moved in for good.
+  | Choose a size a little wider than the pot your plant is in now.
+  | planter, flower pot, plant pot gift
+  | On a sill or a shelf, {it} makes greenery part of the decor.
+    // Plants come and go, and {this} is ready for the next.
+    // An old plant looks new again in {this}.
+  | Moving day for one lucky plant, into {this}.
+  | Your plant has outgrown its nursery pot. Offer it {this}.
+
+bouquet: bouquet s | birthdays, thank-yous, no reason at all, anniversaries, a new home
+  | {it} says it for you when the words are hard to find.
+  | Keep it out of direct sun and away from radiators.
+  | flowers, flower bouquet, flower arrangement
+  | On the kitchen table or in someone's arms, {it} changes the mood of the day.
+    // Put {them} by the door and it greets everyone who comes in.
+    // When you cannot be there yourself, send {this}.
+  | No occasion, just {this}.
+  | Someone you know would love {this} today.
+
+watering can: watering can s | houseplants, the balcony, seedlings, the greenhouse, herbs
+  | Left in plain sight, {it} reminds you that the plants are thirsty.
+  | Water the soil, not the leaves.
+  | plant care, garden tool, gardening gift
+  | For the weekly round of pots, {it} makes a chore into a small ritual.
+    // With {this}, the water goes into the pot and not across the sill.
+    // Left among the plants, {it} looks as if it belongs there.
+  | Sunday morning rounds with {this}.
+  | Your plants have been hinting about {this}.
+`;

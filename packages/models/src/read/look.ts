@@ -23,6 +23,8 @@ export interface Question {
   maxTokens: number;
   /** Text that ends an answer early. */
   stop?: RegExp;
+  /** Words that are passed over in the middle of a sentence. Only those of one token can be. */
+  avoid?: string[];
 }
 
 export interface Answer {
@@ -34,7 +36,7 @@ export interface Answer {
 export type Ask = (questions: Question[]) => Promise<Answer[][]>;
 
 /** How many of the picture's 1,024 patches are kept apart. The time goes by it. */
-const GROUPS = { shape: 448, lettering: 768 };
+const GROUPS = { shape: 512, lettering: 768 };
 
 const END_OF_TURN = '<end_of_utterance>';
 const PICTURE_EDGE = '<fake_token_around_image>';
@@ -83,7 +85,7 @@ export async function lookAt(
   const opening = tree.grow(encode(OPENING));
 
   return async (questions) => {
-    const starts = questions.map(({ text, start, beams, maxTokens, stop }) => ({
+    const starts = questions.map(({ text, start, beams, maxTokens, stop, avoid = [] }) => ({
       node: tree.grow(
         encode(`${text}${END_OF_TURN}\nAssistant:${start ? ` ${start}` : ''}`),
         opening,
@@ -91,6 +93,12 @@ export async function lookAt(
       limits: {
         beams,
         maxTokens,
+        avoided: new Set(
+          avoid
+            .map((word) => encode(` ${word}`))
+            .filter((ids) => ids.length === 1)
+            .flat(),
+        ),
         ends: (id: number) => id === endOfTurn || !!stop?.test(decode([id])),
       },
     }));

@@ -4,6 +4,8 @@ export interface SearchLimits {
   /** How many answers are followed at once. With 1, the model's first choice is always taken. */
   beams: number;
   maxTokens: number;
+  /** Tokens that no answer may hold. */
+  avoided: Set<number>;
   /** Whether a token, which is then left out, ends an answer. */
   ends: (id: number) => boolean;
 }
@@ -20,13 +22,20 @@ interface Beam extends Path {
 /** An answer is dropped once it is this much less likely than the best rival. */
 const NEGLIGIBLE = 0.04;
 
-function likelyIds(logProbabilities: Float32Array): number[] {
-  const best = logProbabilities.reduce((most, value) => Math.max(most, value));
+/** The tokens worth following. What the avoided ones had is shared among the rest. */
+function likelyTokens(logProbabilities: Float32Array, avoided: Set<number>) {
+  let [best, allowedShare] = [-Infinity, 1];
+  for (const id of avoided) allowedShare -= Math.exp(logProbabilities[id]);
+  for (let id = 0; id < logProbabilities.length; id++) {
+    if (logProbabilities[id] > best && !avoided.has(id)) best = logProbabilities[id];
+  }
   const least = best + Math.log(NEGLIGIBLE);
-  const ids: number[] = [];
-  for (let id = 0; id < logProbabilities.length; id++)
-    if (logProbabilities[id] >= least) ids.push(id);
-  return ids;
+  const tokens: { id: number; probability: number }[] = [];
+  for (let id = 0; id < logProbabilities.length; id++) {
+    if (logProbabilities[id] < least || avoided.has(id)) continue;
+    tokens.push({ id, probability: Math.exp(logProbabilities[id]) / allowedShare });
+  }
+  return tokens;
 }
 
 const likeliestFirst = (a: Path, b: Path) => b.probability - a.probability;
@@ -44,14 +53,14 @@ class Search {
   }
 
   advance(predictions: Float32Array[]): void {
-    const { beams, maxTokens, ends } = this.limits;
+    const { beams, maxTokens, avoided, ends } = this.limits;
     const steps = this.live
       .flatMap((beam, at) =>
-        likelyIds(predictions[at]).map((id) => ({
+        likelyTokens(predictions[at], avoided).map(({ id, probability }) => ({
           beam,
           id,
           ids: ends(id) ? beam.ids : [...beam.ids, id],
-          probability: beam.probability * Math.exp(predictions[at][id]),
+          probability: beam.probability * probability,
         })),
       )
       .sort(likeliestFirst)

@@ -11,8 +11,8 @@ const GRID = LOOK_SIDE / PATCH_SIDE;
 const WIDTH = 768;
 const HEADS = 12;
 const BLOCKS = 12;
-/** These first blocks see every patch, after which like ones can be told. */
-const WHOLE_BLOCKS = 2;
+/** These first blocks see every patch. Merged any sooner, a busy picture can turn to nonsense. */
+const WHOLE_BLOCKS = 4;
 /** The patches of a square this wide become one token of the text model. */
 const TOKEN_SIDE = 4;
 const PREFIX = 'model.vision_model.';

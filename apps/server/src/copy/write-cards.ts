@@ -8,7 +8,7 @@ import type { Output } from '../jobs/settle';
 import { getProduct } from '../products/products';
 import { factsOf, getProject } from '../projects/projects';
 import type { Services } from '../services';
-import { findCards } from './cards';
+import { findCards, findNearbyCards } from './cards';
 
 const VERSIONS_AVOIDED = 12;
 
@@ -51,6 +51,7 @@ export async function writeCards(services: Services, job: JobRow): Promise<Outpu
     steer,
     seed: seedOf(shape) + (await database.orm.$count(jobs, earlierJobs)),
     avoid: versions.map(({ text }) => text).reverse(),
+    nearby: await findNearbyCards(database, userId, shape, language),
   };
   const cards = await engine.text.writeCards(request, settings.largerModel);
   return { cards: cards.map(({ type, text }) => ({ type, text, language, marketplace })) };

@@ -122,6 +122,22 @@ onBothDatabases((h) => {
     ]);
   });
 
+  test("the writer sees the cards of the shop's other products, and nobody else's", async () => {
+    const [seller, stranger] = [await h.seller(), await h.seller()];
+    const write = async (who, photo, language = 'en') =>
+      (await h.finished(who, await who.upload(photo), 'copy', { outputs: ['seo'], language }))
+        .copyResults;
+    const ofOtherMug = await write(seller, 'a blue mug');
+    await write(seller, 'a jug', 'fr');
+    await write(seller, 'a red mug');
+    await write(stranger, 'their own mug');
+
+    const writing = vi.spyOn(h.services.engine.text, 'writeCards');
+    await write(seller, 'a red mug');
+    const idsOf = (cards) => cards.map(({ id }) => id).sort();
+    expect(idsOf(writing.mock.lastCall[0].nearby)).toEqual(idsOf(ofOtherMug));
+  });
+
   test("a download has its project's name, and can be read in ranges", async () => {
     const seller = await h.seller();
     const project = await seller.upload('0123456789', 'Żółta "torba"/2');

@@ -46,7 +46,10 @@ export function quickEngine({ workMs = 0 } = {}) {
       async cutOutPhoto({ jpeg }) {
         if (String(jpeg) === 'blank')
           throw new Refusal('no_product', 'No product found in this photo.');
-        return work({ files: cutoutFiles('cut-out'), cutout: { shape } });
+        return work({
+          files: cutoutFiles('cut-out'),
+          cutout: { shape: { ...shape, footing: [jpeg.length] } },
+        });
       },
       previewCutout: async () => preview,
       editCutout: async () => ({

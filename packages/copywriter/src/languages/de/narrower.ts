@@ -55,4 +55,41 @@ dog bed: Hundebett
 cat bed: Katzenbett
 dog toy: Hundespielzeug
 cat toy: Katzenspielzeug
+whisky: Whisky | m
+whiskey: Whiskey | m
+gin: Gin | m
+rum: Rum | m
+vodka: Wodka | m
+liqueur: Likör | m
+tennis ball: Tennisball
+baseball: Baseball
+sports shoes: Sportschuhe
+athletic shoes: Sportschuhe
+gym bag: Sporttasche
+sports bag: Sporttasche
+beach bag: Strandshopper
+parka: Parka
+bomber: Bomberjacke
+puffer: Steppjacke
+windbreaker: Windjacke
+tunic: Tunika
+chinos: Chino
+midi dress: Midikleid
+mini dress: Minikleid
+moka pot: Espressokocher
+saucepan: Stieltopf
+office chair: Bürostuhl
+bar stool: Barhocker
+bedside table: Nachttisch
+nightstand: Nachttisch
+table lamp: Tischlampe
+desk lamp: Schreibtischlampe
+fountain pen: Füller
+sketchbook: Skizzenbuch
+cookbook: Kochbuch
+birthday card: Geburtstagskarte
+dog bowl: Hundenapf
+cat bowl: Katzennapf
+hanging basket: Hängepflanze
+hanging plant: Hängepflanze
 `;

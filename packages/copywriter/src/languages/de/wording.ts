@@ -1,4 +1,5 @@
 import type { Grammar, Wording } from '../../grammar/pack';
+import { materialNotes } from './material-notes';
 
 export const grammar: Grammar = {
   forms: ['m', 'f', 'n', 'p'],
@@ -12,23 +13,33 @@ export const grammar: Grammar = {
     ist: '[ist|sind]',
     a: '[ein|eine|ein|] <{strongColour} >{described}',
     strongColour: '{colour}[er|e|es|e]',
-    described: '{noun}< in {twoColours}>< aus {material}>< aus {blend}>< von {brand}>',
+    described: '{noun}< „{name}“>< in {twoColours}>< aus {material}>< aus {blend}>< von {brand}>',
     twoColours: '{firstName} und {secondName}',
     query: '<{brand} >{noun}< {colourName}>< {material}>',
     title:
-      '<{brand} ><{name} ><{strongColour} >{noun}< aus {material}>< {titleUse}><, {blend}><, {size}>',
-    namedTitle: '<{brand} >{name}< {titleUse}><, {colourName}><, {material}><, {blend}><, {size}>',
+      '<{brand} >{noun}< {name}>< aus {material}>< in {colourName}>< {titleUse}><, {blend}><, {size}><, {quality}>',
+    namedTitle:
+      '<{brand} >{name}< aus {material}>< in {colourName}>< {titleUse}><, {blend}><, {size}><, {quality}>',
     titleUse: 'für {use}',
     hashtag: '{strongColour} {noun}',
+    handmade: 'handgemacht',
+    vintage: 'Vintage',
+    secondHand: 'gebraucht',
+    qualityQuery: '{noun} {quality}',
+    blendOf: '{part}-Mix',
     giftQuery: '{noun} Geschenk',
     termQuery: '{term} {colourName}',
     and: 'und',
     share: '{amount} {part}',
   },
-  polish: [],
-  smallWords: 'der die das den dem ein eine einen und oder für aus von mit in im am zum zur'.split(
-    ' ',
-  ),
+  polish: [
+    // A subject pronoun comes before "dir" and "dich", where a noun would follow them.
+    [/(?<!(?:für|an|auf|um|zu|bei|mit|von) )\b(dir|dich|sich) (er|sie|es)(?!\p{L})/gu, '$2 $1'],
+    [/aus Messing vergoldet/g, 'aus vergoldetem Messing'],
+  ],
+  informal: [[/(?<!\p{L})([fF])ür das (?=\p{Lu})/gu, '$1ürs ']],
+  smallWords:
+    'der die das den dem ein eine einen und oder für fürs aus von mit in im am zum zur'.split(' '),
   compounds: true,
   hashtagsKeepAccents: true,
 };
@@ -51,7 +62,7 @@ export const wording: Wording = {
   colon: ': ',
   measures: '{it} [misst|messen] {size}.',
   holds: '{it} [fasst|fassen] {size}.',
-  leadIns: { flaw: 'Bitte beachte', note: 'Gut zu wissen' },
+  leadIns: { flaw: 'Bitte beachte' },
   seeCondition: 'Bitte lies die Hinweise zum Zustand im Angebot.',
   listItem: 'für {use}',
   signs: { degrees: 'Grad', about: 'circa' },
@@ -204,10 +215,11 @@ export const wording: Wording = {
     gold: 'Gold',
     silver: 'Silber',
     'sterling silver': 'Sterlingsilber',
-    'gold-plated brass': 'Messing (vergoldet)',
+    'gold-plated brass': 'Messing vergoldet',
     'soy wax': 'Sojawachs',
     beeswax: 'Bienenwachs',
   },
+  materialNotes,
   claims: {
     wool: 'Wolle(?!n)|Schurwolle',
     velvet: 'aus Samt',
@@ -242,5 +254,11 @@ export const wording: Wording = {
   metalLook: '(?:gold|silber)(?:farb\\p{L}+|ton|optik)',
   flawWords:
     'mängel|mangel|kratzer|flecke?n?|\\p{L}*riss|risse|loch|löcher|delle|macken?|beschädigt\\p{L}*|defekt|fehlt|verblasst|abgeplatzt|gebraucht|getragen|gebrauchsspuren|tragespuren',
+  usedWords:
+    'gebraucht|second[ -]?hand|aus zweiter Hand|(?:einmal|zweimal|dreimal|kaum|wenig|selten|\\d+ ?(?:x|mal)) (?:getragen|benutzt)|gebrauchsspuren|tragespuren',
+  brokenWords:
+    'defekt|funktioniert nicht(?! mit)|geht nicht (?:mehr )?an|läuft nicht|für Bastler|Ersatzteilspender|ungetestet',
+  childWords:
+    'Kinder(?:größe|kleid|jacke|hose|schuhe|pullover|shirt)|für (?:Kinder|Mädchen|Jungen)|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:Jahre|Monate)',
   filler: 'must-have|absolutes muss|auf ein neues level',
 };

@@ -21,7 +21,6 @@ cheesecake: tarta de queso
 apple pie: tarta de manzana
 dark chocolate: chocolate negro
 white chocolate: chocolate blanco
-coffee mug: taza de café
 teacup: taza de té
 coffee cup: taza de café
 french press: cafetera de émbolo
@@ -59,4 +58,41 @@ dog bed: cama para perro
 cat bed: cama para gato
 dog toy: juguete para perro
 cat toy: juguete para gato
+whisky: whisky
+whiskey: whisky
+gin: ginebra | f
+rum: ron
+vodka: vodka
+liqueur: licor
+sports shoes: zapatillas deportivas
+athletic shoes: zapatillas deportivas
+hiking shoes: zapatillas de montaña
+gym bag: bolsa de deporte
+sports bag: bolsa de deporte
+beach bag: bolso de playa
+bomber: cazadora bomber
+puffer: chaqueta acolchada
+windbreaker: chaqueta cortavientos
+tunic: túnica
+chinos: pantalón chino
+midi dress: vestido midi
+mini dress: vestido corto
+locket: guardapelo
+moka pot: cafetera italiana
+saucepan: cacerola
+office chair: silla de oficina
+bar stool: taburete alto
+bedside table: mesilla de noche
+nightstand: mesilla de noche
+table lamp: lámpara de mesa
+desk lamp: lámpara de escritorio
+sketchbook: cuaderno de dibujo
+cookbook: libro de cocina
+birthday card: tarjeta de cumpleaños
+dog bowl: comedero para perro
+cat bowl: comedero para gato
+hanging basket: planta colgante
+hanging plant: planta colgante
+tennis ball: pelota de tenis | f
+baseball: pelota de béisbol | f
 `;

@@ -1,4 +1,5 @@
 import type { Grammar, Wording } from '../../grammar/pack';
+import { materialNotes } from './material-notes';
 
 export const grammar: Grammar = {
   forms: ['m', 'f', 'mp', 'fp'],
@@ -13,13 +14,21 @@ export const grammar: Grammar = {
     n: '[|n]',
     es: '[es|son]',
     a: '[un|una|unos|unas] {described}',
-    described: '{noun}< {brand}>< {colour}>< de color {twoColours}>< de {material}>< de {blend}>',
+    described:
+      '{noun}< {brand}>< {name}>< {colour}>< de color {twoColours}>< de {material}>< de {blend}>',
     twoColours: '{firstName} y {secondName}',
     query: '{noun}< {brand}>< {colour}>< de {material}>',
-    title: '{noun}< {brand}>< {name}>< {colour}>< de {material}>< {titleUse}><, {blend}><, {size}>',
-    namedTitle: '{name}< {brand}>< {titleUse}><, {colourName}><, {material}><, {blend}><, {size}>',
+    title:
+      '{noun}< {brand}>< {name}>< {colour}>< de {material}>< {quality}>< {titleUse}><, {blend}><, {size}>',
+    namedTitle:
+      '{name}< {brand}>< de {material}>< {titleUse}><, {colourName}><, {blend}><, {size}><, {quality}>',
     titleUse: 'para {use}',
     hashtag: '{noun} {colour}',
+    handmade: 'hech{o} a mano',
+    vintage: 'vintage',
+    secondHand: 'de segunda mano',
+    qualityQuery: '{noun} {quality}',
+    blendOf: 'mezcla de {part}',
     giftQuery: '{noun} para regalar',
     and: 'y',
     share: '{amount} {part}',
@@ -51,7 +60,7 @@ export const wording: Wording = {
   colon: ': ',
   measures: '{it} mide{n} {size}.',
   holds: '{it} tiene{n} una capacidad de {size}.',
-  leadIns: { flaw: 'A tener en cuenta', note: 'Conviene saber' },
+  leadIns: { flaw: 'A tener en cuenta' },
   seeCondition: 'Consulta los detalles del estado en el anuncio.',
   listItem: '{use}',
   signs: { degrees: 'grados', about: 'aprox' },
@@ -208,6 +217,7 @@ export const wording: Wording = {
     'soy wax': 'cera de soja',
     beeswax: 'cera de abeja',
   },
+  materialNotes,
   claims: {
     leather: 'cuero(?! cabelludo)|de piel(?! sensible| seca| grasa)',
     suede: 'de ante',
@@ -238,5 +248,11 @@ export const wording: Wording = {
   },
   flawWords:
     'defectos?|desperfectos?|arañazos?|rasguños?|rozaduras?|manchas?|manchad[oa]s?|grietas?|agujeros?|rot[oa]s?|rotura|desgast\\p{L}+|descolorid[oa]s?|faltan?|dañad[oa]s?|usad[oa]s?|segunda mano',
+  usedWords:
+    'segunda mano|usad[oa]s?(?! (?:como|para))|puest[oa]s? (?:una vez|dos veces)|poco uso|seminuev[oa]s?',
+  brokenWords:
+    'no (?:funciona|enciende|arranca|carga)n?(?! (?:con|en))|para (?:piezas|reparar|repuestos)|averiad[oa]s?|sin probar',
+  childWords:
+    '(?:para|de) niñ[oa]s?|infantil|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:años|meses)|^\\d{1,2} años$',
   filler: 'eleva tu|no busques más|must-have',
 };

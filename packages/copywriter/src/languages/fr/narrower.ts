@@ -21,7 +21,6 @@ cheesecake: cheesecake
 apple pie: tarte aux pommes
 dark chocolate: chocolat noir
 white chocolate: chocolat blanc
-coffee mug: mug à café
 teacup: tasse à thé
 coffee cup: tasse à café
 french press: cafetière à piston
@@ -60,4 +59,42 @@ dog bed: panier pour chien
 cat bed: panier pour chat
 dog toy: jouet pour chien
 cat toy: jouet pour chat
+whisky: whisky
+whiskey: whiskey
+gin: gin
+rum: rhum
+vodka: vodka | f
+liqueur: liqueur | f
+sports shoes: chaussures de sport
+athletic shoes: chaussures de sport
+gym bag: sac de sport
+sports bag: sac de sport
+beach bag: sac de plage
+puffer: doudoune
+windbreaker: veste coupe-vent
+tunic: tunique
+chinos: chino
+midi dress: robe midi
+mini dress: robe courte
+locket: médaillon
+moka pot: cafetière italienne
+saucepan: casserole
+duvet cover: housse de couette
+office chair: chaise de bureau
+bar stool: tabouret de bar
+bedside table: table de chevet
+nightstand: table de chevet
+table lamp: lampe à poser
+desk lamp: lampe de bureau
+fountain pen: stylo-plume
+sketchbook: carnet de croquis
+cookbook: livre de cuisine
+novel: roman
+birthday card: carte d'anniversaire
+dog bowl: gamelle pour chien
+cat bowl: gamelle pour chat
+hanging basket: plante suspendue
+hanging plant: plante suspendue
+tennis ball: balle de tennis | f
+baseball: balle de baseball | f
 `;

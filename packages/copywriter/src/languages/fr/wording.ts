@@ -1,4 +1,5 @@
 import type { Grammar, Wording } from '../../grammar/pack';
+import { materialNotes } from './material-notes';
 
 export const grammar: Grammar = {
   forms: ['m', 'f', 'mp', 'fp'],
@@ -12,21 +13,31 @@ export const grammar: Grammar = {
     s: '[|s]',
     est: '[est|sont]',
     a: '[un|une|des|des] {described}',
-    described: '{noun}< {brand}>< {colour}>< {twoColours}>< en {material}>< en {blend}>',
+    described: '{noun}< {brand}>< {name}>< {colour}>< {twoColours}>< en {material}>< en {blend}>',
     // Two colours on one thing do not agree: une robe noir et blanc.
     twoColours: '{firstName} et {secondName}',
     query: '{noun}< {brand}>< {colour}>< {material}>',
-    title: '{noun}< {brand}>< {name}>< {colour}>< en {material}>< {titleUse}><, {blend}><, {size}>',
-    namedTitle: '{name}< {brand}>< {titleUse}><, {colourName}><, {material}><, {blend}><, {size}>',
+    title:
+      '{noun}< {brand}>< {name}>< {colour}>< en {material}>< {titleUse}><, {blend}><, {size}><, {quality}>',
+    namedTitle:
+      '{name}< {brand}>< en {material}>< {titleUse}><, {colourName}><, {blend}><, {size}><, {quality}>',
     titleUse: 'pour {use}',
     hashtag: '{noun} {colour}',
+    handmade: 'fait main',
+    vintage: 'vintage',
+    secondHand: "d'occasion",
+    qualityQuery: '{noun} {quality}',
     giftQuery: '{noun} à offrir',
     and: 'et',
     share: '{amount} {part}',
   },
   polish: [
-    [/(?<!\p{L})ce (?=[aeiouéèê])/gu, 'cet '],
+    // "Il est" takes an adjective, and "c'est" a noun.
+    [/(?<![\p{L}-])(?:il|elle) est (?=(?:une?|le|la|celui|celle|ce) |l')/gu, "c'est "],
+    [/(?<![\p{L}-])(?:ils|elles) sont (?=(?:une?|les?|la|des|ceux|celles|ce) |l')/gu, 'ce sont '],
+    [/(?<!\p{L})ce (?=[aeiouéèê]|haltère|harmonica)/gu, 'cet '],
     [/(?<![\p{L}-])(l|d|qu)e (?=[aeiouéèê])/gu, "$1'"],
+    [/(?<!\p{L})([sS])i (?=ils? )/gu, "$1'"],
     [/(?<![\p{L}-])la (?=[aeiouéèê])/gu, "l'"],
   ],
   smallWords: 'le la les l un une de du des d à au aux en et ou pour avec sur'.split(' '),
@@ -50,7 +61,7 @@ export const wording: Wording = {
   colon: ' : ',
   measures: '{it} mesure[|nt] {size}.',
   holds: '{it} [a|ont] une contenance de {size}.',
-  leadIns: { flaw: 'À noter', note: 'Bon à savoir' },
+  leadIns: { flaw: 'À noter' },
   seeCondition: "Merci de lire l'état détaillé dans l'annonce.",
   listItem: '{use}',
   signs: { degrees: 'degrés', about: 'environ' },
@@ -207,6 +218,7 @@ export const wording: Wording = {
     'soy wax': 'cire de soja',
     beeswax: "cire d'abeille",
   },
+  materialNotes,
   claims: {
     'faux leather': 'matière synthétique|simili[ -]?cuir|faux cuir',
     gold: "en or|d'or|or massif|carat",
@@ -240,5 +252,11 @@ export const wording: Wording = {
   },
   flawWords:
     "défauts?|rayures? (?:sur|au|à)|rayée?s? (?:sur|au)|éraflures?|taches?|tachée?s?|ébréchée?s?|fissur\\p{L}+|fêl\\p{L}+|trous?|accrocs?|déchir\\p{L}+|décolor\\p{L}+|manquante?s?|cassée?s?|abîmée?s?|usure|usée?s?|bouloches?|d'occasion|seconde main",
+  usedWords:
+    "d['’]occasion|seconde main|portée?s? (?:une|deux|trois|quelques|\\d+) fois|(?:déjà|peu) (?:portée?|utilisée?|servi)s?",
+  brokenWords:
+    "ne (?:fonctionne|marche|s['’]allume|démarre|charge)(?:nt)? (?:pas|plus)(?! (?:avec|sur))|pour pièces|en panne|hors service|à réparer|non testée?s?",
+  childWords:
+    '(?:pour|taille) (?:enfant|fille|garçon)s?|fillette|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:ans|mois)|^\\d{1,2} ans$',
   filler: 'sublimez votre|incontournable|must-have|ne cherchez plus',
 };

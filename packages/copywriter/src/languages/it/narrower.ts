@@ -59,4 +59,46 @@ dog bed: cuccia per cani
 cat bed: cuccia per gatti
 dog toy: gioco per cani
 cat toy: gioco per gatti
+whisky: whisky
+whiskey: whiskey
+gin: gin
+rum: rum
+vodka: vodka | f
+liqueur: liquore
+sports shoes: scarpe sportive
+athletic shoes: scarpe sportive
+gym bag: borsone da palestra
+sports bag: borsone sportivo
+beach bag: borsa da mare
+parka: parka
+bomber: giacca bomber
+puffer: giacca imbottita
+windbreaker: giacca a vento
+tunic: tunica
+chinos: pantaloni chino
+midi dress: vestito midi
+mini dress: vestito corto
+locket: medaglione
+moka pot: moka
+saucepan: casseruola
+cushion cover: copricuscino
+duvet cover: copripiumino
+office chair: sedia da ufficio
+bar stool: sgabello da bar
+bedside table: comodino
+nightstand: comodino
+table lamp: lampada da tavolo
+desk lamp: lampada da scrivania
+fountain pen: penna stilografica
+sketchbook: taccuino da disegno
+cookbook: libro di cucina
+novel: romanzo
+birthday card: biglietto di compleanno
+lemonade: limonata
+dog bowl: ciotola per cani
+cat bowl: ciotola per gatti
+hanging basket: pianta da appendere
+hanging plant: pianta da appendere
+tennis ball: pallina da tennis | f
+baseball: palla da baseball | f
 `;

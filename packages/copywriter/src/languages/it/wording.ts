@@ -1,4 +1,5 @@
 import type { Grammar, Wording } from '../../grammar/pack';
+import { materialNotes } from './material-notes';
 
 export const grammar: Grammar = {
   forms: ['m', 'f', 'mp', 'fp'],
@@ -12,13 +13,20 @@ export const grammar: Grammar = {
     o: '[o|a|i|e]',
     is: '[è|sono]',
     a: '[un|una|dei|delle] {described}',
-    described: '{noun}< {brand}>< {colour}>< {twoColours}>< in {material}>< in {blend}>',
+    described: '{noun}< {brand}>< {name}>< {colour}>< {twoColours}>< in {material}>< in {blend}>',
     twoColours: '{first} e {second}',
     query: '{noun}< {brand}>< {colour}>< in {material}>',
-    title: '{noun}< {brand}>< {name}>< {colour}>< in {material}>< {titleUse}><, {blend}><, {size}>',
-    namedTitle: '{name}< {brand}>< {titleUse}><, {colourName}><, {material}><, {blend}><, {size}>',
+    title:
+      '{noun}< {brand}>< {name}>< {colour}>< in {material}>< {quality}>< {titleUse}><, {blend}><, {size}>',
+    namedTitle:
+      '{name}< {brand}>< in {material}>< {titleUse}><, {colourName}><, {blend}><, {size}><, {quality}>',
     titleUse: 'per {use}',
     hashtag: '{noun} {colour}',
+    handmade: 'fatt{o} a mano',
+    vintage: 'vintage',
+    secondHand: 'usat{o}',
+    qualityQuery: '{noun} {quality}',
+    blendOf: 'misto {part}',
     giftQuery: '{noun} da regalare',
     and: 'e',
     share: '{amount} {part}',
@@ -51,7 +59,7 @@ export const wording: Wording = {
   colon: ': ',
   measures: '{it} [misura|misurano] {size}.',
   holds: '{it} [ha|hanno] una capacità di {size}.',
-  leadIns: { flaw: 'Da segnalare', note: 'Buono a sapersi' },
+  leadIns: { flaw: 'Da segnalare' },
   seeCondition: "Leggi i dettagli sulle condizioni nell'annuncio.",
   listItem: '{use}',
   signs: { degrees: 'gradi', about: 'circa' },
@@ -208,6 +216,7 @@ export const wording: Wording = {
     'soy wax': 'cera di soia',
     beeswax: "cera d'api",
   },
+  materialNotes,
   claims: {
     'faux leather': 'materiale sintetico|similpelle|finta pelle',
     leather: 'in pelle|di pelle|vera pelle|cuoio(?! capelluto)',
@@ -238,5 +247,11 @@ export const wording: Wording = {
   metalLook: 'color (?:oro|argento)',
   flawWords:
     'difett[oi]|graffi[o]?|graffiat[oaie]|macchi[ae]|macchiat[oaie]|sbeccat\\p{L}+|crep[ae]|buco|buchi|strapp[oi]|rott[oaie]|usura|scolorit[oaie]|manca(?:no|nte)?|danneggiat[oaie]|usat[oaie]|seconda mano',
+  usedWords:
+    'seconda mano|usat[oaie](?! (?:come|per))|(?:indossat|mess)[oaie] (?:una volta|(?:due|tre|poche) volte)',
+  brokenWords:
+    'non (?:funziona|si accende|parte|carica)(?:no)?(?! (?:con|su))|non funzionant[ei]|per (?:ricambi|pezzi)|da riparare|guast[oaie]|non testat[oaie]',
+  childWords:
+    '(?:per|da) (?:bambin|bimb)[oaie]|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:anni|mesi)|^\\d{1,2} anni$',
   filler: 'eleva il tuo|must-have|non cercare oltre',
 };

@@ -21,7 +21,6 @@ cheesecake: cheesecake
 apple pie: torta de maçã
 dark chocolate: chocolate amargo
 white chocolate: chocolate branco
-coffee mug: caneca de café
 teacup: xícara de chá
 coffee cup: xícara de café
 french press: prensa francesa
@@ -57,4 +56,43 @@ dog bed: caminha para cachorro
 cat bed: caminha para gato
 dog toy: brinquedo para cachorro
 cat toy: brinquedo para gato
+whisky: uísque
+whiskey: uísque
+gin: gim
+rum: rum
+vodka: vodca | f
+liqueur: licor
+tennis ball: bola de tênis
+baseball: bola de beisebol
+sports shoes: tênis esportivo
+athletic shoes: tênis esportivo
+gym bag: bolsa de academia
+sports bag: bolsa esportiva
+beach bag: bolsa de praia
+bomber: jaqueta bomber
+puffer: jaqueta puffer
+windbreaker: jaqueta corta-vento
+tunic: túnica
+chinos: calça chino
+midi dress: vestido midi
+mini dress: vestido curto
+locket: relicário
+moka pot: cafeteira italiana
+cushion cover: capa de almofada
+office chair: cadeira de escritório
+bar stool: banqueta alta
+bedside table: mesa de cabeceira
+nightstand: mesa de cabeceira
+table lamp: luminária de mesa
+desk lamp: luminária de mesa
+fountain pen: caneta-tinteiro
+sketchbook: caderno de desenho
+cookbook: livro de receitas
+novel: romance
+birthday card: cartão de aniversário
+dog bowl: comedouro para cachorro
+cat bowl: comedouro para gato
+hanging basket: planta pendente
+hanging plant: planta pendente
+electric guitar: guitarra | f
 `;

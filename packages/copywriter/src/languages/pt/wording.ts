@@ -1,4 +1,5 @@
 import type { Grammar, Wording } from '../../grammar/pack';
+import { materialNotes } from './material-notes';
 
 /** As written in Brazil. */
 export const grammar: Grammar = {
@@ -12,13 +13,19 @@ export const grammar: Grammar = {
     m: '[|m]',
     is: '[é|são]',
     a: '[um|uma|uns|umas] {described}',
-    described: '{noun}< {brand}>< {colour}>< {twoColours}>< de {material}>< em {blend}>',
+    described: '{noun}< {brand}>< {name}>< {colour}>< {twoColours}>< de {material}>< em {blend}>',
     twoColours: '{first} e {second}',
     query: '{noun}< {brand}>< {colour}>< de {material}>',
-    title: '{noun}< {brand}>< {name}>< {colour}>< de {material}>< {titleUse}><, {blend}><, {size}>',
-    namedTitle: '{name}< {brand}>< {titleUse}><, {colourName}><, {material}><, {blend}><, {size}>',
+    title:
+      '{noun}< {brand}>< {name}>< {colour}>< de {material}>< {quality}>< {titleUse}><, {blend}><, {size}>',
+    namedTitle:
+      '{name}< {brand}>< de {material}>< {titleUse}><, {colourName}><, {blend}><, {size}><, {quality}>',
     titleUse: 'para {use}',
     hashtag: '{noun} {colour}',
+    handmade: 'feit{o} à mão',
+    vintage: 'vintage',
+    secondHand: 'usad{o}',
+    qualityQuery: '{noun} {quality}',
     giftQuery: '{noun} para presente',
     and: 'e',
     share: '{amount} {part}',
@@ -48,7 +55,7 @@ export const wording: Wording = {
   colon: ': ',
   measures: '{it} mede{m} {size}.',
   holds: '{it} [tem|têm] capacidade de {size}.',
-  leadIns: { flaw: 'Atenção', note: 'Bom saber' },
+  leadIns: { flaw: 'Atenção' },
   seeCondition: 'Leia os detalhes sobre o estado no anúncio.',
   listItem: '{use}',
   signs: { degrees: 'graus', about: 'aprox' },
@@ -205,6 +212,7 @@ export const wording: Wording = {
     'soy wax': 'cera de soja',
     beeswax: 'cera de abelha',
   },
+  materialNotes,
   claims: {
     'faux leather': 'material sintético|couro sintético|courino',
     leather: 'couro(?! cabeludo)',
@@ -235,5 +243,10 @@ export const wording: Wording = {
   },
   flawWords:
     'defeitos?|arranh\\p{L}+|riscos?|riscad[oa]s?|manchas?|manchad[oa]s?|trinca\\p{L}*|lascad[oa]s?|furos?|rasg\\p{L}+|quebrad[oa]s?|desgast\\p{L}+|desbotad[oa]s?|faltam?|avarias?|usad[oa]s?|marcas de uso|seminov[oa]s?',
+  usedWords: 'usad[oa]s?(?! (?:como|para))|seminov[oa]s?|segunda mão|pouco uso|marcas de uso',
+  brokenWords:
+    'não (?:funciona|liga|carrega)m?(?! (?:com|em))|para (?:peças|conserto|retirada de peças)|não testad[oa]s?',
+  childWords:
+    'infantil|para (?:criança|menin[oa])s?|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:anos|meses)|^\\d{1,2} anos$',
   filler: 'eleve o seu|eleve seu|must-have|não procure mais',
 };

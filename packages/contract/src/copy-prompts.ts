@@ -92,9 +92,11 @@ const promptGroups: [Family[], FactPrompt[]][] = [
     [size('350 ml'), material('Stoneware'), care('Dishwasher safe')],
   ],
   [
-    ['decor', 'wall', 'lighting', 'furniture'],
-    [size('30 x 40 cm'), material('Oak'), condition],
+    ['decor', 'lighting'],
+    [size('25 cm tall'), material('Ceramic'), condition],
   ],
+  [['wall'], [size('30 x 40 cm'), note('Does it come framed?', 'Unframed'), condition]],
+  [['furniture'], [size('120 x 60 x 75 cm'), material('Oak'), condition]],
   [['textiles'], [size('50 x 50 cm'), material('Linen'), care('Machine wash at 30°C')]],
   [['plants'], [size('40 cm tall'), note('What comes with it?', 'Pot included')]],
   [
@@ -111,6 +113,42 @@ const promptGroups: [Family[], FactPrompt[]][] = [
   ],
 ];
 
+const scent = note('What does it smell of?', 'Fig and cedar');
+
+/** Kinds that buyers judge by other things than the rest of their family. */
+const kindPrompts: [string[], FactPrompt[]][] = [
+  [
+    ['candle', 'wax melts'],
+    [
+      note('What is the scent, and how long does it last?', 'Fig and cedar, 40 hours'),
+      material('Soy wax'),
+      size('200 g'),
+    ],
+  ],
+  [
+    ['reed diffuser', 'essential oil'],
+    [scent, amount('100 ml')],
+  ],
+  [
+    ['coffee', 'tea'],
+    [
+      amount('250 g'),
+      note('Where is it from, and how does it taste?', 'From Peru, with notes of cocoa'),
+    ],
+  ],
+  [['watch'], [brand, size('38 mm case'), condition]],
+  [
+    ['book', 'vinyl record', 'video game', 'trading card'],
+    [model, condition],
+  ],
+  [['phone case'], [note('Which phone does it fit?', 'The exact model'), material('Silicone')]],
+  [['ring'], [material('Sterling silver'), size('UK N'), care('Keep dry')]],
+  [
+    ['earrings', 'hoop earrings', 'stud earrings'],
+    [material('Sterling silver'), size('2 cm'), care('Keep dry')],
+  ],
+];
+
 const usualPrompts = [
   note('What is it for, and what sets it apart?', 'In your own words'),
   size('30 x 20 cm'),
@@ -119,8 +157,10 @@ const usualPrompts = [
 
 /** The two or three facts that buyers of this kind of product look for first. */
 export function factsToAskFor(product: string): FactPrompt[] {
-  const family = findKind(product)?.family;
-  return (
-    promptGroups.find(([families]) => family && families.includes(family))?.[1] ?? usualPrompts
-  );
+  const kind = findKind(product);
+  if (!kind) return usualPrompts;
+  const group =
+    kindPrompts.find(([ids]) => ids.includes(kind.id)) ??
+    promptGroups.find(([families]) => families.includes(kind.family));
+  return group?.[1] ?? usualPrompts;
 }

@@ -27,5 +27,6 @@ it.each([
 it('asks for what matters to the kind', () => {
   expect(factsToAskFor('camera').map(({ name }) => name)).toEqual(['brand', 'name', 'condition']);
   expect(factsToAskFor('ring')[0].name).toBe('material');
+  expect(factsToAskFor('scented candle')[0].question).toContain('scent');
   expect(factsToAskFor('astrolabe')).toHaveLength(3);
 });

@@ -62,6 +62,16 @@ describe("the seller's facts", () => {
   });
 
   it.each([
+    ['handbag', 'Rosso quilted chain bag', /the Rosso quilted chain bag(?! handbag)/i],
+    ['tote bag', 'Linen tote', /the Linen tote(?! tote| bag)/i],
+    ['candle', 'Honey', /the Honey candle/i],
+  ])('name a %s once, when it is called %s', (product, name, mention) => {
+    const { description, seoTitle } = cardsFor(product, { facts: { name } });
+    expect(description).toMatch(mention);
+    expect(`the ${seoTitle.replace(' Red', '')}`).toMatch(mention);
+  });
+
+  it.each([
     [{ notes: 'handmade in Leeds' }, /^Handmade /],
     [{ condition: 'Vintage, 1970s' }, /^Vintage /],
     [{ condition: 'used, good condition' }, /^Pre-Owned /],

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { cardTypes, kinds, tones } from '#contract';
 
+import { lexiconOf } from './grammar/lexicon';
 import { wordsIn } from './grammar/words';
 import { cardsFor, everyCard, posts, requestFor } from './testing/requests';
 import { writeCopy } from './write-copy';
@@ -55,10 +56,14 @@ describe('writing', () => {
   });
 
   it("keeps clear of the sentences in the shop's other description of that kind", () => {
+    const { uses } = lexiconOf('en').kinds.mug;
     for (let seed = 0; seed < 10; seed++) {
       const nearby = writeCopy(requestFor('mug', { seed, types: ['description'] }));
       const { description } = cardsFor('mug', { seed, nearby, types: ['description'] });
-      const earlier = endingsIn(nearby[0].text);
+      // Two sentences may end in the same uses.
+      const earlier = endingsIn(nearby[0].text).filter(
+        (ending) => uses.filter((use) => ending.includes(use)).length < 2,
+      );
       expect(endingsIn(description).filter((ending) => earlier.includes(ending))).toEqual([]);
     }
   });
@@ -115,8 +120,10 @@ describe('the product', () => {
     expect(named.description).toContain('Fernleaf Night serum');
   });
 
-  it('takes no use in its title when its name has one', () => {
-    expect(cardsFor('coffee mug').seoTitle).not.toContain(' for ');
+  it('takes no use in its title or search terms that its name has said', () => {
+    const { seoTitle, keywords } = cardsFor('coffee mug');
+    expect(seoTitle).toMatch(/^Red Coffee Mug for the Office/);
+    expect(keywords).not.toContain('for coffee');
   });
 
   it("takes its kind from the seller's name when the photo shows only packaging", () => {
@@ -125,7 +132,7 @@ describe('the product', () => {
   });
 
   it('is a mug with a cat on it, and not a mug for a cat', () => {
-    expect(cardsFor('cat mug').seoTitle).toMatch(/^Red Cat Mug for (Coffee|Tea)/);
+    expect(cardsFor('cat mug').seoTitle).toMatch(/^Red Cat Mug for (Coffee|the Office)/);
     expect(everyCard('cat mug')).not.toMatch(/\bpet/i);
   });
 

@@ -25,9 +25,7 @@ function opening(narrator: Narrator): string {
     !subject.nameSaysKind &&
     voice.pitches.some((template) => template.includes('{name}'));
   const opensWithPitch =
-    subject.kind.uses.length > 0 &&
-    first.includes('{it}') &&
-    chance.pick([true, false, tone !== 'plain', false]);
+    tone !== 'plain' && subject.kind.uses.length > 0 && first.includes('{it}') && chance.toss();
   if (pitchIntroducesName || opensWithPitch)
     return sentences(hook, pitch(), say(first), say(second));
   return sentences(hook, say(first), say(second), pitch());

@@ -98,7 +98,8 @@ function bulletsFor(narrator: Narrator, listing: ListingRules, title: string): s
   const [first, second] = sellingLines(narrator, 'listing');
   const lead = usable(narrator.say(first));
   const stated = usable(...factBullets(narrator, listing, title));
-  const reasons = usable(narrator.say(second), narrator.pitch(voice.pitches, { place: 1 }));
+  const reason = usable(narrator.say(second));
+  const uses = usable(narrator.pitch(voice.pitches, { place: 1 }));
   // The description has the first of each.
   const suits = narrator.deck.deal(family.suits).at(1);
   const advice = usable(
@@ -106,7 +107,10 @@ function bulletsFor(narrator: Narrator, listing: ListingRules, title: string): s
     // Advice that does not name the product, such as "ask before you order", is no selling point.
     subject.giftable && suits?.includes('{it}') && narrator.say(suits),
   );
-  const selling = stated.length < FACTS_ENOUGH ? [...reasons, ...advice] : reasons;
+  const general = [...reason, ...(stated.length < FACTS_ENOUGH ? advice : [])];
+  // The title and the description have given the uses, so they only fill out a short listing.
+  const selling =
+    general.length + stated.length < FACTS_ENOUGH ? [...reason, ...uses, ...advice] : general;
   const colour = usable(detailsOf(subject).colour);
   const disclosed = tidy(flawsOf(subject));
   const flaws = wrap(
@@ -120,6 +124,7 @@ function bulletsFor(narrator: Narrator, listing: ListingRules, title: string): s
   // A tip sells nothing, so it is a bullet only where the marketplace wants more than there are.
   const spare = [
     ...selling,
+    ...uses,
     ...colour,
     ...usable(
       narrator.say(kind.tips),
@@ -131,8 +136,8 @@ function bulletsFor(narrator: Narrator, listing: ListingRules, title: string): s
     .filter((bullet) => !kept.includes(bullet))
     .slice(0, Math.max(0, rules.min - kept.length - flaws.length));
   const shown = [...kept, ...toMinimum];
-  // What the seller chose to point out comes before anything general.
-  const points = usable(notesOf(facts.proseNotes), ...facts.proseNotes);
+  // Where bullets are few, what the seller chose to point out comes before anything general.
+  const points = rules.max <= FEW_BULLETS ? usable(notesOf(facts.proseNotes)) : [];
   return [
     ...[...new Set([...lead, ...points, ...spare, ...stated])].filter((bullet) =>
       shown.includes(bullet),

@@ -50,18 +50,12 @@ export function* instagram(narrator: Narrator): Generator<string> {
   const caption = narrator.varied([own, framed])[0]();
   const reason = !brief && narrator.add(sellingLines(narrator, 'instagram'));
   const aside = !brief && !reason && narrator.colourAdvice(2);
-  // A plain voice sets no scene, until a rewrite needs something new.
-  const wantsHook = narrator.tone !== 'plain' || narrator.rewriting;
+  // A plain voice sets a scene only when it has nothing else to add.
+  const wantsHook = narrator.tone !== 'plain' || narrator.rewriting || !(reason || aside);
   const hook = narrator.setsScene && wantsHook && narrator.hook();
-  const uses =
-    !(brief || reason || aside || hook) &&
-    !narrator.hasSaid('use') &&
-    narrator.say(voice.pitches, { place: 2 });
   // Only the first line shows until the reader taps.
-  const [first, ...rest] =
-    hook && (reason || aside || chance.toss())
-      ? [hook, caption, reason]
-      : [caption, reason, hook, uses];
+  const hookLeads = narrator.tone !== 'plain' && (reason || aside || chance.toss());
+  const [first, ...rest] = hook && hookLeads ? [hook, caption, reason] : [caption, reason, hook];
   const opening = paragraphs(
     lines(headingOf(narrator), withEmoji(narrator, first)),
     sentences(...rest, aside),
@@ -109,13 +103,13 @@ function oneThought(narrator: Narrator): string | undefined {
 }
 
 export function* x(narrator: Narrator): Generator<string> {
-  const { subject, voice, chance, tone } = narrator;
+  const { subject, voice, chance } = narrator;
   const thought = oneThought(narrator);
   const heading = headingOf(narrator);
-  const closer =
-    narrator.setsScene &&
-    tone !== 'plain' &&
-    withEmoji(narrator, narrator.say(voice.closers, { place: 1 }));
+  const closer = sentences(
+    narrator.setsScene && narrator.say(voice.closers, { place: 1 }),
+    narrator.setsScene && emojiFor(narrator),
+  );
   const size = sizeSentence(narrator);
   const tags = hashtags(narrator, narrator.brief ? chance.pick([0, 1]) : chance.pick([2, 2, 3]));
   // The flaws in full come before any selling; only when they cannot fit does the post point to them.
@@ -133,17 +127,20 @@ export function* x(narrator: Narrator): Generator<string> {
 
 export function* facebook(narrator: Narrator): Generator<string> {
   const { subject, voice } = narrator;
-  const question = narrator.say(subject.family.questions);
-  const pitch = narrator.pitch(
-    narrator.rewriting ? [...voice.captions, ...voice.pitches] : voice.captions,
-  );
+  // The uses belong to the description and TikTok, unless there is no other reason to give.
+  const [spare] = sellingLines(narrator, 'facebook');
+  const givesUses = spare === undefined || (narrator.rewriting && narrator.chance.toss());
+  const pitch = givesUses ? narrator.pitch(voice.captions) : narrator.say(voice.intros);
   const { care } = detailsOf(subject);
   const details = detailLines(narrator, !narrator.brief && care);
   // A tip must not contradict the seller's own advice on care.
   const tip = !narrator.brief && !care && narrator.say(subject.kind.tips, { place: 1 });
-  const reason = !narrator.brief && narrator.add(sellingLines(narrator, 'facebook'));
+  const reason = !narrator.brief && narrator.add(spare);
   const story = lines(headingOf(narrator), sentences(pitch, reason, tip));
   const notes = !narrator.brief && notesOf(subject.facts.proseNotes);
+  const { questions } = subject.family;
+  const question = narrator.add(questions) ?? narrator.say(questions);
   const invitation = withEmoji(narrator, sentences(question, narrator.say(voice.replyCalls)));
   yield paragraphs(story, notes, details, invitation);
+  yield paragraphs(story, flawsOf(subject), invitation);
 }

@@ -1,6 +1,6 @@
 import { cardRules, countField } from '#contract';
 
-import { present, withoutAccents, wordsIn } from '../grammar/words';
+import { present, sharesWord, withoutAccents, wordsIn } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
 import type { Subject } from '../plan/subject';
 
@@ -42,6 +42,7 @@ export function searchTerms(narrator: Narrator, { withNames = true } = {}): stri
     ? []
     : narrator.uses
         .filter((use) => use.split(' ').length <= LONGEST_SEARCHED_USE)
+        .filter((use) => !sharesWord(use, noun.text, subject.lexicon.grammar))
         .map((use) => narrator.phrase('{noun} {titleUse}', 'asWritten', { use }));
   const gift =
     traits.gift && subject.giftable && !untranslated && narrator.phrase('{giftQuery}', 'asWritten');
@@ -52,8 +53,9 @@ export function searchTerms(narrator: Narrator, { withNames = true } = {}): stri
     ...chance.shuffle([...family.terms, gift]),
     ...forUses,
   ]);
+  // A line of tags that began with a dash would be read back as a bullet.
   const offered = terms.filter((term) => subject.giftable || !isGiftTerm(term, subject));
-  return [...new Set(offered.map((term) => term.toLowerCase().replace(/,/g, '')))];
+  return [...new Set(offered.map((term) => term.toLowerCase().replace(/,|^[-*•–· ]+/g, '')))];
 }
 
 /** Short terms that fill the tags that the closer ones were too long for. */

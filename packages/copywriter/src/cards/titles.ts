@@ -85,18 +85,17 @@ function productTitle(
   return narrator.phrase(named ? '{namedTitle}' : '{title}', 'title', values);
 }
 
-/** The use that buyers search for, unless the noun has one: no "coffee mug for afternoon tea". */
+/** The use that buyers search for, unless the noun has said it: no "coffee mug for coffee". */
 function titleUse(narrator: Narrator): string | undefined {
   const { kind, noun, lexicon, facts } = narrator.subject;
   // Whoever searches by a brand or a name already knows what the product is for.
   if ((facts.brand || facts.name) && !narrator.rewriting) return undefined;
-  const searched = kind.uses.slice(0, kind.uses.length > FEWEST_USES ? 2 : 1);
-  const use = narrator.rewriting ? narrator.uses.at(0) : narrator.deck.deal(searched).at(0);
+  const offered = narrator.rewriting
+    ? narrator.uses
+    : narrator.deck.deal(kind.uses.slice(0, kind.uses.length > FEWEST_USES ? 2 : 1));
   const [preposition] = wordsIn(lexicon.grammar.phrases.titleUse);
-  const saysItsUse =
-    wordsIn(noun.text).includes(preposition) ||
-    sharesWord([use, ...searched].join(' '), noun.text, lexicon.grammar);
-  return saysItsUse ? undefined : use;
+  if (wordsIn(noun.text).includes(preposition)) return undefined;
+  return offered.find((use) => !sharesWord(use, noun.text, lexicon.grammar));
 }
 
 /** The fullest title that the field takes, followed by those of the endings that still fit. */

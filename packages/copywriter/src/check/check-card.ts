@@ -101,9 +101,11 @@ function asTyped(words: string): RegExp {
 }
 
 function wordingProblems(own: string, request: CopyRequest, subject: Subject): string[] {
-  const { lexicon, kind, noun } = subject;
+  const { lexicon, kind, noun, facts } = subject;
   const typed = present([
     ...Object.values(request.facts),
+    // As printed, which is without any green claim.
+    ...[facts.condition, facts.care, ...facts.flawNotes],
     request.brand.name,
     noun.text,
     subject.untranslated,

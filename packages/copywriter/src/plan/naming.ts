@@ -1,5 +1,7 @@
+import { findKind } from '#contract';
+
 import type { KindEntry, Lexicon, Noun } from '../grammar/lexicon';
-import { runTogether } from '../grammar/words';
+import { runTogether, sharesWord, wordsIn } from '../grammar/words';
 import type { Identity } from './identify';
 
 export interface Naming {
@@ -58,4 +60,21 @@ export function namingOf(identity: Identity, entry: KindEntry, lexicon: Lexicon)
     noun: { ...entry.noun, ...narrower },
     untranslated: hasWord || unnamed ? undefined : name,
   };
+}
+
+/** Whether the seller's name says what the product is, so that no noun need follow it. */
+export function saysKind(
+  name: string,
+  { family, kind }: Identity,
+  nouns: string[],
+  { grammar, language }: Lexicon,
+): boolean {
+  const endsCompound = (noun: string) =>
+    grammar.compounds && wordsIn(name).some((word) => word.endsWith(noun.toLowerCase()));
+  // A "chain bag" is the handbag in the photo, but "Honey" may be the name of a candle.
+  const named = language === READING_LANGUAGE ? findKind(name) : undefined;
+  const isKin =
+    named?.family === family ||
+    (named?.category === kind?.category && named && named.category !== 'other');
+  return isKin || nouns.some((noun) => sharesWord(name, noun, grammar) || endsCompound(noun));
 }

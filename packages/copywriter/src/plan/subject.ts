@@ -2,11 +2,11 @@ import type { CopyLanguage, CopyRequest, PlainColour } from '#contract';
 
 import { type SortedFacts, sortFacts } from '../facts/sort-facts';
 import { type FamilyEntry, type KindEntry, type Lexicon, lexiconOf } from '../grammar/lexicon';
-import { echoes, present, runTogether, sharesWord, wordsIn } from '../grammar/words';
+import { echoes, present, runTogether, wordsIn } from '../grammar/words';
 import { type Circumstances, circumstancesOf } from './circumstances';
 import { type Identity, identify } from './identify';
 import { type MaterialWords, materialWordsOf } from './material';
-import { type Naming, namingOf, READING_LANGUAGE } from './naming';
+import { type Naming, namingOf, READING_LANGUAGE, saysKind } from './naming';
 import { type Traits, traitsOf } from './traits';
 
 /** All that is known of the product, in the language of the cards. */
@@ -132,11 +132,6 @@ export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject
   const worn = ['clothing', 'shoes'].includes(identity.kind?.category ?? request.reading.category);
   const childSized = circumstances.forChildren && worn && identity.family !== 'baby';
   const otherRow = circumstances.broken ? 'any broken' : childSized && 'any child';
-  const endsCompound = (name: string) =>
-    wordsIn(facts.name).some((word) => word.endsWith(name.toLowerCase()));
-  const inName = (name: string) =>
-    sharesWord(name, facts.name, lexicon.grammar) ||
-    (lexicon.grammar.compounds && endsCompound(name));
   return {
     ...naming,
     ...circumstances,
@@ -151,7 +146,7 @@ export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject
     ownColour: ownColourOf(facts, lexicon),
     facts,
     material: materialWordsOf(facts.material, lexicon, naming.noun),
-    nameSaysKind: [naming.noun.text, ...kind.names].some(inName),
+    nameSaysKind: saysKind(facts.name, identity, [naming.noun.text, ...kind.names], lexicon),
     worn,
     shop: request.brand.name,
   };

@@ -9,16 +9,14 @@ export const voices: LanguagePack['voices'] = {
       'Wir zeigen dir {thisObject}.',
     ],
     pitches: [
-      '{it} [eignet|eignen] sich für {use} ebenso wie für {use2}.',
       'Für {use} oder {use2} {ist} {it} genau richtig.',
       'Wir empfehlen {them} für {use}, {use2} oder {use3}.',
-      'Du kannst {them} für {use} nehmen, aber auch für {use2}.',
       'Merk dir {them} für {use} und {use2}.',
+      '{it} [eignet|eignen] sich für {use}, {use2} und {use3}.',
     ],
     captions: [
       '{a} für {use} und {use2}.',
       'Unser Vorschlag für {use}: {this}.',
-      'Du suchst etwas für {use}? Sieh dir {thisObject} an.',
       'Jetzt im Shop: {this}, für {use} und {use2}.',
       'Hier siehst du {thisObject}, passend für {use} oder {use2}.',
     ],
@@ -52,11 +50,10 @@ export const voices: LanguagePack['voices'] = {
       'Dürfen wir vorstellen: {this}.',
     ],
     pitches: [
-      'Wir mögen {them} für {use} und genauso für {use2}.',
       '{it} [wäre|wären] eine schöne Idee für {use} oder {use2}.',
-      'Wenn du etwas für {use} oder {use2} suchst, [wird|werden] dir {it} gefallen.',
       'Besonders gern mögen wir {them} für {use}.',
       'Für {use} und {use2} wirst du {them} bald nicht mehr missen wollen.',
+      'Wir mögen {them} besonders für {use} und {use2}.',
     ],
     captions: [
       'Wir haben eine Schwäche für {thisObject}, besonders für {use}.',
@@ -69,13 +66,7 @@ export const voices: LanguagePack['voices'] = {
       'Unsere liebsten Ideen für {thisObject}:',
       'Wir legen dir {thisObject} ans Herz:',
     ],
-    closers: [
-      'Wir hoffen, du magst {object} so sehr wie wir.',
-      'Wir wünschen dir viel Freude damit.',
-      'Schön, dass du vorbeischaust.',
-      'Herzliche Grüße von {shop}.',
-      'Schön, dass du bei {shop} vorbeischaust.',
-    ],
+    closers: ['Herzliche Grüße von {shop}.', 'Schön, dass du bei {shop} vorbeischaust.'],
     linkCalls: [
       'Schau gern vorbei, der Link ist in der Bio.',
       'Lass dir Zeit, der Link wartet in der Bio.',
@@ -100,7 +91,6 @@ export const voices: LanguagePack['voices'] = {
     pitches: [
       'Du brauchst eine Ausrede, um {them} zu bestellen? Sag einfach: für {use}. Oder für {use2}.',
       '{it} [hat|haben] sich schon freiwillig für {use} und {use2} gemeldet.',
-      'Offiziell {ist} {it} für {use} da. Inoffiziell auch für {use2}.',
       'Falls jemand fragt: Du brauchst {them} für {use}. Und für {use2}. Und für {use3}.',
     ],
     captions: [
@@ -144,9 +134,9 @@ export const voices: LanguagePack['voices'] = {
       'Entdecke {thisObject}.',
     ],
     pitches: [
-      '{it} [empfiehlt|empfehlen] sich für {use} und nicht minder für {use2}.',
-      'Wir empfehlen {them} für {use} ebenso wie für {use2}.',
       'Ob für {use} oder für {use2}, {it} [bereitet|bereiten] Freude.',
+      '{it} [empfiehlt|empfehlen] sich für {use} und {use2}.',
+      'Wir empfehlen {them} vor allem für {use}.',
     ],
     captions: [
       'Für {use} empfehlen wir {thisObject}.',
@@ -159,12 +149,7 @@ export const voices: LanguagePack['voices'] = {
       'Entdecke {thisObject}:',
       'Wir präsentieren {thisObject}:',
     ],
-    closers: [
-      'Ein stilles Vergnügen, ganz für dich.',
-      'Für alle, die mit Bedacht wählen.',
-      'Für dich ausgewählt von {shop}.',
-      '{shop} berät dich gern persönlich.',
-    ],
+    closers: ['Für dich ausgewählt von {shop}.', '{shop} berät dich gern persönlich.'],
     linkCalls: [
       'Mehr entdecken über den Link im Profil.',
       'Wir laden zum näheren Hinsehen ein. Der Link steht im Profil.',

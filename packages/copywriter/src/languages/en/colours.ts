@@ -51,7 +51,7 @@ export const colours: Wording['colours'] = {
     either(
       'The red stands out best against black, navy or cream.',
       'One red piece is enough to wake up a dark outfit.',
-      'Red and blue jeans are a pairing that rarely fails.',
+      'Red always looks good with blue jeans.',
     ),
     either(
       'A touch of red warms up greys, whites and creams.',
@@ -79,7 +79,7 @@ export const colours: Wording['colours'] = {
     either(
       'Orange comes alive next to navy, cream or brown.',
       'Keep the other colours quiet and let the orange lead.',
-      'Orange and blue jeans bring out the best in each other.',
+      'Orange looks especially good with blue jeans.',
     ),
     either(
       'Orange brings warmth to white, grey and deep blue.',

@@ -765,7 +765,7 @@ pantry: Simple meals depend on what is in the kitchen.
     // Hungry yet?
   | What would you put on the table with {object}?
     // How would you serve {object}?
-  | If you have an allergy, ask about the ingredients before ordering.
+  | If you have a food allergy, please check with us before ordering.
   | groceries, food lover gift, foodie
   | foodie, goodfood, onthetable, foodlover
   | With {this} in the kitchen, the next meal is a little closer.

@@ -124,5 +124,5 @@ export const wording: Wording = {
   childWords:
     "(?:kid|child|children|toddler|boy|girl)['’]?s['’]?|toddler|age[sd]? \\d{1,2}|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:years|yrs|y|months|mths)",
   filler:
-    'elevate your|must-have|game[ -]changer|next level|look no further|unleash|perfect for any occasion|an easy choice|a good choice',
+    'elevate your|must-have|game[ -]changer|next level|look no further|unleash|perfect for any occasion|an easy choice|a good choice|just the thing',
 };

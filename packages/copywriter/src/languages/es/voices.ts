@@ -9,15 +9,14 @@ export const voices: LanguagePack['voices'] = {
       'Mira de cerca {this}.',
     ],
     pitches: [
-      '{it} va{n} igual de bien para {use} que para {use2}.',
       'Para {use}, {use2} o {use3}, {it} cumple{n} de sobra.',
-      '{it} viene{n} bien tanto para {use} como para {use2}.',
       '{it} te servirá{n} para {use}, y también para {use2}.',
+      '{it} va{n} muy bien para {use} y {use2}.',
+      '{it} viene{n} bien para {use}, {use2} o {use3}.',
     ],
     captions: [
       '{a} para {use} y {use2}.',
       'Nuestra propuesta para {use}: {this}.',
-      '¿Buscas algo para {use}? Mira {this}.',
       'Ahora en la tienda: {this}, para {use} o {use2}.',
       'Aquí tienes {this}, para {use} y para {use2}.',
     ],
@@ -53,8 +52,8 @@ export const voices: LanguagePack['voices'] = {
     pitches: [
       '{it} nos encanta{n} para {use}, y también para {use2}.',
       '{it} sería{n} una idea preciosa para {use} o {use2}.',
-      'Si buscabas algo para {use} o {use2}, creemos que {it} te va{n} a gustar.',
       '{it} nos gusta{n} sobre todo para {use}.',
+      'Creemos que {it} te va{n} a gustar para {use} y {use2}.',
     ],
     captions: [
       'Tenemos debilidad por {this}, sobre todo para {use}.',
@@ -67,13 +66,7 @@ export const voices: LanguagePack['voices'] = {
       'Nuestras ideas favoritas para {this}:',
       'Hemos pensado en {this} para:',
     ],
-    closers: [
-      'Ojalá {lo} disfrutes tanto como nosotros.',
-      'Creemos que te va{n} a encantar.',
-      'Gracias por pararte a mirar.',
-      'Con cariño, el equipo de {shop}.',
-      'Gracias por pasarte por {shop}.',
-    ],
+    closers: ['Con cariño, el equipo de {shop}.', 'Gracias por pasarte por {shop}.'],
     linkCalls: [
       'Pásate a vernos, el enlace está en la bio.',
       'Sin prisa: el enlace te espera en la bio.',
@@ -97,8 +90,6 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       '¿Necesitas una excusa? {it} trae{n} tres: {use}, {use2} y {use3}.',
-      'Dirás que {it} {es} solo para {use}, pero en una semana será{n} también para {use2}.',
-      'Oficialmente, {it} {es} para {use}. Entre tú y yo, también para {use2}.',
       'Si alguien pregunta, {it} {es} para {use}. Y para {use2}. Y para {use3}.',
     ],
     captions: [
@@ -143,8 +134,8 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       'Para {use} o para {use2}, {it} aporta{n} un punto de distinción.',
-      '{it} {es} tan apropiad{o} para {use} como para {use2}.',
-      '{it} se disfruta{n} por igual, sea para {use} o para {use2}.',
+      '{it} {es} especialmente apropiad{o} para {use} y {use2}.',
+      '{it} resulta{n} idóne{o} para {use}.',
     ],
     captions: [
       'Para {use}, proponemos {this}.',
@@ -153,12 +144,7 @@ export const voices: LanguagePack['voices'] = {
       'Nuestra recomendación para {use}: {this}.',
     ],
     listHeads: ['Recomendamos {this} para:', 'Descubre {this}, para:', 'Presentamos {this}, para:'],
-    closers: [
-      'Un placer discreto, y solo tuyo.',
-      'Porque elegir bien lleva su tiempo.',
-      'Una selección de {shop}.',
-      'En {shop} será un placer asesorarte.',
-    ],
+    closers: ['Una selección de {shop}.', 'En {shop} será un placer asesorarte.'],
     linkCalls: [
       'Descubre más en el enlace de nuestro perfil.',
       'Te invitamos a mirar de cerca. El enlace está en nuestro perfil.',

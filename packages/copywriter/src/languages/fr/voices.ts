@@ -9,17 +9,15 @@ export const voices: LanguagePack['voices'] = {
       'Nous vous présentons {this}.',
     ],
     pitches: [
-      '{it} [convient|conviennent] aussi bien pour {use} que pour {use2}.',
       'Pour {use}, {use2} ou {use3}, {it} [a|ont] toute [sa|leur] place.',
-      '{it} vous [servira|serviront] pour {use}, mais aussi pour {use2}.',
-      'Pour {use} comme pour {use2}, {it} {est} tout indiqué{e}.',
+      '{it} [convient|conviennent] pour {use}, {use2} et {use3}.',
+      'Pour {use} ou {use2}, {it} {est} tout indiqué{e}.',
+      '{it} vous [servira|serviront] pour {use} et {use2}.',
     ],
     captions: [
       '{a} pour {use} et {use2}.',
       'Notre suggestion pour {use} : {this}.',
-      'Vous cherchez quelque chose pour {use} ? Regardez {this}.',
       'En boutique en ce moment : {this}, pour {use} ou {use2}.',
-      'Voici {this}, pour {use} comme pour {use2}.',
     ],
     listHeads: [
       'Pensez à {this} pour :',
@@ -51,10 +49,9 @@ export const voices: LanguagePack['voices'] = {
       'Laissez-nous vous présenter {this}.',
     ],
     pitches: [
-      '{it} nous [plaît|plaisent] autant pour {use} que pour {use2}.',
       "C'est surtout pour {use} que {it} nous [plaît|plaisent].",
-      'Si vous cherchiez quelque chose pour {use} ou {use2}, {it} [devrait|devraient] vous plaire.',
-      'Pour {use} comme pour {use2}, {it} [sera|seront] vite adopté{e}.',
+      '{it} nous [plaît|plaisent] beaucoup pour {use} et {use2}.',
+      'Pour {use} ou {use2}, {it} [sera|seront] vite adopté{e}.',
     ],
     captions: [
       'Nous avons un faible pour {this}, surtout pour {use}.',
@@ -68,13 +65,7 @@ export const voices: LanguagePack['voices'] = {
       'Nous avons un faible pour {this}, surtout pour :',
       'On a pensé à {this} pour :',
     ],
-    closers: [
-      'Nous espérons que vous {le} aimerez autant que nous.',
-      'Nous avons hâte de {le} savoir chez vous.',
-      "Merci d'avoir pris le temps de regarder.",
-      'À bientôt chez {shop}.',
-      "Toute l'équipe {shop} vous remercie de votre visite.",
-    ],
+    closers: ['À bientôt chez {shop}.', "Toute l'équipe {shop} vous remercie de votre visite."],
     linkCalls: [
       'Passez nous voir, le lien est en bio.',
       'Prenez votre temps, le lien vous attend en bio.',
@@ -99,7 +90,6 @@ export const voices: LanguagePack['voices'] = {
     pitches: [
       "{it} vous [fait|font] de l'œil ? Voici trois excuses : {use}, {use2} et {use3}.",
       '{it} {est} déjà volontaire{s} pour {use} et {use2}.',
-      'Officiellement, {it} {est} là pour {use}. Officieusement, pour {use2} aussi.',
       'Si on vous demande, {it} {est} pour {use}. Et pour {use2}. Et pour {use3}.',
     ],
     captions: [
@@ -143,13 +133,12 @@ export const voices: LanguagePack['voices'] = {
       'Regard sur {this}.',
     ],
     pitches: [
-      "{it} [s'impose|s'imposent] avec naturel pour {use} comme pour {use2}.",
-      'Pour {use} autant que pour {use2}, {it} [apporte|apportent] une note de raffinement.',
-      "{it} [s'apprécie|s'apprécient] pour {use}, et tout autant pour {use2}.",
+      "{it} [s'impose|s'imposent] avec naturel pour {use} et {use2}.",
+      'Pour {use} ou {use2}, {it} [apporte|apportent] une note de raffinement.',
+      "{it} [s'apprécie|s'apprécient] tout particulièrement pour {use}.",
     ],
     captions: [
       'Pour {use}, nous vous proposons {this}.',
-      'Découvrez {this}, pour {use} comme pour {use2}.',
       'Pouvons-nous vous suggérer {this} pour {use} ?',
       'Notre choix pour {use} : {this}.',
     ],
@@ -158,12 +147,7 @@ export const voices: LanguagePack['voices'] = {
       'Découvrez {this}, pour :',
       "{it} [s'impose|s'imposent] pour :",
     ],
-    closers: [
-      "Un plaisir discret, qui n'appartient qu'à vous.",
-      'Pour qui prend le temps de bien choisir.',
-      'Une sélection signée {shop}.',
-      '{shop} se fera un plaisir de vous conseiller.',
-    ],
+    closers: ['Une sélection signée {shop}.', '{shop} se fera un plaisir de vous conseiller.'],
     linkCalls: [
       'À découvrir depuis le lien de notre profil.',
       'Nous vous invitons à suivre le lien de notre profil.',

@@ -9,17 +9,15 @@ export const voices: LanguagePack['voices'] = {
       'Guarda da vicino {this}.',
     ],
     pitches: [
-      '{it} [va|vanno] bene sia per {use} sia per {use2}.',
       'Per {use}, {use2} o {use3}, {it} [fa|fanno] al caso tuo.',
-      '{it} {is} adatt{o} per {use} come per {use2}.',
-      '{it} ti [servirà|serviranno] per {use}, ma anche per {use2}.',
+      '{it} [va|vanno] bene per {use} e {use2}.',
+      '{it} {is} adatt{o} per {use}, {use2} o {use3}.',
+      '{it} ti [servirà|serviranno] per {use} e {use2}.',
     ],
     captions: [
       '{a} per {use} e {use2}.',
       'La nostra proposta per {use}: {this}.',
-      'Cerchi qualcosa per {use}? Guarda {this}.',
       'Ora in negozio: {this}, per {use} o {use2}.',
-      'Ecco {this}, per {use} come per {use2}.',
     ],
     listHeads: [
       '{it} [va|vanno] bene per:',
@@ -51,10 +49,9 @@ export const voices: LanguagePack['voices'] = {
       'Lascia che ti presentiamo {this}.',
     ],
     pitches: [
-      '{it} ci [piace|piacciono] tanto per {use}, e altrettanto per {use2}.',
       '{it} [sarebbe|sarebbero] una bella idea per {use} o {use2}.',
-      'Se cercavi qualcosa per {use} o {use2}, pensiamo che {it} ti [piacerà|piaceranno].',
       '{it} ci [piace|piacciono] soprattutto per {use}.',
+      '{it} ci [piace|piacciono] molto per {use} e {use2}.',
     ],
     captions: [
       'Abbiamo un debole per {this}, soprattutto per {use}.',
@@ -67,13 +64,7 @@ export const voices: LanguagePack['voices'] = {
       'Le nostre idee preferite per {this}:',
       'Abbiamo pensato a {this} per:',
     ],
-    closers: [
-      'Speriamo che ti [piaccia|piacciano] quanto [piace|piacciono] a noi.',
-      "Non vediamo l'ora di saper{lo} a casa tua.",
-      "Grazie di aver dato un'occhiata.",
-      'Con affetto, tutti noi di {shop}.',
-      'Grazie della visita da {shop}.',
-    ],
+    closers: ['Con affetto, tutti noi di {shop}.', 'Grazie della visita da {shop}.'],
     linkCalls: [
       'Passa a trovarci, il link è in bio.',
       'Con calma: il link ti aspetta in bio.',
@@ -97,8 +88,6 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       'Ti serve una scusa? {it} ne [ha|hanno] tre: {use}, {use2} e {use3}.',
-      'Dirai che {it} {is} solo per {use}, ma tra una settimana [sarà|saranno] anche per {use2}.',
-      'Ufficialmente, {it} {is} per {use}. Detto tra noi, anche per {use2}.',
       'Se qualcuno chiede, {it} {is} per {use}. E per {use2}. E per {use3}.',
     ],
     captions: [
@@ -142,9 +131,9 @@ export const voices: LanguagePack['voices'] = {
       'Scopri {this}.',
     ],
     pitches: [
-      'Per {use} come per {use2}, {it} [aggiunge|aggiungono] una nota raffinata.',
-      '{it} {is} indicat{o} tanto per {use} quanto per {use2}.',
-      '{it} si [fa|fanno] apprezzare per {use}, e altrettanto per {use2}.',
+      'Per {use} o {use2}, {it} [aggiunge|aggiungono] una nota raffinata.',
+      '{it} {is} particolarmente indicat{o} per {use} e {use2}.',
+      '{it} si [fa|fanno] apprezzare soprattutto per {use}.',
     ],
     captions: [
       'Per {use}, proponiamo {this}.',
@@ -153,12 +142,7 @@ export const voices: LanguagePack['voices'] = {
       'Il nostro consiglio per {use}: {this}.',
     ],
     listHeads: ['Consigliamo {this} per:', 'Scopri {this}, per:', 'Presentiamo {this}, per:'],
-    closers: [
-      'Un piacere discreto, e soltanto tuo.',
-      'Perché scegliere bene richiede tempo.',
-      'Una selezione firmata {shop}.',
-      'Da {shop} saremo lieti di consigliarti.',
-    ],
+    closers: ['Una selezione firmata {shop}.', 'Da {shop} saremo lieti di consigliarti.'],
     linkCalls: [
       'Scopri di più dal link nel nostro profilo.',
       'Ti invitiamo a guardare da vicino. Il link è nel profilo.',

@@ -9,15 +9,14 @@ export const voices: LanguagePack['voices'] = {
       'Veja de perto {this}.',
     ],
     pitches: [
-      '{it} serve{m} tanto para {use} quanto para {use2}.',
       'Para {use}, {use2} ou {use3}, {it} [dá|dão] conta do recado.',
       '{it} funciona{m} bem para {use} e também para {use2}.',
       '{it} [vai|vão] bem para {use}, {use2} e {use3}.',
+      '{it} serve{m} para {use} e {use2}.',
     ],
     captions: [
       '{a} para {use} e {use2}.',
       'Nossa sugestão para {use}: {this}.',
-      'Procurando algo para {use}? Veja {this}.',
       'Agora na loja: {this}, para {use} ou {use2}.',
       'Conheça {this}, para {use} e para {use2}.',
     ],
@@ -53,7 +52,6 @@ export const voices: LanguagePack['voices'] = {
     pitches: [
       '{it} {is} um amor para {use}, e também para {use2}.',
       '{it} seria{m} uma ideia linda para {use} ou {use2}.',
-      'Se você procurava algo para {use} ou {use2}, {it} [tem|têm] tudo para agradar.',
       '{it} nos conquist[ou|aram] principalmente para {use}.',
     ],
     captions: [
@@ -67,13 +65,7 @@ export const voices: LanguagePack['voices'] = {
       'Nossas ideias favoritas para {this}:',
       'Pensamos em {this} para:',
     ],
-    closers: [
-      'Tomara que você goste tanto quanto a gente.',
-      'A gente acha que você vai adorar.',
-      'A gente agradece a sua visita.',
-      'Com carinho, equipe {shop}.',
-      'Que bom ter você na loja {shop}.',
-    ],
+    closers: ['Com carinho, equipe {shop}.', 'Que bom ter você na loja {shop}.'],
     linkCalls: [
       'Passe para ver, o link está na bio.',
       'Sem pressa: o link espera por você na bio.',
@@ -97,8 +89,6 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       'Precisa de uma desculpa? {it} [tem|têm] três: {use}, {use2} e {use3}.',
-      'Você vai dizer que {it} {is} só para {use}, mas em uma semana já [vai|vão] ser para {use2} também.',
-      'Oficialmente, {it} {is} para {use}. Cá entre nós, para {use2} também.',
       'Se alguém perguntar, {it} {is} para {use}. E para {use2}. E para {use3}.',
     ],
     captions: [
@@ -143,8 +133,8 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       'Para {use} ou para {use2}, {it} [traz|trazem] um toque de distinção.',
-      '{it} {is} tão indicad{o} para {use} quanto para {use2}.',
-      '{it} [cai|caem] muito bem para {use}, e igualmente para {use2}.',
+      '{it} {is} especialmente indicad{o} para {use} e {use2}.',
+      '{it} [cai|caem] muito bem para {use}.',
     ],
     captions: [
       'Para {use}, sugerimos {this}.',
@@ -157,12 +147,7 @@ export const voices: LanguagePack['voices'] = {
       'Descubra {this}, para:',
       'Apresentamos {this}, para:',
     ],
-    closers: [
-      'Um prazer discreto, e só seu.',
-      'Porque escolher bem leva tempo.',
-      'Uma seleção {shop}.',
-      'A equipe {shop} terá prazer em atender você.',
-    ],
+    closers: ['Uma seleção {shop}.', 'A equipe {shop} terá prazer em atender você.'],
     linkCalls: [
       'Descubra mais no link do nosso perfil.',
       'Convidamos você a olhar de perto. O link está no perfil.',

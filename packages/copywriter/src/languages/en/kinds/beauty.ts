@@ -27,7 +27,7 @@ cologne: cologne s | everyday wear, evenings out, the office, special occasions,
     // With a suit or a T-shirt, {it} is the part of the outfit that never needs ironing.
     // Wear {them} regularly and people will come to know you by it.
     // Scent develops differently on everyone, so {it} will be a little your own.
-  | Clean shirt, {this} and out of the door.
+  | A clean shirt and a little of {this}, and you are ready.
     // One last step before the door: {this}.
   | Dressed, but not quite ready? Add {this}.
     // Nobody can see {this}, and everybody notices.
@@ -48,7 +48,7 @@ face cream: face cream/moisturiser/moisturizer s | daily use, travel, the bathro
   | moisturiser, moisturizer, skincare
   | {it} makes a small daily ritual of looking after your face.
     // Keep {them} next to your toothbrush and you will not forget it.
-    // However short your routine, there is a minute in it for {this}.
+    // {it} takes only a minute, however short your routine.
   | A quiet minute at the mirror with {this}.
     // Wash your face, smooth on {this}, and call it a day.
   | If you only keep one step, make it {this}.
@@ -58,7 +58,7 @@ serum: serum/face serum s | daily skincare, pamper nights, the bathroom shelf, w
   | Introduce one new product at a time, so you can tell what suits you.
   | face serum, skincare, facial serum
   | A few drops at a time, {it} adds a step without adding much time.
-    // There is no need to change the rest of your routine to make room for {this}.
+    // There is no need to change the rest of your routine to make room for {them}.
     // Keep {them} beside your moisturiser and it soon becomes a habit.
   | A few drops of {this} and a minute to yourself.
     // The step between washing and moisturising: {this}.
@@ -69,7 +69,7 @@ cleanser: cleanser/face wash s | daily use, travel, mornings, bedtime, the gym b
   | Use lukewarm water, and pat your face dry.
   | face wash, facial cleanser, skincare
   | At the end of a long day, {it} marks the moment that you are off duty.
-    // Whatever else you put on your face, {this} comes first.
+    // {it} comes first, whatever else you put on your face.
     // Leave {them} by the tap, where even a tired person will find it.
   | Washing the day off with {this}.
   | Yes, even when you are tired. Use {this}.
@@ -101,7 +101,7 @@ body lotion: body lotion/lotion/body cream s | daily use, travel, mornings, bedt
   | body moisturiser, body cream, body care
   | From shoulders to heels, {it} is an easy habit to keep.
     // Keep {them} next to the towel and it becomes part of drying off.
-    // When your face gets all the attention, {this} is for the rest of you.
+    // {it} gives the rest of you the attention that your face usually gets.
   | Shower, towel, {this} and pyjamas.
   | Your elbows would like to hear about {this}.
 
@@ -123,7 +123,7 @@ hand cream: hand cream s | daily use, travel, your desk, the bedside table, the 
   | Keep it by the sink, where you will remember it.
   | hand lotion, hand care, hand moisturiser
   | After washing up or coming in from the cold, {it} is good to have close.
-    // Rubbing in {this} is a half-minute break that you can take anywhere.
+    // Rubbing {them} in is a half-minute break that you can take anywhere.
     // Last thing at night, {it} is an easy habit to keep.
   | A small pause in the day, with {this}.
   | Your hands did a lot today. Pass them {this}.
@@ -133,7 +133,7 @@ lip balm: lip balm s | daily use, travel, coat pockets, the bedside table, winte
   | Put a little on last thing at night.
   | lip care, lip salve, everyday lip balm
   | In a pocket, a bag or a drawer, {it} takes up no room at all.
-    // No mirror is needed for {this}, so it goes on anywhere.
+    // {it} needs no mirror, so you can put it on anywhere.
     // Keep {them} in your coat and you will find it just when the wind gets up.
   | Never leave the house without {this}.
   | You will ask where {this} is ten times a day.
@@ -145,7 +145,7 @@ soap: soap/hand soap s* | the bathroom, the kitchen sink, guests, the cloakroom,
   | Left by the basin, {it} is a small thing that everybody uses.
     // Put {them} out before guests arrive and the bathroom looks ready.
     // Because it gets used up, {it} is a present that never becomes clutter.
-    // Changing to {this} is a small way to make the daily wash feel new.
+    // Changing to {them} is a small way to make the daily wash feel new.
   | Even washing your hands can be a pleasure with {this}.
     // The basin is looking its best, thanks to {this}.
   | You are going to wash your hands anyway. Do it with {this}.
@@ -155,7 +155,7 @@ shampoo: shampoo s* | wash days, everyday use, the gym bag, holidays
   | Work it into the scalp more than the ends, and rinse well.
   | hair care, hair shampoo, hair wash
   | On the edge of the bath, {it} is the first step to hair that feels like yours again.
-    // Whatever you do with your hair afterwards, {this} comes first.
+    // Whatever you do with your hair afterwards, {it} comes first.
     // Keep {them} in reserve and you will never be caught with an empty bottle.
   | Lather, rinse and sing a little, with {this}.
   | Wash day, now featuring {this}.
@@ -186,7 +186,7 @@ deodorant: deodorant s | daily use, travel, the gym bag, weekends away
   | body care, toiletries, daily deodorant
   | As something you use every day, {it} is worth choosing with care.
     // Keep {them} in your gym bag and it is one less thing to remember.
-    // With {this} as the spare, you will not be caught out on a Monday.
+    // With {them} as the spare, you will not be caught out on a Monday.
   | Shower, {this}, clean shirt, go.
   | The one step that nobody should skip: {this}.
 
@@ -205,7 +205,7 @@ shower gel: shower gel/body wash s* | morning showers, the gym, evening baths, h
   | A little goes further on a sponge or a flannel.
   | body wash, bath and body, shower wash
   | First thing or after a workout, {it} helps to draw a line under whatever came before.
-    // Swap your usual one for {this} and the morning feels a little different.
+    // Swap your usual one for {them} and the morning feels a little different.
     // Keep {them} in your gym bag and you can skip whatever is on the wall there.
   | Mornings start with hot water and {this}.
   | The best ideas happen in the shower. Bring {this}.
@@ -246,7 +246,7 @@ hair dryer: hair dryer s | busy mornings, blow-dries at home, nights out, wash d
   | hairdryer, blow dryer, hair styling
   | Smooth or full of volume, {it} lets you decide how your hair dries.
     // In winter, {it} means not leaving the house with damp hair.
-    // Add a round brush to {this} and you can do your own blow-dry.
+    // Add a round brush to {them} and you can do your own blow-dry.
   | Wet hair at eight, out by half past, thanks to {this}.
   | Air-drying is for people with time. For the rest of us there is {this}.
 
@@ -255,7 +255,7 @@ lipstick: lipstick s | everyday makeup, evenings out, date nights, parties, wedd
   | Dab it on with a finger for a softer look, or layer it up for the evening.
   | lip colour, lip makeup, everyday lipstick
   | Kept in your bag, {it} takes you from the working day to the evening in one swipe.
-    // With {this} on, a plain outfit needs no other colour.
+    // With {them} on, a plain outfit needs no other colour.
     // {it} is the smallest thing in your bag that can change your whole look.
   | Bare face, {this} and nothing else.
   | Instant outfit, no changing required: {this}.
@@ -266,7 +266,7 @@ lip gloss: lip gloss s | everyday makeup, nights out, touch-ups, holidays, parti
   | lip makeup, glossy lips, lip shine
   | Small enough for any bag, {it} is the quickest touch-up there is.
     // On a day with no other makeup, {it} is enough.
-    // The lipsticks you own each have a second look with {this} on top.
+    // The lipsticks you own each have a second look with {them} on top.
   | One swipe of {this} and we are ready.
   | Five seconds to get ready? Use them on {this}.
 
@@ -276,7 +276,7 @@ foundation: foundation s | everyday makeup, evenings out, photographs, work, wed
   | face makeup, base makeup, makeup base
   | All over or only where you want it, {it} lets you decide how much to wear.
     // With fingers, a brush or a sponge, {it} goes on the way you prefer.
-    // Start with a little of {this} and add more only where you want it.
+    // Apply {them} lightly, and add more only where you want it.
   | Getting ready starts with {this}.
   | First things first: {this}.
 
@@ -286,7 +286,7 @@ mascara: mascara s | everyday makeup, evenings out, five-minute makeup, work, pa
   | eye makeup, lash makeup, everyday mascara
   | Alone or with a full face, {it} is the step that few people skip.
     // On a rushed morning, {it} is the one step to keep.
-    // Use one coat of {this} for the day and add another for the evening.
+    // Wear {them} in a single coat for the day, and add another for the evening.
   | Lashes up, with {this}.
   | Desert island makeup? We would take {this}.
 
@@ -296,7 +296,7 @@ nail polish: nail polish s* | home manicures, parties, holidays, weddings, a nig
   | nail varnish, nail colour, manicure polish
   | On fingers or toes, {it} adds colour that you get to look at all day.
     // Match {them} to an outfit, or wear it just because you like it.
-    // Waiting for {this} to dry is a good excuse to do nothing at all.
+    // Waiting for {them} to dry is a good excuse to do nothing at all.
   | Do not touch anything. {it} is drying.
   | Ten tiny reasons to smile, painted with {this}.
 
@@ -305,7 +305,7 @@ eyeshadow palette: eyeshadow palette s | daytime looks, evenings out, experiment
   | Start with the lightest shade and build up slowly.
   | eyeshadow, eye makeup, makeup palette
   | One shade for work and a few more for the evening: {it} lets you decide each day.
-    // With the shades side by side in {this}, it is easier to see what goes together.
+    // {it} lays the shades side by side, so you can see what goes together.
     // Pack {them} for a trip and the loose pots can stay at home.
   | A brush, a mirror and {this} to play with.
   | Which shade first? {it} makes it hard to choose.

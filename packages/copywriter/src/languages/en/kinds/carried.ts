@@ -9,9 +9,9 @@ handbag: handbag s | workdays, dinners out, weekends in town, lunch with friends
   | purse, everyday handbag, day bag, fashion handbag
   | Set down beside you at a table, {it} is as much a part of the outfit as your shoes.
     // Keep {them} packed by the door and leaving the house takes seconds.
-    // Pockets only go so far, and {this} takes over where they give up.
-    // Even your oldest coat looks different beside {this}.
-    // With {this} on your arm, the simplest clothes look like a proper outfit.
+    // {it} takes everything that your pockets cannot.
+    // Even your oldest coat looks different beside {them}.
+    // With {them} on your arm, the simplest clothes look like a proper outfit.
   | Jeans, a plain top and {this}. That is the whole outfit.
     // Today's outfit was planned around {this}.
     // Wherever today is going, {this} is going too.
@@ -28,10 +28,10 @@ tote bag: tote bag/tote/shopper/beach bag/shopping bag s | shopping, the commute
     // Put the heaviest things in first, and it will hang better.
   | shopper bag, carryall, everyday tote, shopping bag
   | Keep {them} by the door, and the trip to the shops needs no carrier bag.
-    // A book, a snack and a spare layer can all go in {this}, with no packing plan required.
+    // A book, a snack and a spare layer can all go in {them}, with no packing plan required.
     // On a weekday {it} goes to work, and on Saturday to the market.
     // Carried with a smart coat or with shorts, {it} never looks out of place.
-    // There is nothing to work out with {this}: drop your things in and go.
+    // There is nothing to work out with {them}: drop your things in and go.
   | Out for one thing, home with six. Good thing {this} came along.
     // Packed for wherever the day goes: {this}.
     // Off to the market with a short list and high hopes for {this}.
@@ -44,9 +44,9 @@ shoulder bag: shoulder bag/hobo bag/baguette bag s | workdays, lunch with friend
   | It looks as much at home over a coat as with a T-shirt and jeans.
   | handbag, shoulder purse, day bag
   | Dressed up or down, {it} moves from daytime to evening without a swap.
-    // You can reach into {this} without breaking stride.
+    // You can reach into {them} without breaking stride.
     // Over a coat in winter or a bare arm in summer, {it} is in use all year.
-    // With {this} on your shoulder, even the plainest clothes look thought about.
+    // With {them} on your shoulder, even the plainest clothes look thought about.
   | Over the shoulder and out of the door with {this}.
     // A slow walk through town with {this}.
   | One bag for the whole week, and it is {this}.
@@ -71,7 +71,7 @@ clutch: clutch/clutch bag/evening bag s | weddings, parties, dinner dates, cockt
   | evening bag, clutch purse, occasion bag
   | Held in one hand, {it} dresses up a simple outfit the way a piece of jewellery does.
     // Resting on the table beside your plate, {it} is part of the look all evening.
-    // The outfit you wore to the last wedding looks different with {this} in your hand.
+    // The outfit you wore to the last wedding looks different with {them} in your hand.
   | Phone, lipstick, keys and {this}. The evening can start.
     // All dressed up, with {this} to finish.
   | Pack for the party, not for every emergency. {it} will keep you honest.
@@ -82,7 +82,7 @@ bucket bag: bucket bag s | weekends, lunch dates, days in town, shopping trips, 
   | bucket purse, handbag, day bag
   | Relaxed without being scruffy, {it} looks right on weekdays and weekends alike.
     // Among so many square bags, {it} stands out by shape alone.
-    // There is no careful packing with {this}: things simply drop in.
+    // There is no careful packing with {them}: things simply drop in.
   | Drop it all in {this} and go.
     // Out for the afternoon with {this}.
   | If your packing method is to throw it in, {this} understands.
@@ -91,9 +91,9 @@ belt bag: belt bag/bum bag/fanny pack/waist bag s | festivals, dog walks, travel
   | {it} keeps the small essentials on you and your hands free.
   | Wear it at the waist, or slung across your chest.
   | bum bag, fanny pack, waist bag
-  | When your outfit has no pockets, {this} supplies one where you can see it.
-    // With {this} on, there is nothing to hold and nothing to put down.
-    // Tickets and keys stay within reach in {this}, even in a crowd.
+  | {it} is the pocket that your outfit came without.
+    // With {them} on, there is nothing to hold and nothing to put down.
+    // Tickets and keys stay within reach in {them}, even in a crowd.
   | Dancing, walking or running for a train, {this} stays on.
     // Travelling light today, with {this}.
   | No pockets? No problem. {it} goes where you go.
@@ -102,9 +102,9 @@ bag: bag s | errands, workdays, weekends, days out, travel
   | {it} gives the things you carry every day one place to be.
   | Keep it packed by the door and mornings get easier.
   | day bag, everyday bag, casual bag
-  | Whatever the plan turns out to be, {this} means not carrying it all in your hands.
-    // Pick up {this} on the way out and your pockets can stay empty.
-    // A change of bag is the quickest change of look, and {this} is a good place to start.
+  | Take {them} along, and your hands are free for the rest of the day.
+    // Pick {them} up on the way out and your pockets can stay empty.
+    // Swap your usual bag for {them} and familiar clothes look different.
   | Keys, phone and the rest of the day, all in {this}.
     // Packed and ready by the door: {this}.
   | Somewhere to put everything, and nice to look at too: {this}.
@@ -114,13 +114,13 @@ backpack: backpack/rucksack/daypack s | commuting, travel, college, day trips, w
     // With the load spread over both shoulders, {it} makes the walk, the bike or the stairs easier.
     // {it} keeps everything for the day in one place and out of your hands.
     // From the morning commute to a day out of town, {it} is the one bag that does both.
-  | Pack the heaviest things closest to your back and use both straps.
+  | Keep the heaviest things closest to your back, and use both straps.
     // Adjust the straps so that it sits high on your back.
   | rucksack, daypack, everyday backpack, commuter backpack, travel backpack
   | On a crowded platform, {it} leaves you a hand for the rail and one for the coffee.
     // Pack {them} the night before and the morning is one job shorter.
-    // Lunch, a spare layer and something to read can all come along in {this}.
-    // When you are on your feet all day, {this} is easier to carry than a bag on one arm.
+    // Lunch, a spare layer and something to read can all come along in {them}.
+    // When you are on your feet all day, {it} is easier to carry than a bag on one arm.
   | Packed last night and waiting by the door: {this}.
     // All you need for a day away is a train ticket and {this}.
     // Wherever today goes, {this} is coming too.
@@ -144,7 +144,7 @@ briefcase: briefcase s | the office, client meetings, business trips, interviews
   | It sharpens up a casual jacket as readily as it goes with a suit.
   | work bag, business bag, document bag
   | Set down beside a meeting table, {it} says that you came prepared.
-    // Papers arrive flat and in order when they travel in {this}.
+    // Papers arrive flat and in order when they travel in {them}.
     // Close {them} at the end of the day, and work stays inside until morning.
   | Monday looks a little more organised with {this}.
     // The working week looks better with {this} beside the desk.
@@ -176,7 +176,7 @@ suitcase: suitcase s | holidays, business trips, city breaks, family visits, wee
   | Check your airline's size limits before you fly.
   | luggage, travel case, holiday luggage
   | Open on the bed a week early, {it} is the first sign that a trip is really happening.
-    // With everything folded into {this}, there is only one thing to keep track of.
+    // With everything folded into {them}, there is only one thing to keep track of.
     // Between trips, {it} is somewhere to keep the out-of-season clothes.
   | The holiday starts the moment {this} comes out.
     // Passport found, tickets booked, and {this} is ready to go.
@@ -187,7 +187,7 @@ toiletry bag: toiletry bag/wash bag s | holidays, the gym, overnight stays, busi
   | Leave it packed with travel sizes and you are always half ready to go.
   | wash bag, dopp kit, travel toiletry bag
   | In an unfamiliar bathroom, {it} keeps your routine exactly where you left it.
-    // When everything lives in {this}, packing the bathroom takes a minute.
+    // When everything lives in {them}, packing the bathroom takes a minute.
     // At home, {it} keeps a shared shelf from turning into a muddle.
   | Toothbrush, razor, tiny shampoo: all aboard {this}.
   | Never unpack a loose toothbrush again. Use {this}.
@@ -197,8 +197,8 @@ makeup bag: makeup bag/cosmetic bag s | travel, the bathroom shelf, touch-ups on
   | Keep your daily favourites in it and leave the rest at home.
   | cosmetic bag, makeup pouch, beauty bag
   | At home or away, {it} means no more digging for the one thing you need.
-    // Getting ready somewhere else is easier when it all comes out of {this}.
-    // With the everyday things in {this}, the edge of the sink stays clear.
+    // With everything in {them}, getting ready somewhere else is easy.
+    // With the everyday things in {them}, the edge of the sink stays clear.
   | All the daily favourites, finally together in {this}.
   | The missing lipstick was never missing. It just needed {this}.
 
@@ -208,7 +208,7 @@ pouch: pouch s | cables, cosmetics, travel odds and ends, pens, receipts
   | small pouch, travel pouch, organiser pouch
   | In a tote, a drawer or a suitcase, {it} turns a jumble into one thing to pick up.
     // Give {them} one job, such as cables or cosmetics, and you will always know where to look.
-    // Changing bags is one move when the small things are already in {this}.
+    // Changing bags is one move when the small things are already in {them}.
   | Charger, lip balm, spare hair tie: {this} has the lot.
   | The fix for the bottom of your bag is {this}.
 
@@ -219,7 +219,7 @@ wallet: wallet s | everyday use, travel, nights out, the commute, weekend errand
     // Used several times a day, {it} is a small thing worth choosing well.
   | Moving in is a good moment to clear out the old receipts.
   | card wallet, money wallet, everyday wallet
-  | With everything in {this}, there is only one thing to check for at the door.
+  | With everything in {them}, there is only one thing to check for at the door.
     // On the café table or the shop counter, {it} is seen more often than you might think.
   | Paying is never fun, but {this} helps a little.
     // Keys, phone and {this}. All present.
@@ -241,7 +241,7 @@ coin purse: coin purse s | loose change, market days, holiday money, parking mon
   | It is just as handy for rings or earbuds when you travel.
   | change purse, coin pouch, small purse
   | At the market stall or the parking meter, {it} has the right change ready.
-    // With the coins in {this}, your wallet can stay flat.
+    // With the coins in {them}, your wallet can stay flat.
     // Dropped into any bag, {it} keeps the smallest things findable.
   | A small home for small change: {this}.
   | All those coins in all those coat pockets could be living in {this}.
@@ -251,7 +251,7 @@ keyring: keyring/keychain s | house keys, car keys, a first home, spare keys, a 
   | Hang it from a bag if your keys already have company.
   | keychain, key ring, key holder
   | Every time you come home, {it} is the first thing in your hand.
-    // Put the spare set on {this} and you will know at a glance which is which.
+    // Put the spare set on {them} and you will know at a glance which is which.
     // For something so small, {it} gets seen a great many times a day.
   | New keys or old, they look better on {this}.
     // Home again, with {this} in the lock.
@@ -262,7 +262,7 @@ phone case: phone case s | everyday use, travel, a new phone, a change of look
   | Check your exact phone model before you order.
   | phone cover, mobile case, phone accessory
   | For a change that takes seconds, {it} makes a familiar phone feel different.
-    // Face down on the table, a phone in {this} is easy to pick out from the rest.
+    // Face down on the table, a phone in {them} is easy to pick out from the rest.
     // {it} is the one accessory that comes with you whatever you are wearing.
   | Same phone, different outfit, thanks to {this}.
     // New look for an old phone: {this}.
@@ -278,7 +278,7 @@ sunglasses: sunglasses p | holidays, summer days, city walks, lunches outside, f
     // Take them off with both hands, and the frame keeps its shape for longer.
   | shades, summer sunglasses, fashion sunglasses, sunnies
   | Keep {them} in your bag, and a sunny afternoon will never catch you out.
-    // Nothing changes a face as quickly as a frame, and {this} go on in a second.
+    // Nothing changes a face as quickly as a frame, and {it} go on in a second.
     // There are bright days in every season, so you can wear {them} all year.
     // Even hooked over a collar, {it} add something to an outfit.
   | An afternoon with no plans looks better through {this}.
@@ -292,7 +292,7 @@ glasses: glasses/eyeglasses p | work, weekends, a change of look, everyday wear,
   | Worn more often than anything else you own, {it} become part of how people picture you.
   | Compare the measurements with those printed inside your current pair.
   | eyeglasses, spectacles, glasses frames
-  | A different frame is a different look, and {this} manage it without a single new piece of clothing.
+  | {it} give you a different look without a single new piece of clothing.
     // In every conversation and every photograph, {it} are right at the centre.
     // Keep {them} as a second pair, and you have a choice in the morning.
   | A fresh look for a familiar face: {this}.
@@ -336,7 +336,7 @@ pendant: pendant/pendant necklace/locket s | everyday wear, special occasions, b
   | pendant necklace, everyday necklace, pendant gift
   | Over a jumper or inside an open collar, {it} sits where people look.
     // Given for a birthday or bought for no reason, {it} soon has a story attached.
-    // With {this} on, a plain top needs nothing else.
+    // With {them} on, a plain top needs nothing else.
   | One small detail for today: {this}.
     // Leave the collar open today, and let {this} show.
   | Some pieces you put on and forget to take off. {it} may be one.
@@ -346,7 +346,7 @@ choker: choker s | parties, evenings out, gigs, date nights, festivals
   | Wear it alone, or above a longer chain.
   | choker necklace, short necklace, party choker
   | With an evening outfit or a plain tee, {it} changes the mood in one step.
-    // Where a long necklace would get lost, {this} stays in view.
+    // {it} stays in view above necklines that would hide a longer chain.
     // With your hair up, {it} is the only jewellery you need.
   | Put your hair up and let {this} do the rest.
   | Short necklace, strong opinion: {this}.
@@ -359,15 +359,15 @@ earrings: earrings p | everyday wear, special occasions, parties, weddings, work
   | Put your hair up, or tuck it behind one ear, to show them off.
     // Store them as a pair, and put them on after hairspray and perfume.
   | everyday earrings, occasion earrings, fashion earrings, earrings gift
-  | When there are only two minutes to get ready, spend them on {this}.
-    // Scarves and high collars hide a necklace, but {this} stay in view.
+  | When you have only two minutes to get ready, {it} make the most difference.
+    // Scarves and high collars hide a necklace, but {it} stay in view.
     // With your hair up {it} take centre stage, and with it down they show in glimpses.
     // Small enough to pack anywhere, {it} give a holiday wardrobe an extra look.
   | The finishing touch for today: {this}.
     // Tuck your hair back and let {this} be seen.
     // The plainest top is ready to go out once you add {this}.
   | No time to get ready? Put on {this} and nobody will know.
-    // Hair up. {it} have come to be seen.
+    // Put your hair up. {it} want to be seen.
     // The outfit was fine. Then came {this}.
 
 hoop earrings: hoop earrings p | workdays, weekends, nights out, holidays, parties
@@ -375,7 +375,7 @@ hoop earrings: hoop earrings p | workdays, weekends, nights out, holidays, parti
   | Put your hair up and let them do the rest.
   | hoops, everyday hoops, round earrings
   | With a sweatshirt or with a suit, {it} look as though they belong.
-    // The simple curve of {this} suits almost any neckline.
+    // With their simple curve, {it} suit almost any neckline.
     // Put {them} on in the morning and they will still look right at midnight.
     // With your hair down, {it} show just enough.
   | Any outfit, plus {this}. It always works.
@@ -394,17 +394,17 @@ stud earrings: stud earrings p | work, everyday wear, second piercings, travel, 
   | Small, simple and right with everything: {this}.
 
 bracelet: bracelet s | everyday wear, special occasions, evenings out, work, holidays, weddings
-  | Peeking from under a cuff or stacked with others, {it} shows a little with every gesture.
+  | Under a cuff or stacked with others, {it} catches the eye whenever you move your hand.
     // {it} adds a detail at the wrist, where you can enjoy it all day.
     // Wear {them} alone for a simple look, or beside your watch for a fuller one.
   | To check the size, measure your wrist and allow a finger's width.
     // Put it on after hand cream and perfume, and take it off at night.
   | fashion bracelet, stacking bracelet, everyday bracelet, bracelet gift
-  | Short sleeves leave room for one good detail, and {this} supplies it.
+  | With short sleeves, {it} is the one detail you need.
     // At the keyboard or across a dinner table, {it} is always in view.
-    // Start a stack with {this}, or let it have the wrist to itself.
-    // However plain the outfit, {this} shows that you gave it a thought.
-    // Given to mark a day, {it} is a reminder that can be worn on all the others.
+    // Stack {them} with others, or let it have the wrist to itself.
+    // Even the plainest outfit looks finished with {them}.
+    // Given for a birthday or a milestone, {it} is a reminder that can be worn every day.
   | Sleeves pushed up to make room for {this}.
     // Today's finishing touch is {this}.
     // Even holding a coffee looks better with {this}.
@@ -418,7 +418,7 @@ bangle: bangle/cuff bracelet s | everyday wear, parties, summer outfits, wedding
   | bangle bracelet, stacking bangle, fashion bracelet
   | Worn alone or stacked with others, {it} draws the eye whenever you move.
     // Over a close sleeve or on a bare arm, {it} holds its own.
-    // When you want just one piece of jewellery, {this} is enough.
+    // {it} is enough on its own, on the days when you want just one piece.
   | One bare arm and {this}. Nothing else needed.
   | One is elegant, three is a party. Start with {this}.
 
@@ -439,9 +439,9 @@ ring: ring s | everyday wear, special occasions, anniversaries, dinners out, cel
   | Measure your finger at the end of the day, when it is at its largest.
     // Take it off for the gym and the washing-up, and always leave it in the same place.
   | everyday ring, fashion ring, ring gift, finger ring
-  | Round a cup or over a keyboard, your hands look dressed with {this}.
+  | Round a cup or over a keyboard, your hands look dressed with {them}.
     // {it} can mark an occasion, or simply be something that you liked.
-    // No neckline or sleeve gets in the way of {this}, so it goes with whatever you wear.
+    // {it} goes with whatever you wear, as no neckline or sleeve gets in the way.
     // Wear {them} every day and you will feel its absence when you do not.
     // Within a week, {it} will feel like part of your hand.
   | A close look at {this}.
@@ -456,7 +456,7 @@ brooch: brooch s | lapels, scarves, special occasions, coats, weddings
   | Try it on a hat or a bag, too.
   | brooch pin, lapel brooch, coat brooch
   | Moved from jacket to jumper to bag, {it} gives you a different look each time.
-    // There is no size to get right with {this}, which makes it simple to give.
+    // With no size to get right, {it} is simple to give.
     // At the collar of a plain shirt, {it} does the work of a necklace.
   | Old coat, meet {this}.
   | The quickest alteration there is: pin on {this}.
@@ -487,7 +487,7 @@ hat: hat/fedora/panama hat/trilby s | everyday wear, days out, weekends, travel,
   | Measure around your head, just above the ears, to check the size.
     // Hang it up or rest it on a shelf between outings, with nothing on top.
   | casual hat, fashion hat, everyday hat
-  | On the days when your hair has its own ideas, {this} settles the matter.
+  | {it} also takes care of the days when your hair has its own ideas.
     // Put {them} on with clothes you already own and they look newly chosen.
     // In a crowd, {it} makes you easy for your friends to find.
   | Everything else is simple today. {it} is doing the talking.
@@ -549,7 +549,7 @@ bandana: bandana s | festivals, hikes, summer days, holidays, weekends
   | Fold it corner to corner and roll it to make a headband.
   | neckerchief, square scarf, festival bandana
   | Small enough for a pocket, {it} adds a detail wherever you tie it.
-    // Knotted loosely over a T-shirt, {this} turns it into an outfit.
+    // Knot {them} loosely over a T-shirt and you have an outfit.
     // On a windy day, {it} keeps your hair where you put it.
   | Hair today, neck tomorrow: {this} gets around.
   | One square, a dozen ways to wear it: {this}.
@@ -562,10 +562,10 @@ watch: watch/wristwatch s | everyday wear, work, weekends, special occasions, tr
   | Compare the case size with a watch you already wear.
     // Wipe it with a soft cloth now and then, and give it a regular place to spend the night.
   | wristwatch, timepiece, everyday watch
-  | In a meeting or at dinner, a glance at {this} is politer than a look at a screen.
+  | In a meeting or at dinner, a glance at {them} is politer than a look at a screen.
     // If you wear no other accessory, {it} is enough.
     // Put {them} on each morning and it soon becomes part of getting dressed.
-    // You will look at {this} many times a day, so it helps to like what you see.
+    // You will look at {them} many times a day, so choose a face that you like.
     // Given for a birthday or a new job, {it} is a daily reminder of the occasion.
   | Right on time, thanks to {this}.
     // The day starts when {this} goes on.
@@ -580,7 +580,7 @@ hair clip: hair clip/claw clip/barrette s | busy mornings, work, parties, weddin
   | hair accessory, barrette, hair slide
   | In a few seconds and without a mirror, {it} takes hair from down to done.
     // Keep {them} in your bag for the moment when your hair has had enough.
-    // With {this}, the simplest style has a detail to look at.
+    // With {them}, the simplest style has a detail to look at.
   | Twist, clip, go, with {this}.
   | Running late looks good with {this}.
 
@@ -599,7 +599,7 @@ headband: headband s | everyday wear, parties, growing out a fringe, work, weddi
   | Wear it with your hair down or with a low bun.
   | hairband, hair accessory, head band
   | On second-day hair or for a party, {it} is a whole hairstyle in one move.
-    // With {this} on, a plain outfit needs little else.
+    // With {them} on, a plain outfit needs little else.
     // On a windy day, {it} keeps things roughly where you left them.
   | Slide on {this} and call it styled.
   | Good hair days on demand, with {this}.
@@ -608,7 +608,7 @@ umbrella: umbrella s | commuting, school runs, rainy city breaks, dog walks, out
   | With {this} to hand, the forecast matters a little less.
   | Leave it open to dry before you put it away.
   | rain umbrella, everyday umbrella, brolly
-  | When the sky opens, {this} is the difference between arriving and arriving soaked.
+  | When the sky opens, {it} is the difference between arriving and arriving soaked.
     // Keep {them} at work or in the car, where the rain always finds you.
     // Held over two, {it} is a good excuse to walk closer.
   | Grey day, improved by {this}.

@@ -4,8 +4,8 @@ cake: cake/cheesecake s | birthdays, celebrations, afternoon tea, family gatheri
   | Wipe the knife between cuts for neat slices.
   | celebration cake, party cake, birthday cake
   | With candles or just with coffee, {it} gives people a reason to gather.
-    // Arrive with {this} and you are the most welcome guest.
-    // With {this} taken care of, you can get on with the rest of the party.
+    // Arrive with {them} and you are the most welcome guest.
+    // With {them} taken care of, you can get on with the rest of the party.
   | Fetch the plates. {it} has arrived.
   | There does not have to be a birthday to have {this}.
 
@@ -14,7 +14,7 @@ cupcake: cupcake s | parties, coffee breaks, small celebrations, birthdays, than
   | Give it a plate, and five minutes of your full attention.
   | fairy cake, bakery, party cake
   | With nothing to slice, {it} is easy to hand out and easy to say yes to.
-    // Add one candle and {this} is a birthday.
+    // With one candle on top, {it} is a birthday.
     // Left on a colleague's desk, {it} says thank you very clearly.
   | A small celebration, in the form of {this}.
   | You got through the morning. Have {this}.
@@ -24,10 +24,10 @@ pie: pie/tart s | Sunday lunch, family gatherings, weekend treats, dinner with f
   | Use a sharp knife, and wipe it between slices.
   | bakery pie, pie to share
   | For a full table or just for two, {it} is the part of the meal people remember.
-    // With {this} on the table, one course is already taken care of.
+    // With {them} on the table, one course is already taken care of.
     // Take {them} to a friend's and you will be asked again.
-    // If any of {this} is left, tomorrow is off to a good start.
-  | Forks ready for {this}.
+    // If any of {them} is left, tomorrow is off to a good start.
+  | Get the forks ready for {this}.
     // Who wants the first slice of {this}?
   | Just a small slice of {this}. And perhaps one more.
 
@@ -36,10 +36,10 @@ doughnut: doughnut/donut s | coffee breaks, parties, weekend mornings, office tr
   | It is best eaten on the day, with a napkin nearby.
   | donut, sweet treat, bakery treat
   | Eaten with your fingers and without apology, {it} improves an ordinary morning.
-    // No plate or fork is needed for {this}, only a free hand.
+    // No plate or fork is needed for {them}, only a free hand.
     // Bring {them} back for someone and watch their day improve.
   | Elevenses, in the form of {this}.
-    // Your coffee would like to be joined by {this}.
+    // A coffee break is better with {this}.
   | Today's plan has room for {this}.
     // We only went out for coffee. {it} had other ideas.
 
@@ -49,7 +49,7 @@ cookies: cookies/biscuits p | tea breaks, lunch boxes, thank-yous, visitors, pic
   | biscuits, bakery, cookie gift
   | On a plate for guests or straight from the packet, {it} disappear quickly.
     // Take {them} to work and see how many friends you have.
-    // With {this} in the tin, there is always something to offer.
+    // With {them} in the tin, there is always something to offer.
   | Tea poured, {this} within reach.
   | We dare you to stop at one of {this}.
 
@@ -79,7 +79,7 @@ bread: bread s* | breakfast, sandwiches, soup, toast, picnics
   | loaf, bakery, baked goods
   | With butter, with cheese or beside a bowl of soup, {it} makes a meal of very little.
     // Put {them} in the middle of the table and let people help themselves.
-    // The last of {this} is tomorrow's toast.
+    // The last of {them} is tomorrow's toast.
   | Get the butter out for {this}.
   | Who gets the end piece of {this}?
 
@@ -89,7 +89,7 @@ honey: honey s* | toast, tea, yoghurt, porridge, baking
     // Honey is not suitable for babies under a year old.
   | jar of honey, honey gift, honey lover
   | Stirred into a drink or drizzled over cheese, {it} is useful well beyond breakfast.
-    // Whisk a little of {this} into a dressing, or brush it over roasting carrots.
+    // Whisk {them} into a dressing, or brush it over roasting carrots.
     // Taken to a friend's house, {it} lasts longer than flowers.
   | Warm toast and a slow drizzle of {this}.
   | Toast is just a way of getting to {this}.
@@ -99,8 +99,8 @@ jam: jam/marmalade s* | toast, scones, baking, porridge, weekend breakfasts
   | Use a clean spoon, and keep it in the fridge once opened.
   | preserve, fruit spread, jam jar
   | On bread, in a cake or stirred into yoghurt, {it} adds something sweet in a spoonful.
-    // With {this} in the cupboard, plain bread is never dull.
-    // Add a loaf to {this} and you have a present for any host.
+    // With {them} in the cupboard, plain bread is never dull.
+    // Add a loaf to {them} and you have a present for any host.
   | A slow breakfast needs toast, tea and {this}.
   | Spread {this} right to the edges.
 
@@ -129,7 +129,7 @@ spices: spices p | weeknight dinners, weekend cooking, a new recipe, marinades, 
   | Keep them sealed, away from light and the heat of the hob.
   | seasoning, cooking spices, gift for cooks
   | Added a little at a time, {it} let you cook to your own taste.
-    // The same few vegetables make a different dinner with {this}.
+    // The same few vegetables make a different dinner with {them}.
     // Keep {them} near the front of the cupboard and you will find uses all week.
   | A hot pan and a pinch of {this}, and the kitchen smells like dinner.
   | Dinner is missing something. Try {this}.
@@ -139,7 +139,7 @@ cheese: cheese s* | the cheeseboard, picnics, sandwiches, guests, a late supper
   | Take it out of the fridge a little before serving.
   | cheeseboard cheese, cheese lover gift, deli cheese
   | After dinner or in place of it, {this} needs very little on the side.
-    // With {this} in the fridge, unexpected guests are no trouble.
+    // With {them} in the fridge, unexpected guests are no trouble.
     // Put {them} out with some fruit and nobody will miss dessert.
   | A few crackers are all the company that {this} needs.
   | There is always room for a bit of {this}.

@@ -1,5 +1,5 @@
 export const home = `
-mug: mug/coffee mug s | coffee, tea, hot chocolate, the office, slow breakfasts, evenings on the sofa
+mug: mug/coffee mug s | coffee, the office, tea, hot chocolate, slow breakfasts, evenings on the sofa
   | Every cupboard has a favourite, and {this} could be yours.
     // At the kitchen table or beside the keyboard, {it} turns a hot drink into a proper break.
     // {it} is for the first coffee of the morning and the last tea at night.
@@ -13,7 +13,7 @@ mug: mug/coffee mug s | coffee, tea, hot chocolate, the office, slow breakfasts,
     // Used every single day, {it} is a small thing that makes a real difference.
     // Left out on a shelf or a hook, {it} is part of how the kitchen looks.
     // Hand {them} to a visitor and the conversation has already started.
-    // Made just the way you like it, a drink tastes even better from {this}.
+    // Fill {them} with something made just the way you like, and sit down for a minute.
   | Both hands around {this}, and five minutes of quiet.
     // The best part of the morning comes in {this}.
     // Put the kettle on. {it} is ready.
@@ -28,7 +28,7 @@ cup: cup/teacup/coffee cup/espresso cup s | tea, coffee, breakfast, visitors, sl
   | Mix it with the cups you already have, as they need not match.
   | coffee cup, tea cup, drinkware
   | {it} makes a small occasion of an ordinary hot drink.
-    // Bring out {this} when someone calls round, or keep it just for you.
+    // Bring {them} out when someone calls round, or keep it just for you.
     // Between drinks, {it} looks at home on an open shelf.
   | A sunny windowsill and {this}, freshly filled.
   | Some drinks are for rushing. The one in {this} is not.
@@ -40,7 +40,7 @@ teapot: teapot s | afternoon tea, loose leaf tea, slow breakfasts, visitors, rai
   | Warm the pot first, then give the leaves a few minutes.
     // Rinse it after each brew, and leave the lid off while it dries.
   | tea pot, teaware, tea lover gift
-  | Leaves have room to open in {this}, as they never do in a bag.
+  | Leaves have room to open in {them}, as they never do in a bag.
     // Between brews, {it} is worth leaving out on the shelf.
   | Leaves in, lid on, and {this} does the rest.
     // Four o'clock, and {this} is on the table.
@@ -52,8 +52,8 @@ coffee maker: coffee maker/french press/moka pot/coffee machine s | morning coff
   | Match the grind to the method, and use fresh water.
   | coffee brewer, home coffee, coffee lover gift
   | On a slow Sunday or a rushed Tuesday, {this} lets you make it just as you like it.
-    // Making the first cup with {this} soon becomes the part of the morning you look forward to.
-    // With {this} you choose the beans, the strength and the cup.
+    // Making the first cup with {them} soon becomes the part of the morning you look forward to.
+    // With {them} you choose the beans, the strength and the cup.
   | The morning officially begins with {this}.
   | Skip the queue. You have {this}.
 
@@ -62,7 +62,7 @@ kettle: kettle s | morning tea, coffee breaks, bedtime drinks, visitors, a first
   | Boil only what you need, and descale it from time to time.
   | tea kettle, water kettle, kitchen kettle
   | For tea, coffee and everything else that starts with hot water, {it} is in use all day.
-    // When someone comes through the door, {this} is the first thing to go on.
+    // {it} is the first thing to go on when someone comes through the door.
     // Out on show all day, {it} is part of how the kitchen looks.
   | Whatever has happened, put {this} on.
   | Most problems look smaller once {this} is on.
@@ -83,7 +83,7 @@ coffee: coffee s* | breakfast, home brewing, the mid-morning break, weekend brun
   | morning coffee, coffee lover gift, home brew coffee
   | However you like to brew it, {this} gives the morning something to start from.
     // Opening {them} is the first pleasure, before the water has even boiled.
-    // With {this} in the cupboard, you have something good to offer whoever calls.
+    // With {them} in the cupboard, you have something good to offer whoever calls.
   | The kitchen smells of {this} and the day can begin.
   | First {this}, then the inbox.
 
@@ -102,7 +102,7 @@ bowl: bowl s | everyday meals, serving, snacks, side dishes, the kitchen table
   | Between meals, leave it out with a little fruit in it.
   | serving bowl, breakfast bowl, snack bowl
   | In your hands on the sofa or in the middle of the table, {it} suits the way people really eat.
-    // Food looks more inviting in {this}, even when it took five minutes.
+    // {it} makes even a five-minute meal look inviting.
     // Empty on a shelf, {it} is still worth looking at.
     // Mix {them} with what you already have, as a table need not match.
   | Yoghurt, berries and {this}. Breakfast is served.
@@ -113,7 +113,7 @@ plate: plate/platter s | weeknight dinners, long lunches, guests, breakfast, sha
   | {it} gives even a quick supper a proper setting.
   | Mix it with the plates you already own for a relaxed table.
   | dinnerware, serving plate, dish
-  | Whether you cooked for hours or made toast, {this} makes it look like a meal.
+  | {it} makes a meal of anything, whether you cooked for hours or made toast.
     // Set {them} in the middle of the table and let everyone help themselves.
     // Stood on a shelf between meals, {it} is part of the room.
   | Whatever is for dinner, it is going on {this}.
@@ -124,8 +124,8 @@ drinking glass: drinking glass/tumbler s | water, juice, evening drinks, guests,
   | Dry it straight after washing to avoid water marks.
   | tumbler, drinkware, water glass
   | On the table, the desk or the bedside, {it} is in use from morning to night.
-    // Add ice and a slice of something, and {this} is ready for company.
-    // You pick one up many times a day, so it may as well be {this}.
+    // With ice and a slice of something, {it} is ready for company.
+    // Picked up many times a day, {it} is worth choosing well.
   | All that {this} needs is ice and a slice of lemon.
   | Drink more water. {it} makes it tempting.
 
@@ -135,7 +135,7 @@ wine glass: wine glass s | dinner parties, toasts, quiet evenings, celebrations,
   | stemware, wine lover gift, barware
   | At a full table or on a quiet night in, {it} gives what you pour its due.
     // Set beside a plate, {it} makes a weeknight table look laid.
-    // Even sparkling water feels like a celebration in {this}.
+    // Even sparkling water feels like a celebration in {them}.
   | Something good, poured into {this}.
   | Do not save {this} for best. Tuesday counts.
 
@@ -144,7 +144,7 @@ jug: jug/pitcher/carafe s | water, lemonade, cut flowers, the breakfast table, m
   | Between meals, it doubles as a vase.
   | pitcher, water jug, serving jug
   | Filled with water, ice and a little mint, {it} makes a table look looked after.
-    // Pour from {this} and the carton can stay in the kitchen.
+    // Fill {them} with juice or milk, and the carton can stay in the kitchen.
     // On a shelf between meals, {it} is a good shape to have around.
   | Long lunch, full table, {this} going round.
   | Water today, tulips tomorrow: {this}.
@@ -154,8 +154,8 @@ cutlery set: cutlery set s | everyday meals, dinner parties, a first home, guest
   | Dry each piece after washing to keep it looking its best.
   | flatware, cutlery, knives and forks
   | Laid beside plain plates, {it} makes the whole table look more thought through.
-    // When the knives match the forks, as they do in {this}, the table is half laid already.
-    // Setting up a home starts with things like {this}, used from the first night.
+    // Lay {them} out, and the table is half ready.
+    // In a new home, {it} is needed from the first night.
   | Table laid with {this}, dinner in five.
   | Still eating with forks that do not match? Meet {this}.
 
@@ -185,7 +185,7 @@ salt and pepper mills: salt and pepper mills/salt and pepper grinders/salt and p
   | salt and pepper set, seasoning set, cruet set
   | Beside the cooker or in the middle of the table, {it} are reached for at every meal.
     // Left out between meals, {it} are part of how the table looks.
-    // With {this} to hand, the packets can stay in the cupboard.
+    // With {them} to hand, the packets can stay in the cupboard.
     // Almost every dish gets its last touch from {them}.
   | Dinner is served. Could someone pass {this}?
     // The table is not laid until {this} are on it.
@@ -196,7 +196,7 @@ tablecloth: tablecloth s | Sunday lunch, celebrations, meals outside, birthdays,
   | Measure your table and allow for a drop on every side.
   | table cloth, table cover, dining decor
   | Over a table that has seen better days, {it} changes the whole room in a minute.
-    // Everyday plates look like the good ones on {this}.
+    // Everyday plates look like the good ones on {them}.
     // Take {them} outside and a garden table is ready for lunch.
   | Friends are on their way, so out comes {this}.
   | Same table, same pasta, but with {this} it is a dinner party.
@@ -207,9 +207,9 @@ cutting board: cutting board/chopping board s | the kitchen, serving, everyday c
     // Dry it upright after washing, so that air reaches both sides.
   | chopping board, serving board, kitchen board
   | From chopping onions to carrying cheese to the table, {it} rarely gets put away.
-    // With {this} under the knife, the worktop is spared.
+    // With {them} under the knife, the worktop is spared.
     // Propped against the wall, {it} is always within reach.
-    // Pile bread and cheese on {this} and there is no need for a serving dish.
+    // Pile bread and cheese on {them} and there is no need for a serving dish.
   | Bread, tomatoes and {this}. Lunch is under way.
   | Dinner starts here, on {this}.
 
@@ -219,7 +219,7 @@ kitchen knife: kitchen knife s | daily prep, weeknight dinners, weekend cooking,
   | cooking knife, cooks knife, knife
   | For onions, herbs and everything after, {it} is the tool that you pick up first.
     // Use {them} daily and your hand soon knows it by heart.
-    // A board and {this} are all the equipment that many meals need.
+    // Add a board, and {it} is all the equipment that many meals need.
   | Dinner starts with an onion and {this}.
   | Forget the gadgets. Start with {this}.
 
@@ -228,7 +228,7 @@ frying pan: frying pan/skillet s | eggs, pancakes, quick suppers, weekend breakf
   | Check that it suits your hob before you order.
   | skillet, fry pan, cookware
   | For meals that take ten minutes, {it} is often the only pan you need.
-    // Start some onions in {this} and dinner is already under way.
+    // Start some onions in {them} and dinner is already under way.
     // In a first kitchen, {it} is the pan to buy before any other.
   | Butter melting in {this}. Good things follow.
   | What is for dinner? Whatever fits in {this}.
@@ -239,7 +239,7 @@ cooking pot: cooking pot/saucepan s | soups, stews, pasta nights, batch cooking,
   | cookware, kitchen pot, stew pot
   | Left to simmer on a Sunday, {it} does most of the work for you.
     // From morning porridge to evening soup, {it} stays near the hob.
-    // When dinner all goes into {this}, there is only one thing to wash.
+    // When dinner all goes into {them}, there is only one thing to wash.
   | Lid on {this}, and an hour to wait.
   | Soup weather calls for {this}.
 
@@ -258,7 +258,7 @@ pepper mill: pepper mill/pepper grinder s | pasta, salads, the dinner table, eve
   | Grind at the last moment, when the aroma is strongest.
   | pepper grinder, table pepper mill, kitchen pepper mill
   | Kept within reach of the plate, {it} puts the seasoning in your hands.
-    // Pepper is at its best just ground, which is the whole case for {this}.
+    // Pepper is at its best just ground, and {it} lets you have it that way.
     // Between the hob and the table, {it} rarely stays in one place.
   | One last twist of {this} and it is ready.
   | Say when. {it} can keep going.
@@ -268,7 +268,7 @@ apron: apron s | baking, barbecues, messy projects, everyday cooking, gardening
   | Hang it where you can see it, or you will remember it too late.
   | kitchen apron, cooking apron, baking gift
   | Between you and the flour, the sauce or the paint, {it} takes what comes.
-    // Putting on {this} is the moment when cooking really starts.
+    // Putting {them} on is the moment when cooking really starts.
     // On its hook, {it} makes a kitchen look used and loved.
   | Tie on {this} and see what is in the fridge.
   | You look as if you can cook as soon as {this} goes on.
@@ -308,8 +308,8 @@ blender: blender s | smoothies, soups, sauces, pancake batter, milkshakes
   | Put the liquid in first and the rest on top.
   | smoothie maker, kitchen appliance, liquidiser
   | From a morning smoothie to an evening soup, {it} does the work in moments.
-    // Vegetables, stock and a moment in {this} add up to soup.
-    // With {this}, you know exactly what went into your drink.
+    // Vegetables, stock and a moment in {them} add up to soup.
+    // With {them}, you know exactly what went into your drink.
   | Breakfast takes a minute with {this}.
   | Those spotty bananas have a future in {this}.
 
@@ -322,10 +322,10 @@ candle: candle s | quiet evenings, the living room, bath time, dinner with frien
     // Stand it on a heatproof surface, away from draughts, and stay in the room while it burns.
   | home candle, decorative candle, candle lover gift
   | Even unlit, {it} makes a shelf or a side table look finished.
-    // When the afternoons turn dark, {this} gives you something to look forward to.
-    // No screen is as restful to watch as the flame of {this}.
-    // A room feels ready for guests once {this} is lit.
-    // Even a weeknight supper feels like an occasion beside {this}.
+    // When the afternoons turn dark, {it} gives you something to look forward to.
+    // Watching {them} burn is more restful than any screen.
+    // Light {them} as guests arrive and the room feels ready.
+    // Even a weeknight supper feels like an occasion beside {them}.
   | Turn the lamps off, light {this} and let the evening begin.
     // Rain at the window is a good reason to light {this}.
     // The dishes are done, and it is time to light {this}.
@@ -338,7 +338,7 @@ candle holder: candle holder/candlestick s | the dinner table, the mantelpiece, 
   | Check which size of candle it takes, and set it on a steady surface.
   | candle stand, table candle holder, decorative candle holder
   | Lit or unlit, {it} gives a table or a shelf something to gather around.
-    // Change the candle and {this} has a different look for each season.
+    // With a change of candle, {it} has a different look for each season.
     // Put {them} on the table and people stay sitting a little longer.
   | Dinner by the light of {this}.
   | Even a takeaway looks romantic next to {this}.
@@ -358,7 +358,7 @@ wax melts: wax melts p | quiet evenings, the living room, a change of scent, slo
   | Use a burner meant for wax, and never leave it unattended.
   | scented wax, home fragrance, wax tarts
   | {it} make it easy to try a scent without buying a whole candle.
-    // With {this}, you decide how much scent a room gets.
+    // With {them}, you decide how much scent a room gets.
     // Warm {them} before guests arrive and the house feels ready.
   | Warm {this}, put your feet up, and breathe in.
   | Want the house to smell as if you cleaned? Try {this}.
@@ -367,7 +367,7 @@ jewellery box: jewellery box/jewelry box s | the dressing table, the bedside, ke
   | {it} gives rings, chains and earrings one place to come home to.
   | Fasten chains before you put them away, and they tangle less.
   | jewelry box, jewellery storage, keepsake box
-  | With everything together in {this}, you wear more of what you own.
+  | With everything together in {them}, you wear more of what you own.
     // On a dressing table, {it} turns a tangle into something to look at.
     // Along with the jewellery, {it} tends to collect the small things you cannot part with.
   | Everything that sparkles, finally together in {this}.
@@ -388,23 +388,23 @@ wreath: wreath s | the front door, the mantelpiece, a bare wall, celebrations, t
   | Hang it at eye level, somewhere sheltered from the weather.
   | door wreath, wall wreath, seasonal decor
   | Hung on a wall or laid on a table, {it} decorates a room with one piece.
-    // Put up {this} and the whole entrance looks cared for.
+    // Put {them} up and the whole entrance looks cared for.
     // One hook is all that {it} asks of a wall or a door.
   | One hook, {this}, and the house is dressed.
   | Your front door has nothing to wear. Try {this}.
 
 vase: vase s | flowers, dried stems, the dining table, the mantelpiece, a hallway shelf
   | With flowers or without, {it} gives a table something to look at.
-    // Holding a full bunch or one branch from a walk, {this} makes it look arranged.
+    // A full bunch or one branch from a walk looks arranged in {this}.
     // {it} gives a few stems a place to be admired.
   | Cut the stems at an angle, and change the water every other day.
     // Put a mat under it on a polished surface.
   | flower vase, decorative vase, table decor
-  | Supermarket flowers look like a florist's once they are in {this}.
+  | Supermarket flowers look like a florist's once they are in {them}.
     // Stand {them} beside a few books and a bare shelf is finished.
-    // With {this} in the house, a surprise bouquet never has to go in the sink.
-    // Change what is in {this} and the room follows the seasons.
-  | Market flowers, home and into {this}.
+    // With {them} in the house, a surprise bouquet never has to go in the sink.
+    // Change what is in {them} and the room follows the seasons.
+  | The flowers from the market are going straight into {this}.
     // Three stems and {this}. Nothing more needed.
   | Buy yourself the flowers. {it} is ready for them.
     // No flowers yet? {it} can manage on its own.
@@ -425,8 +425,8 @@ picture frame: picture frame/photo frame s | family photos, postcards, small pri
   | Measure your picture before you order.
   | photo frame, photo display, frame
   | Around a holiday snap or a child's drawing, {it} says that this one matters.
-    // Put a shared memory in {this} and you have a present nobody else could give.
-    // When you want a change, {this} stays and only the picture moves on.
+    // Put a shared memory in {them} and you have a present nobody else could give.
+    // When you want a change, {it} stays and only the picture moves on.
   | A good day, kept in {this}.
   | Thousands of photos on your phone, and one of them deserves {this}.
 
@@ -436,7 +436,7 @@ basket: basket s | storage, the living room, the hallway, everyday clutter
   | storage basket, home storage, decorative basket
   | By the sofa or in the hall, {it} keeps things close without keeping them on show.
     // Full or empty, {it} looks better than the pile it replaces.
-    // As the household changes, {this} simply takes on another job.
+    // {it} simply takes on another job as the household changes.
   | The secret of this tidy room is {this}.
   | Guests in five minutes? Everything goes in {this}.
 
@@ -445,7 +445,7 @@ alarm clock: alarm clock s | early starts, the bedside table, the guest room, a 
   | Put it out of arm's reach if you are a serial snoozer.
   | bedside clock, table clock, bedroom clock
   | With one job and no notifications, {it} makes for a calmer start and end to the day.
-    // One look at {this} tells you the time, and nothing else that might keep you awake.
+    // One look at {them} tells you the time, and nothing else that might keep you awake.
     // On a bedside table, {it} is as much an ornament as a timekeeper.
     // Set {them} at night and the morning is someone else's job.
   | Last thing at night, first thing in the morning: {this}.
@@ -457,10 +457,10 @@ clock: clock/wall clock s | the living room, the kitchen, the bedroom, a home of
   | Put it where you can see it from the door.
   | decorative clock, home clock, clock decor
   | Looked at many times a day, {it} is as much decoration as timekeeper.
-    // With {this} in view, you can leave your phone in another room.
-    // On a busy morning, one glance at {this} keeps everyone moving.
-    // In the kitchen or the hall, {it} gives everyone the same idea of how late they are.
-  | A slow afternoon, measured by {this}.
+    // With {them} in view, you can leave your phone in another room.
+    // On a busy morning, one glance at {them} keeps everyone moving.
+    // In the kitchen or the hall, {it} keeps the whole household to the same time.
+  | Even a slow afternoon looks good on {this}.
     // Keeping the whole house on time: {this}.
   | You may still be late, but {this} will make it look good.
     // Check the time without checking your messages. Get {this}.
@@ -470,8 +470,8 @@ ornament: ornament/bauble s | a shelf, the mantelpiece, celebrations, a collecti
   | Wrap it well whenever you put it away.
   | decoration, keepsake, decorative ornament
   | Among the pieces you already have, {it} adds one more with a story.
-    // Given to mark a year or a place, {this} brings it back each time you see it.
-    // It takes only a little space for {this} to change a corner.
+    // Given to mark a year or a place, {it} is a reminder every time you pass.
+    // It takes only a little space for {them} to change a corner.
   | Finding just the right spot for {this}.
   | Traditions have to start somewhere. Try {this}.
 
@@ -482,7 +482,7 @@ art print: art print/poster s | the living room, the hallway, a home office, the
   | On its own or among other pictures, {it} makes a room look lived in and chosen.
     // In a rented room, {it} is a big change that leaves with you.
     // Lean {them} on a shelf if you would rather not put up a hook.
-    // Pick out one colour from {this} for a cushion, and the room hangs together.
+    // Pick out one colour from {them} for a cushion, and the room hangs together.
   | That empty spot above the sofa, solved by {this}.
     // Up on the wall at last: {this}.
   | One nail and {this}. Room changed.
@@ -492,8 +492,8 @@ painting: painting s | the living room, the bedroom, the hallway, the dining roo
   | Hang it at eye level, away from radiators and direct sun.
   | wall art, artwork, art lover gift
   | Seen every day in different light, {it} keeps giving you something to notice.
-    // Start with {this} and let the room's colours follow.
-    // Visitors will stop in front of {this}, and so will you.
+    // Start with {them} and let the room's colours follow.
+    // Visitors will stop in front of {them}, and so will you.
   | The wall was waiting for {this}.
   | Buy the art that you keep coming back to. Such as {this}.
 
@@ -566,7 +566,7 @@ bedding set: bedding set/duvet cover s | the bedroom, the guest room, a new home
   | Check the measurements of your duvet and pillows first.
   | bed set, bedroom bedding, bedroom decor
   | Seen every morning and every night, {it} is a change that you really notice.
-    // With {this} on, making the bed is all the decorating that the room needs.
+    // With {them} on, making the bed is all the decorating that the room needs.
     // Keep {them} as a second set and wash day no longer has a deadline.
   | An early night is hard to resist with {this}.
   | Getting up just got harder. Blame {this}.
@@ -579,7 +579,7 @@ sofa: sofa/couch s | the living room, everyday lounging, film nights, Sunday nap
     // Leave a little space behind it, and the room will feel larger.
   | couch, settee, living room sofa
   | As the biggest thing in the room, {it} sets the style for everything else.
-    // Change the cushions and {this} takes on a different look each season.
+    // With a change of cushions, {it} takes on a different look each season.
   | Shoes off, feet up, room for everyone on {this}.
     // Sunday afternoon, as seen from {this}.
   | Going out is overrated once you have {this}.
@@ -599,7 +599,7 @@ chair: chair s | the living room, the bedroom, a home office, a spare corner, ex
   | Check the seat height against whatever it will stand beside.
   | accent chair, occasional chair, side chair
   | On its own or beside others, {it} changes the look of a room as well as the seating.
-    // When one more person turns up, you will be glad of {this}.
+    // You will be glad of {them} when one more person turns up.
     // Chairs need not match, so {it} can join the ones you already have.
     // Near a window, {it} gives you somewhere to take your coffee.
   | That empty corner has found its purpose in {this}.
@@ -613,7 +613,7 @@ stool: stool s | the kitchen, a dressing table, extra guests, a workspace, a spa
   | kitchen stool, small seat, occasional stool
   | Tucked away until it is wanted, {it} adds a seat without taking over the room.
     // Pull {them} up to the worktop and the cook has company.
-    // Where a chair would crowd the room, {this} fits.
+    // {it} fits where a chair would crowd the room.
   | One more for dinner? Fetch {this}.
   | Seat, plant stand, bedside table: {this} does not mind which.
 
@@ -622,8 +622,8 @@ table: table s | the kitchen, the dining room, everyday use, a first home
   | Leave enough space around it to pull out the chairs.
   | home table, table furniture
   | Laid for a meal or covered in projects, {it} soon becomes the busiest surface in the house.
-    // Add a lamp or a jug of flowers, and {this} looks settled from the first day.
-    // Breakfast, homework and the post will all find their way to {this}.
+    // With a lamp or a jug of flowers on top, {it} looks settled from the first day.
+    // Breakfast, homework and the post will all find their way to {them}.
   | Everyone home, everyone around {this}.
   | The good conversations will happen at {this}.
 
@@ -652,8 +652,8 @@ desk: desk s | working from home, studying, creative projects, homework, a spare
   | Set it side-on to a window to keep glare off your screen.
   | writing desk, home office desk, study desk
   | With a lamp and a chair, {it} turns a spare corner into an office.
-    // At {this} you can leave things out and pick up where you stopped.
-    // Sitting down at {this} each morning tells your head that work has begun.
+    // You can leave things out on {them} and pick up where you stopped.
+    // Sitting down at {them} each morning tells your head that work has begun.
   | A new project deserves a clear space, like {this}.
   | The kitchen table would like its job back. Get {this}.
 
@@ -663,7 +663,7 @@ bookcase: bookcase/bookshelf s | the living room, a study, the bedroom, a home o
   | bookshelf, shelving unit, book storage
   | With photos and plants among the spines, {it} tells visitors who lives here.
     // By going upwards, {it} finds storage in very little floor.
-    // Add a few baskets and {this} hides as much as it shows.
+    // With a few baskets, {it} hides as much as it shows.
   | By colour or by author? {it} is ready either way.
   | You do not have too many books. You just need {this}.
 
@@ -673,7 +673,7 @@ chest of drawers: chest of drawers/dresser s | the bedroom, the hallway, a guest
   | dresser, drawer unit, bedroom storage
   | With everything folded away inside, {it} makes the rest of the room feel calmer.
     // With a mirror above it, {it} doubles as a dressing table.
-    // Give each drawer of {this} one job and mornings go faster.
+    // Sort {them} with one job to each drawer, and mornings go faster.
   | A place for everything, most of it in {this}.
   | The chair can stop holding your clothes now that there is {this}.
 
@@ -683,7 +683,7 @@ lamp: lamp/table lamp/desk lamp s | the living room, the bedroom, your desk, a r
   | accent lamp, home lamp, room lighting
   | Switched on at dusk, {it} makes a room feel more welcoming.
     // Put {them} in the darkest corner and the whole room feels larger.
-    // With {this} beside you, there is no getting up to turn out the light.
+    // With {them} beside you, there is no getting up to turn out the light.
     // By day {it} is an ornament, and by night it is the centre of the room.
   | Turn off the big light and switch on {this}.
   | Evenings look better by the light of {this}.
@@ -704,7 +704,7 @@ pendant light: pendant light/ceiling light/chandelier s | the dining table, the 
   | ceiling light, hanging lamp, pendant lamp
   | Hung low over a table or high in a hall, {it} is the first thing that people look up at.
     // Up out of the way, {it} changes a room without using any of the floor.
-    // Swap a tired fitting for {this} and the whole ceiling looks newer.
+    // Swap a tired fitting for {them} and the whole ceiling looks newer.
   | Dinner under {this}.
   | Still living with a bare bulb? Look up and picture {this}.
 
@@ -714,7 +714,7 @@ lantern: lantern s | quiet evenings, the mantelpiece, the dinner table, a dark c
   | decorative lantern, lantern light, home lantern
   | On a step, a shelf or a table, {it} makes people want to stay a little longer.
     // Unlit, {it} is still a good shape to have on a shelf.
-    // When the main light is too much, {this} is just enough.
+    // {it} is for the evenings when the main light is too much.
   | Dusk, and {this} comes into its own.
   | Stay out a bit longer. Bring {this}.
 
@@ -746,8 +746,8 @@ plant pot: plant pot/planter/flower pot s | houseplants, herbs, the windowsill, 
   | Choose a size a little wider than the pot your plant is in now.
   | planter, flower pot, plant pot gift
   | On a sill or a shelf, {it} makes greenery part of the decor.
-    // Plants come and go, and {this} is ready for the next.
-    // An old plant looks new again in {this}.
+    // {it} will outlast several plants, and be ready for the next.
+    // An old plant looks new again in {them}.
   | Moving day for one lucky plant, into {this}.
   | Your plant has outgrown its nursery pot. Offer it {this}.
 
@@ -757,7 +757,7 @@ bouquet: bouquet s | birthdays, thank-yous, no reason at all, anniversaries, a n
   | flowers, flower bouquet, flower arrangement
   | On the kitchen table or in someone's arms, {it} changes the mood of the day.
     // Put {them} by the door and it greets everyone who comes in.
-    // When you cannot be there yourself, send {this}.
+    // Send {them} when you cannot be there yourself.
   | No occasion, just {this}.
   | Someone you know would love {this} today.
 
@@ -766,7 +766,7 @@ watering can: watering can s | houseplants, the balcony, seedlings, the greenhou
   | Water the soil, not the leaves.
   | plant care, garden tool, gardening gift
   | For the weekly round of pots, {it} makes a chore into a small ritual.
-    // With {this}, the water goes into the pot and not across the sill.
+    // With {them}, the water goes into the pot and not across the sill.
     // Left among the plants, {it} looks as if it belongs there.
   | Sunday morning rounds with {this}.
   | Your plants have been hinting about {this}.

@@ -5,7 +5,7 @@ hiking boots: hiking boots/walking boots p | hill walks, forest trails, camping 
   | walking boots, trekking boots, trail boots
   | With a map and a free morning, {it} are most of what you need.
     // Keep {them} in the car, and any spare afternoon can become a walk.
-    // Every path you take in {this} makes them a little more your own.
+    // With every path you take, {it} become a little more your own.
   | The view is better when you walked there in {this}.
   | Less scrolling, more hills. Start with {this}.
 
@@ -14,7 +14,7 @@ rain boots: rain boots/wellies p | dog walks, festivals, gardening, muddy walks,
   | Leave room for thick socks when you check the size.
   | wellies, wellington boots, garden boots
   | On soggy fields and school runs, {it} spare your other shoes.
-    // Instead of stepping round the mud, you can walk through it in {this}.
+    // With {them} on, you can go through the puddles instead of round them.
     // After a wet walk, {it} stay at the door and the mess stays with them.
   | There are puddles ahead, and {this} are ready.
   | Rain forecast all weekend. {it} are delighted.
@@ -24,8 +24,8 @@ bicycle: bicycle/bike s | everyday riding, weekend rides, errands, fresh air
   | Check the frame size against your height.
   | bike, push bike, everyday bike
   | With no timetable and no parking to find, {it} makes the town feel smaller.
-    // On {this}, the journey and the exercise are the same half-hour.
-    // Places too far to walk come within reach with {this}.
+    // Ride {them} to work, and the journey and the exercise are the same half-hour.
+    // Places too far to walk come within reach with {them}.
   | Taking the long way on {this}.
   | Traffic is something that you ride past on {this}.
 
@@ -34,7 +34,7 @@ helmet: helmet s | daily rides, weekend outings, practice, lessons, regular trai
   | Measure your head, and check that it meets the standard for your activity.
   | headgear, riding helmet, sports helmet
   | Hung by the door, {it} soon becomes part of leaving the house.
-    // With {this} of your own, there is no need to hire or borrow.
+    // Owning {them} means no more hiring or borrowing.
     // Keep {them} with the rest of your kit and it never gets left behind.
   | Fasten {this} and off you go.
   | Helmet hair is a small price. Wear {this}.
@@ -44,18 +44,18 @@ skateboard: skateboard/longboard s | the skatepark, cruising, learning tricks, w
   | Start somewhere flat and quiet, and wear a helmet.
   | skate board, skater gift, street skateboard
   | For getting around or for landing something new, {it} rewards every hour that you give it.
-    // When the ground turns rough, {this} goes under your arm.
-    // An empty afternoon and {this} are all the plan you need.
+    // On rough ground, {it} simply goes under your arm.
+    // With {them} by the door, an empty afternoon has a plan.
   | There is an hour of daylight left, and {this} is by the door.
-  | Fall, get up, go again, on {this}.
+  | Fall off, get up and go again. {it} can wait.
 
 tent: tent s | camping weekends, festivals, road trips, summer holidays, a night in the garden
   | {it} lets you choose the view you wake up to.
   | Pitch it once at home, and always pack it away dry.
   | camping tent, camping gear, festival tent
   | In a field, a forest or the back garden, {it} is a room of your own for the night.
-    // With {this} in the car, a good forecast is all the notice you need.
-    // Breakfast tastes better just outside {this}.
+    // With {them} in the car, a good forecast is all the notice you need.
+    // Wake up in {them} and even a plain breakfast tastes better.
   | Morning view, from the door of {this}.
   | This weekend's address: {this}.
 
@@ -63,7 +63,7 @@ running shoes: running shoes p | morning runs, the treadmill, brisk walks, park 
   | Left by the door, {it} are a daily reminder to get out and run.
   | Allow a thumb's width at the toe, and build up the distance gradually.
   | running trainers, jogging shoes, sports shoes
-  | Whether you are starting out or starting again, {this} give the habit a pair of its own.
+  | Whether you are starting out or starting again, {it} give the habit a pair of its own.
     // Round the block or round the park, {it} are the main piece of kit you need.
     // Save {them} for running, and putting them on becomes the signal to start.
   | The hardest part is the front door. {it} are waiting there.
@@ -75,7 +75,7 @@ sports bra: sports bra s | the gym, yoga, home workouts, classes, walks
   | Measure your band and bust, and choose the support to suit your sport.
   | workout bra, gym top, activewear
   | Under a loose tee or with leggings alone, {it} is the start of your kit.
-    // With {this} clean and ready, there is one excuse fewer.
+    // With {them} clean and ready, there is one excuse fewer.
     // Keep {them} in your gym bag and an unplanned class is possible.
   | Today's workout starts with {this}.
   | Putting on {this} counts as the warm-up.
@@ -96,7 +96,7 @@ dumbbell: dumbbell s | home workouts, strength training, circuits, warm-ups, a g
   | hand weight, free weights, home gym
   | For presses, rows and squats, {it} does a lot in very little space.
     // Keep {them} in sight and a spare ten minutes becomes a session.
-    // With {this} at home, bad weather is no longer an excuse.
+    // With {them} at home, bad weather is no longer an excuse.
   | One more set with {this}.
   | No queue for the weights when you own {this}.
 
@@ -105,8 +105,8 @@ boxing gloves: boxing gloves p | training, boxing classes, bag work, pad session
   | Wear hand wraps underneath, and air them after every session.
     // Check the weight with your coach, as it depends on the kind of training.
   | training gloves, boxing gear, boxing equipment
-  | From a first lesson to regular training, {this} are the kit that makes it your sport.
-    // With {this}, you can stop borrowing the gym's pair.
+  | From a first lesson to regular training, {it} are the kit that makes it your sport.
+    // With {them}, you can stop borrowing the gym's pair.
     // Hung by the door, {it} are a reminder of which night is training night.
     // From a first jab to a full combination, {it} are with you for every round.
   | Wrap your hands, pull on {this} and start round one.
@@ -119,7 +119,7 @@ ball: ball/football/basketball/volleyball s | practice, the park, games with fri
   | sports ball, training ball, play ball
   | With two people or twenty, {it} is all the equipment that you need.
     // Keep {them} in the car and any patch of ground will do.
-    // Ten minutes a day with {this} is how the skill gets learned.
+    // Ten minutes a day with {them} is how the skill gets learned.
   | Meet at the park. We will bring {this}.
   | Whoever brings {this} picks the teams.
 
@@ -128,7 +128,7 @@ tennis racket: tennis racket s | lessons, club nights, weekend matches, summer e
   | Check the grip size before you order.
   | tennis racquet, tennis gear, tennis gift
   | For a first lesson or a regular doubles, {it} beats borrowing one.
-    // Play with {this} every week and you get to know exactly how it feels.
+    // Play with {them} every week and you get to know exactly how it feels.
     // Keep {them} as a spare and a friend can always join you.
   | The court is booked, and {this} is coming along.
   | New excuse needed. It cannot be {this} any more.
@@ -150,8 +150,8 @@ notebook: notebook/journal/sketchbook s | journalling, work, lists, study notes,
   | Leave the first page blank and use it later as an index.
     // Date each page. You will be glad of it later.
   | journal, notepad, writing notebook
-  | Nothing pops up while you are writing in {this}.
-    // Once it is full, {this} is a record of a year that no app would have kept.
+  | Nothing pops up while you are writing in {them}.
+    // Once full, {it} is a record of a year that no app would have kept.
     // Open {them} in a meeting and people can see that you are listening.
     // Kept by the bed, {it} catches the things that you would otherwise forget.
   | First page of {this}. Deep breath.
@@ -164,7 +164,7 @@ planner: planner/diary s | work, study, family plans, appointments, a fresh star
   | Ten minutes with it on Sunday makes Monday easier.
   | diary, organiser, agenda
   | With everything written in one place, {it} shows you where the free time is.
-    // Crossing something off in {this} is more satisfying than any tap on a screen.
+    // Crossing something off in {them} is more satisfying than any tap on a screen.
     // Left open on the desk, {it} reminds you without a single notification.
   | Coffee, a pen and a fresh week in {this}.
   | Busy is easier when it is all in {this}.
@@ -174,7 +174,7 @@ pen: pen s | notes, journalling, signatures, letters, the office
   | Keep it with your notebook, and be careful who you lend it to.
   | writing pen, office pen, writer gift
   | For a shopping list or a letter, {it} makes you slow down a little.
-    // A card or a thank-you note means more when it is written with {this}.
+    // Use {them} for cards and thank-you notes, which always mean more by hand.
     // Keep {them} in your bag and you will never have to ask for one.
   | A blank page is a good start. {it} is a better one.
   | Yes, you can borrow a pen. No, not {this}.
@@ -184,7 +184,7 @@ pencil case: pencil case s | school, the office, sketching trips, college, exams
   | It is just as useful for cables or makeup brushes.
   | pen case, pencil pouch, school pencil case
   | On a desk or in a school bag, {it} means that there is always something to write with.
-    // Moving from one desk to the next takes a second with {this}.
+    // Moving from one desk to the next takes a second with {them}.
     // Among a classroom of others, {it} is easy to know as yours.
   | Sharpened, sorted and packed in {this}.
   | Where do all the pens go? From now on, in {this}.
@@ -195,7 +195,7 @@ sticker: sticker s | laptops, notebooks, phone cases, journals, parcels
   | decal, laptop sticker, journal sticker
   | On a bottle, a lid or a cover, {it} adds some personality in seconds.
     // Slip {them} into a card and there is a small present inside.
-    // Start a collection with {this}, or fill the last gap on the lid.
+    // Start a collection with {them}, or fill the last gap on the lid.
   | The hardest part is deciding where {this} goes.
   | Your laptop is looking bare. Give it {this}.
 
@@ -224,7 +224,7 @@ bookmark: bookmark s | bedtime reading, the commute, book club, holiday reading,
   | Slip it inside a book that you are giving, and the present is complete.
   | book lover gift, page marker, reading gift
   | Moved from book to book, {it} keeps you company through them all.
-    // With {this} in place, the book can be closed and not left face down.
+    // With {them} in place, the book can be closed and not left face down.
     // Flat enough to post, {it} turns a card into a present.
   | One more chapter, then {this} takes over.
   | A receipt is not a bookmark. {it} is.
@@ -235,13 +235,13 @@ headphones: headphones p | music, travel, commuting, podcasts, focused work, cal
   | Check how they connect before you order.
     // Keep the volume moderate, and give your ears a break now and then.
   | music headphones, travel headphones, audio gear
-  | An album you know by heart is worth hearing again through {this}.
-    // With a podcast playing in {this}, the housework goes faster.
+  | An album you know by heart is worth hearing again through {them}.
+    // With a podcast playing in {them}, the housework goes faster.
     // At a desk, {it} tell people that you are concentrating.
     // In a shared house, {it} let everyone listen to their own thing.
   | Press play. {it} will take it from here.
     // A favourite album and a window seat call for {this}.
-  | The polite way to say do not disturb: {this}.
+  | Nothing says busy as politely as {this}.
     // Sorry, did you say something? We had {this} on.
 
 earbuds: earbuds/earphones p | commuting, podcasts, walks, travel, music
@@ -259,8 +259,8 @@ speaker: speaker s | the kitchen, parties, Sunday mornings, the living room, pod
   | Try it at about ear height, a little away from the wall.
   | music speaker, home audio, home speaker
   | While you cook or when friends come round, {it} lets everyone hear the same song.
-    // With {this} playing, the washing-up takes about three songs.
-    // Music is better shared, and {this} is how you share it.
+    // With {them} playing, the washing-up takes about three songs.
+    // Turn {them} up a little and the whole house can join in.
   | Kitchen disco, powered by {this}.
   | Your playlist deserves better than a phone. Give it {this}.
 
@@ -269,7 +269,7 @@ smartwatch: smartwatch s | workdays, workouts, travel, everyday wear, walks
   | Check that it works with your phone before you order.
   | smart watch, wearable tech, everyday smartwatch
   | Through meetings, walks and workouts, {it} keeps the time and more in view.
-    // When your hands are full or your phone is in a bag, {this} is still in view.
+    // Even with your hands full, {it} is still in view.
     // Worn from morning to night, {it} is as much an accessory as a gadget.
   | A quick glance at {this}, and on with the day.
   | Leave the phone in your pocket. Check {this}.
@@ -280,7 +280,7 @@ phone: phone/smartphone s | everyday use, work, a spare, travel, a first phone
   | mobile phone, cell phone, handset
   | For calls and messages, {it} is the thing that you will reach for most.
     // As a main phone or a backup, {it} keeps you within reach.
-    // With {this} as a second phone, work can be switched off at six.
+    // Keep {them} as a second phone, and work can be switched off at six.
   | Everything you need for the day comes along with {this}.
   | Time for a change of phone? Have a look at {this}.
 
@@ -309,8 +309,8 @@ keyboard: keyboard s | work, writing, gaming, study, a home office
   | Check the layout and the connection before you order.
   | computer keyboard, pc keyboard, desk keyboard
   | For long emails or long games, {it} changes how your whole desk feels.
-    // With {this} on the desk, a laptop can be raised to eye level.
-    // Every message you send starts on {this}, so it is worth liking.
+    // With {them} on the desk, a laptop can be raised to eye level.
+    // You will type every message on {them}, so choose one that you like.
   | Desk refresh, starting with {this}.
   | You type all day. Do it on {this}.
 
@@ -320,7 +320,7 @@ computer mouse: computer mouse s | the office, study, working from home, travel,
   | pc mouse, laptop mouse, desk mouse
   | Through spreadsheets and long afternoons, {it} keeps the pointer where you want it.
     // Beside a laptop, {it} makes any table feel more like a desk.
-    // Your hand rests on {this} for hours, so it is worth choosing.
+    // Under your hand for hours at a time, {it} is worth choosing well.
   | Small change to the desk: {this}.
   | Still on the trackpad? Meet {this}.
 
@@ -330,7 +330,7 @@ game controller: game controller/gamepad s | game nights, solo campaigns, a seco
   | gamepad, gaming controller, gamer gift
   | For a quick round or a whole weekend, {it} is the part of the game that you hold.
     // Keep {them} as the spare and a visitor can join in.
-    // When the old one starts to wander, {this} is ready to take over.
+    // {it} is ready to take over from a pad that has seen better days.
   | Player two has entered, holding {this}.
   | No more blaming the controller. You have {this}.
 
@@ -339,8 +339,8 @@ game console: games console/game console s | evenings in, rainy weekends, a game
   | Check which games and accessories it takes before you order.
   | gaming console, video games, gamer gift
   | For ten spare minutes or a whole weekend, {it} is ready to play.
-    // Set up {this} and visitors have something to do besides watch television.
-    // A shelf of games is only a shelf until you have {this}.
+    // Set {them} up and visitors have something to do besides watch television.
+    // With {them}, a shelf of games becomes something to do.
   | Draw the curtains and switch on {this}.
   | Just one more level on {this}, then bed.
 
@@ -349,7 +349,7 @@ video game: video game s | evenings in, rainy weekends, a collection, school hol
   | Check the platform and the region before you order.
   | computer game, gamer gift, video games
   | Whether you missed it the first time or want another go, {this} is ready when you are.
-    // When there is nothing on television, there is {this}.
+    // Keep {them} for the nights when there is nothing on television.
     // For a player or a collector, {it} is one more for the shelf.
   | Clear your evening for {this}.
   | The backlog can wait. Play {this}.
@@ -360,7 +360,7 @@ charger: charger s | the bedside, your desk, travel, the office, a spare
   | device charger, spare charger, charging accessory
   | Left where you need it most, {it} is one less thing to hunt for.
     // Keep {them} in your travel bag and it is always packed.
-    // With {this} in the house, there is one less thing to argue over.
+    // With {them} in the house, there is one less thing to argue over.
   | Plugged in and topping up, with {this}.
   | Who has taken the charger? Nobody, now that you have {this}.
 
@@ -369,7 +369,7 @@ power bank: power bank s | travel, festivals, long days out, camping, the commut
   | Check your airline's rules on batteries before you fly with it.
   | portable charger, battery pack, travel charger
   | Charged the night before, {it} lets you use the map without watching the battery.
-    // When your ticket is on your phone, {this} is good to have in the bag.
+    // {it} is good to have in the bag when your ticket is on your phone.
     // Carry {them} and you can choose a seat for the view, not the socket.
   | It is going to be a long day, so pack {this}.
   | Low battery, no socket, no panic. You packed {this}.
@@ -381,9 +381,9 @@ camera: camera s | travel, everyday photography, portraits, days out, family gat
   | Early morning and late afternoon give the kindest light.
     // Carry it with you, as the best pictures are rarely planned.
   | photography camera, camera gear, photography gift
-  | A walk you have done a hundred times is new again with {this} in your hand.
-    // Picking up {this} makes taking a picture a decision again.
-    // The days that you photograph with {this} are the ones you will look back on.
+  | A walk you have done a hundred times is new again with {them} in your hand.
+    // With {them}, you slow down and choose each picture.
+    // The days that you photograph with {them} are the ones you will look back on.
   | Out for a walk, with {this} for company.
     // Good light and no plans are all that {this} needs.
   | Leave your phone in your pocket and take {this} instead.
@@ -395,7 +395,7 @@ instant camera: instant camera s | parties, weddings, trips with friends, birthd
   | instant film camera, instant photo, party camera
   | With one try for each shot, {it} makes pictures that end up on the fridge and not in a folder.
     // Pass {them} round at a party and the guests make the album.
-    // Each picture from {this} is the only one of its kind.
+    // Each picture from {them} is the only one of its kind.
   | Click, wait, pass it round. That is the fun of {this}.
   | No filters, no retakes, just {this}.
 
@@ -405,7 +405,7 @@ camera lens: camera lens s | travel, personal projects, a new point of view, por
   | lens, photography lens, photo lens
   | On a body that you already know, {it} opens up pictures you could not take before.
     // Leave {them} on for a month and you will learn exactly what it can do.
-    // A different lens is a different way of looking, and {this} is one to try.
+    // {it} gives you a different way of looking at familiar things.
   | Same street, seen through {this}.
   | Before you change your camera, try {this}.
 
@@ -414,7 +414,7 @@ guitar: guitar s | first chords, songwriting, playing with friends, practice, ev
   | Ten minutes a day does more than an hour a week.
   | musical instrument, guitarist gift, string instrument
   | With three chords and an evening, {it} is enough for a great many songs.
-    // Pick up {this} for five minutes and an hour tends to go by.
+    // Pick {them} up for five minutes and an hour tends to go by.
     // Between songs, {it} is a fine thing to have in the corner of a room.
   | One more song on {this}, then bed.
   | You always said you would learn. Here is {this}.
@@ -424,8 +424,8 @@ microphone: microphone s | recording, rehearsals, speaking, practice, home proje
   | Check that its connection suits your equipment.
   | mic, audio equipment, recording gear
   | Set up and left ready, {this} makes it easier to catch an idea while it is fresh.
-    // With {this} in front of you, it is easier to take your own voice seriously.
-    // Every recording starts with the microphone, and {this} is a place to start.
+    // Sit down in front of {them} and you start to take your own voice seriously.
+    // {it} is the first link in any recording that you make.
   | Quiet, please. {it} is on.
   | Is this thing on? It is if it is {this}.
 
@@ -444,8 +444,8 @@ record player: record player/turntable s | the living room, listening nights, a 
   | Set it on a level, steady surface.
   | turntable, vinyl player, hifi
   | With a few favourite albums beside it, {it} becomes the heart of the room.
-    // With {this}, the records on the shelf become music again.
-    // Choosing a side to play on {this} is a good way to start an evening.
+    // With {them}, the records on the shelf become music again.
+    // Choosing a side to play on {them} is a good way to start an evening.
   | Side one, on {this}.
   | Those records are not going to play themselves. Get {this}.
 
@@ -455,7 +455,7 @@ soft toy: soft toy/plush toy/stuffed animal/cuddly toy s | cuddles, story time, 
   | plush toy, stuffed animal, plushie, cuddly toy
   | On the pillow or under an arm, {it} is the sort of friend that ends up in all the photos.
     // On a first night away from home, {it} is a familiar face.
-    // There is no upper age for {this}, as plenty of grown-up shelves can show.
+    // Nobody is too old for {them}, as plenty of grown-up shelves can show.
   | Looking for a best friend: {this}.
     // Waiting to be given a name: {this}.
   | Position wanted, cuddles a speciality. Apply to {this}.
@@ -467,8 +467,8 @@ teddy bear: teddy bear s | cuddles, story time, birthdays, a bedroom shelf, long
   | Add a note with the date, as bears tend to be kept.
   | teddy, plush bear, stuffed bear
   | Sat at the end of the bed, {it} makes a room look friendlier.
-    // Toys come and go, but {this} is the sort that moves house with you.
-    // When a hug cannot be given in person, {this} can deliver it.
+    // {it} is the sort of toy that still moves house with you years later.
+    // Send {them} when you cannot give a hug in person.
   | Tucked in and ready for a story: {this}.
     // Sitting patiently until someone comes along: {this}.
   | Nobody is too old for {this}.
@@ -500,7 +500,7 @@ building blocks: building blocks p | rainy days, playing together, birthdays, qu
   | toy blocks, construction toy, stacking blocks
   | With no right answer, {it} leave it to the builder to decide.
     // Tip {them} out on the floor and the grown-ups soon join in.
-    // What gets built with {this} changes as the builder grows.
+    // What gets built with {them} changes as the builder grows.
   | How high can {this} go today?
   | Planning permission granted for {this}.
 
@@ -509,7 +509,7 @@ rubber duck: rubber duck s | bath time, your desk, a collection, party bags, a b
   | Let it dry out between baths.
   | bath duck, bath toy, rubber ducky
   | In the water or beside the computer, {it} is hard not to smile at.
-    // With {this} waiting, getting into the bath takes less persuasion.
+    // With {them} waiting, getting into the bath takes less persuasion.
     // On a shelf, {it} stops a bathroom from taking itself too seriously.
   | Bath is ready, and so is {this}.
   | Tell your problems to {this}. It has heard worse.
@@ -519,7 +519,7 @@ toy: toy/action figure s | playtime, birthdays, rainy days, school holidays, a v
   | Join in for five minutes and the game will run for an hour.
   | kids toy, childrens toy, toy gift
   | Alone or with friends, {it} becomes whatever the game needs it to be.
-    // Bring out {this} on a wet afternoon and the day has a plan.
+    // Bring {them} out on a wet afternoon and the day has a plan.
     // Unwrapped on a birthday, {it} is likely to be in use before the cake.
   | Playtime, featuring {this}.
   | Bored, you say? Here comes {this}.
@@ -529,8 +529,8 @@ jigsaw puzzle: jigsaw puzzle/puzzle s | rainy afternoons, holidays, quiet evenin
   | Start with the edges, then sort by colour.
   | jigsaw, puzzle, puzzle lover gift
   | Left out on the table, {it} draws in everyone who walks past.
-    // With {this} to look at, conversation comes easily or not at all.
-    // Fitting the last piece of {this} is a small, complete satisfaction.
+    // With {them} to look at, conversation comes easily or not at all.
+    // Finishing {them} is a small, complete satisfaction.
   | Just one more piece of {this}, then bed.
   | This weekend's only plan: {this}.
 
@@ -558,7 +558,7 @@ pet collar: pet collar/dog collar/cat collar s | everyday wear, outings, a new a
   | {it} is the one thing your pet wears everywhere.
   | You should be able to slip two fingers underneath.
   | dog collar, cat collar, collar
-  | Add a name tag to {this}, and everyone knows that your pet has a home.
+  | Add a name tag to {them}, and everyone knows that your pet has a home.
     // {it} will be in every photograph that you take of your pet.
     // Keep {them} as the spare for when the other one is muddy.
   | Someone is looking very smart in {this}.
@@ -589,7 +589,7 @@ pet bowl: pet bowl/dog bowl/cat bowl s | mealtimes, fresh water, a new arrival, 
   | Wash it daily, and give it a quiet spot of its own.
   | dog bowl, cat bowl, pet feeding
   | Out on the floor all day, {it} may as well be one that you like to look at.
-    // With {this} in the same spot each day, everyone knows where dinner is.
+    // With {them} in the same spot each day, everyone knows where dinner is.
     // Keep {them} as a second bowl, and one can always be in the wash.
   | Dinner is at six. Someone has been beside {this} since four.
   | They heard you pick up {this} from three rooms away.
@@ -600,7 +600,7 @@ pet toy: pet toy/dog toy/cat toy s | playtime, training, rainy days, a new arriv
   | dog toy, cat toy, pet play
   | For a few minutes or a whole afternoon, {it} is something to do together.
     // Put {them} away for a week and it comes back as good as a new discovery.
-    // A few minutes with {this} is a good way to say hello after work.
+    // A few minutes with {them} is a good way to say hello after work.
   | Guess who has claimed {this}.
   | Spare your slippers. Offer {this}.
 
@@ -609,8 +609,8 @@ yarn: yarn s* | knitting, crochet, weaving, small projects, the stash
   | Buy enough for the whole project at once, as shades vary between batches.
   | knitting yarn, crochet yarn, craft supplies
   | For a first scarf or a long project, {it} is hours of quiet work waiting to happen.
-    // Whatever you make from {this}, nobody else will have one quite the same.
-    // A small test square of {this} will tell you what it wants to become.
+    // Whatever you make from {them}, nobody else will have one quite the same.
+    // Try {them} in a small test square before you choose a pattern.
   | Casting on with {this}.
   | You do have enough yarn. You just do not have {this}.
 
@@ -619,7 +619,7 @@ hammer: hammer s | hanging pictures, repairs, flat-pack furniture, a first toolb
   | Hold it near the end of the handle and let its weight do the work.
   | hand tool, diy hammer, household hammer
   | Kept in a drawer, {it} is ready for the jobs that every home comes up with.
-    // With {this} in the house, a loose nail is a one-minute job.
+    // With {them} in the house, a loose nail is a one-minute job.
     // Moving into a new place, you will want {them} on the first day.
   | That picture is finally going up, thanks to {this}.
   | Stop using a shoe. Get {this}.
@@ -630,7 +630,7 @@ screwdriver: screwdriver s | flat-pack furniture, loose hinges, small repairs, a
   | hand tool, diy screwdriver, household screwdriver
   | From a wobbly handle to a battery cover, {it} is the tool that gets borrowed most.
     // Keep {them} in the kitchen drawer and small repairs get done on the spot.
-    // Flat-pack furniture goes together more calmly with {this}.
+    // Flat-pack furniture goes together more calmly with {them}.
   | One loose screw fewer, thanks to {this}.
   | A butter knife is not a tool. {it} is.
 
@@ -639,8 +639,8 @@ drill: drill s | shelves, curtain rails, renovations, flat-pack furniture, weeke
   | Check for pipes and cables before you start, and protect your eyes.
   | power tool, power drill, diy drill
   | For one hook or a whole room, {it} means not waiting for someone else to do it.
-    // Jobs that take an afternoon by hand take minutes with {this}.
-    // Once you own {this}, the list of things to put up gets shorter.
+    // Jobs that take an afternoon by hand take minutes with {them}.
+    // Once you own {them}, the list of things to put up gets shorter.
   | Measure twice, then reach for {this}.
   | That shelf has been on the floor long enough. Get {this}.
 `;

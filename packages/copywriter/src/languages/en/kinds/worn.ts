@@ -25,11 +25,11 @@ high-tops: high-tops p | everyday wear, weekends, gigs, days in town, festivals
   | With jeans or shorts, {it} become the part of the outfit that people notice.
     // A higher cut gives {them} more presence than an ordinary trainer.
     // Keep everything else plain and let {them} do the work.
-    // When the weather cools, {this} sit nicely between a trainer and a boot.
+    // When the weather cools, {it} sit nicely between a trainer and a boot.
   | Cuff the jeans. {it} deserve to be seen.
     // Lace up {this} and go and find something to do.
   | A plain tee, old jeans and {this}. Done.
-    // Why stop at the ankle? {it} did not.
+    // Ordinary trainers stop short. {it} keep going.
 
 loafers: loafers/moccasins p | work, weekends, lunches out, travel, dinner with friends
   | Quick to slip on, {it} sit neatly between smart and casual.
@@ -38,9 +38,9 @@ loafers: loafers/moccasins p | work, weekends, lunches out, travel, dinner with 
   | With chinos or jeans, {it} look polished without looking formal.
     // On days when trainers are too little and formal shoes too much, {it} are just right.
     // There is no sitting down to put {them} on: step in and leave.
-    // Styles come and go, and {this} belong to one that has stayed.
+    // {it} will still look right long after this season.
   | Desk at nine, dinner at eight, {this} throughout.
-    // Trousers turned up once, to make room for {this}.
+    // Turn your trousers up once and let {this} show.
   | Smart or casual? With {this}, you can stop choosing.
 
 ballet flats: ballet flats p | the office, travel, days in town, weekends, lunch dates
@@ -67,8 +67,8 @@ heels: heels/high heels/stilettos/court shoes p | parties, weddings, dinners out
   | {it} add height and turn a simple outfit into an evening one.
   | Wear them around the house before their first long night out.
   | high heels, heeled shoes, party shoes
-  | Even with jeans, {this} make it look as though you have somewhere to be.
-    // The dress you have worn a dozen times looks new with {this}.
+  | Even with jeans, {it} make it look as though you have somewhere to be.
+    // The dress you have worn a dozen times looks new with {them}.
     // Keep {them} ready, and a last-minute invitation is no trouble.
     // With tailored trousers, {it} lengthen the whole line.
   | The plan was one drink. Then {this} came out.
@@ -114,7 +114,7 @@ mules: mules p | the office, brunch, warm evenings, lunch dates, holidays
   | Cropped trousers show them off best.
   | backless shoes, slip-on shoes, mule shoes
   | Halfway between a shoe and a slipper, {it} look dressed and feel off duty.
-    // When you are already late, {this} are the pair that will not hold you up.
+    // When you are already late, {it} are the pair that will not hold you up.
     // With jeans or a long skirt, {it} give a relaxed outfit a neat finish.
   | Slide into {this} and you are already on your way.
   | No bending, no fuss, no delay. Just {this}.
@@ -125,7 +125,7 @@ clogs: clogs p | errands, weekends, pottering about, the garden, days at home
   | slip on clogs, clog shoes, casual clogs
   | For all the quick trips in and out, {it} are the pair to leave by the door.
     // With their rounded shape, {it} give jeans an easy, off-duty look.
-    // Even with your arms full of shopping, you can step into {this}.
+    // Even with your arms full of shopping, you can step into {them}.
   | Bakery run, garden, back again, all in {this}.
   | The least effort ever put into putting on shoes: {this}.
 
@@ -137,8 +137,8 @@ boots: boots/cowboy boots p | autumn days, winter outings, evenings out, weekend
     // Check the size with the socks that you plan to wear.
   | autumn boots, fall boots, everyday boots
   | On a grey morning, {it} are a reason to look forward to getting dressed.
-    // Summer clothes last further into autumn with {this} on your feet.
-    // Build the outfit up from {this} and the rest follows.
+    // Summer clothes last further into autumn with {them} on your feet.
+    // Build the outfit up from {them} and the rest follows.
   | Cold mornings have one thing going for them: {this}.
     // Leaves underfoot, and {this} back in service.
   | The best thing about the weather turning is wearing {this}.
@@ -160,7 +160,7 @@ shoes: shoes p | everyday wear, weekends, going out, days in town, meeting frien
   | Pick up their colour in a bag or a top to tie the outfit together.
     // Give them a day off between wears, and they will keep their shape for longer.
   | footwear, casual shoes, fashion shoes
-  | A second pair gives your favourites a day off, and {this} are ready to step in.
+  | Wear {them} in turn with your old favourites, and both pairs will last longer.
     // Keep your clothes plain and let {them} be the point of interest.
   | Today's outfit started with {this} and went from there.
     // Best foot forward, in {this}.
@@ -176,7 +176,7 @@ t-shirt: T-shirt/tee s | everyday wear, weekends, travel, casual workdays, holid
   | tee, tshirt, casual tee, everyday tee
   | Under a jacket, {it} takes the formality down a notch.
     // Roll {them} into a weekend bag and it takes up next to no room.
-    // Some clothes wait for an occasion, but {this} can be worn tomorrow.
+    // {it} needs no occasion, so you can wear it tomorrow.
     // Tucked in or left loose, {it} gives you two different outfits.
   | Day off, and dressed for it in {this}.
     // Keeping it simple today with {this}.
@@ -187,7 +187,7 @@ t-shirt: T-shirt/tee s | everyday wear, weekends, travel, casual workdays, holid
 
 shirt: shirt s | everyday wear, work, weekends, dinners out, holidays, family occasions
   | Worn on its own or open over a tee, {it} gives you two looks in one.
-    // Under a jacket by day and without one in the evening, {it} saves you a change.
+    // Under a jacket by day and without one in the evening, {it} sees the whole day through.
     // {it} is a step up from a T-shirt, and no harder to wear.
     // Dress {them} up with smart trousers, or down with jeans.
   | Tuck it in to smarten it up, or leave it loose with jeans.
@@ -210,7 +210,7 @@ blouse: blouse/tunic s | the office, lunches out, evening plans, weekends, famil
   | Under a jacket or on its own, {it} goes from the desk to dinner.
     // On a video call or across a table, {it} is the part of the outfit that people see.
     // With a skirt one day and trousers the next, {it} never looks quite the same.
-    // When a T-shirt feels too casual, reach for {this}.
+    // Reach for {them} on the days when a T-shirt feels too casual.
   | Jeans and a nice top? {it} is the nice top.
     // Today needed a little effort, and {this} supplied it.
   | Looks like effort, takes ten seconds: {this}.
@@ -219,7 +219,7 @@ polo shirt: polo shirt s | casual Fridays, golf, summer lunches, holidays, weeke
   | Smarter than a tee and easier than a shirt, {it} covers the ground in between.
   | Wear it with chinos or shorts, with the top button undone.
   | polo, polo top, collared tee
-  | When the dress code is unclear, {this} is rarely wrong.
+  | {it} is rarely wrong when the dress code is unclear.
     // The collar lets {them} go to places where a T-shirt would feel underdressed.
     // Under a jumper or a jacket, {it} carries on well past summer.
   | Collar on, tie off. It is a day for {this}.
@@ -244,7 +244,7 @@ crop top: crop top s | festivals, summer days, nights out, holidays, weekends
   | cropped top, summer top, festival top
   | Paired with wide trousers or a long skirt, {it} balances the shape.
     // Under an open jacket, {it} carries on after summer is over.
-    // With {this} there is nothing to tuck in, and the waistband gets to show.
+    // With {them} there is nothing to tuck in, and the waistband gets to show.
   | Summer plans are coming together, starting with {this}.
   | Your high-waisted jeans have been waiting for {this}.
 
@@ -253,7 +253,7 @@ top: top s | everyday wear, weekends, evenings out, work, holidays
   | Change the shoes and it goes from day to evening.
   | casual top, fashion top, going out top
   | Under a jacket or on its own, {it} slots straight into what you already wear.
-    // One new piece makes several new outfits, and {this} is that piece.
+    // Add {them} to your wardrobe and you have several new outfits.
     // Across a table or on a screen, {it} is the part of the outfit that people see.
     // Keep the rest simple and let {them} set the mood.
   | Same favourite jeans, fresh company in {this}.
@@ -270,7 +270,7 @@ sweater: sweater/jumper/pullover s | cold days, layering, the office, weekend wa
   | Pull {them} on over whatever you are wearing and you look dressed.
     // Under a coat in January and instead of one in April, {it} has a long season.
     // On a summer evening, {it} is the layer you will be glad you brought.
-    // With {this} on, the heating can wait a little longer.
+    // With {them} on, the heating can wait a little longer.
   | First cool day of the year, first outing for {this}.
     // Cold mornings are easier to face in {this}.
   | It is finally cool enough for {this}.
@@ -281,7 +281,7 @@ cardigan: cardigan s | cool evenings, the office, travel, layering, days at home
   | Wear it open over a tee or a dress.
   | knitwear, layering cardigan, everyday cardigan
   | Left on the back of a chair, {it} is ready whenever the room turns cool.
-    // Over summer clothes, {this} keeps them in use for another month or two.
+    // {it} keeps summer clothes in use for another month or two.
     // Indoors, {it} does the job of a jacket without the formality.
     // You can take {them} off without disturbing your hair.
   | One more layer for a cool morning: {this}.
@@ -296,7 +296,7 @@ hoodie: hoodie s | everyday wear, weekends, travel days, the walk to the gym, ev
     // Turn it inside out before washing, to be kind to the colour.
   | hooded sweatshirt, casual hoodie, everyday hoodie, hoody
   | Under a coat or on its own, {it} is in use for most of the year.
-    // When the wind picks up, {this} has a hood ready.
+    // When the wind picks up, {it} has a hood ready.
     // With joggers {it} is for staying in, and with jeans for going out.
   | Sunday, as dressed by {this}.
     // Nothing on the calendar today, so it is a day for {this}.
@@ -322,7 +322,7 @@ jacket: jacket s | everyday wear, weekends, commuting, city breaks, cool evening
     // Check the size across the shoulders, with a jumper in mind.
   | casual jacket, everyday jacket, outerwear
   | As the first thing that people see, {it} sets the tone for everything under it.
-    // The same jeans and T-shirt look different with {this} on top.
+    // The same jeans and T-shirt look different with {them} on top.
     // Take {them} along for the evening, and the walk home is taken care of.
     // A jacket is worn more often than almost anything else, so {it} will earn its hook.
     // On a day that could go either way, {it} is the layer to take.
@@ -348,7 +348,7 @@ coat: coat/trench coat/parka/overcoat s | commuting, cold weekends, evenings out
   | Over a suit or over a sweatshirt, {it} makes you look ready for the day.
     // Put on every cold morning, {it} gets more wear than anything else you own.
     // On the platform or at the school gate, {it} makes the wait easier.
-    // Add a scarf to {this} and nobody will ask what is underneath.
+    // Add a scarf to {them} and nobody will ask what is underneath.
   | The first frost is a good excuse for {this}.
     // A brisk walk is a pleasure in {this}.
   | Wear whatever you like underneath. They will only see {this}.
@@ -358,7 +358,7 @@ raincoat: raincoat/rain jacket s | commuting, dog walks, festivals, city breaks,
   | Let it dry on a hanger before you put it away.
   | rain jacket, mac, rainwear
   | Kept by the door, {it} means that grey skies do not have to cancel anything.
-    // With {this} on, you have both hands free and no umbrella to lose.
+    // With {them} on, you have both hands free and no umbrella to lose.
     // Over work clothes or weekend ones, {it} is the layer for changeable days.
   | Clouds are gathering, and with {this} the plans still stand.
   | The forecast says maybe. {it} says go anyway.
@@ -368,8 +368,8 @@ waistcoat: waistcoat/vest s | layering, everyday wear, weekends, dinners out
   | Wear it over a shirt, or over a plain tee to keep things casual.
   | vest, sleeveless layer, layering vest
   | Between a shirt and a jacket, or in place of one, {it} gives an outfit some depth.
-    // When a jacket would be too much, {this} is just enough.
-    // Plain clothes look more deliberate with {this} on top.
+    // Wear {them} on the days when a jacket would be too much.
+    // Plain clothes look more deliberate with {them} on top.
   | One more layer, no more sleeves: {this}.
   | The missing piece was a third one. Try {this}.
 
@@ -381,9 +381,9 @@ dress: dress/sundress s | days out, special occasions, parties, holidays, dinner
   | Keep it casual with flat shoes, or add a jacket when the evening cools.
     // Check the length against a dress you own, measured from shoulder to hem.
   | day dress, occasion dress, everyday dress
-  | Add a jacket and boots, and {this} carries on into the cooler months.
+  | With a jacket and boots, {it} carries on into the cooler months.
     // Pack {them} for a weekend away and one outfit is already settled.
-    // With {this} in the wardrobe, the next invitation is easier to say yes to.
+    // The next invitation is easier to say yes to with {them} in the wardrobe.
   | All you need now is somewhere to wear {this}.
     // One hanger, one decision: {this}.
     // Today's outfit took one decision, and it was {this}.
@@ -396,8 +396,8 @@ evening dress: evening dress/evening gown/gown s | galas, weddings, formal dinne
   | Check the length with the shoes you plan to wear.
   | evening gown, formal dress, prom dress
   | For the nights that end up in frames, {it} is something to look forward to wearing.
-    // With {this} chosen, the rest of the look can stay simple.
-    // Some evenings deserve an entrance, and {this} is made for one.
+    // Once you have chosen {them}, the rest of the look can stay simple.
+    // Save {them} for an evening that deserves an entrance.
   | Some nights you remember by what you wore. Make it {this}.
   | Find the occasion later. First, {this}.
 
@@ -407,7 +407,7 @@ jumpsuit: jumpsuit/playsuit s | parties, holidays, days in town, dinners out, we
   | all in one, one piece, party jumpsuit
   | With top and bottom already matched, {it} leaves only the shoes to choose.
     // With trainers {it} is for the day, and with smarter shoes for the evening.
-    // Nothing comes untucked in {this}, however long the day.
+    // Nothing comes untucked in {them}, however long the day.
   | Step in, step out, in {this}.
   | One decision and you are dressed: {this}.
 
@@ -428,7 +428,7 @@ jeans: jeans p | everyday wear, weekends, casual Fridays, travel days, evenings 
     // Sizes vary, so compare the waist and inside leg with a pair you own.
   | casual jeans, everyday jeans, pair of jeans
   | Trainers, boots or smart shoes: {it} get along with all of them.
-    // There is no season for {this}, so they never need putting away.
+    // {it} have no season, so they never need putting away.
     // The more you wear {them}, the more they feel like yours.
     // With a tee today and a blazer tomorrow, {it} do for both.
   | Whatever the top, the answer is {this}.
@@ -441,7 +441,7 @@ trousers: trousers/chinos/pants p | work, travel, dinners out, weekends, everyda
   | Check the inside leg against the shoes you wear most.
   | pants, everyday trousers, slacks
   | A change of shoes takes {them} from the working week to the weekend.
-    // When jeans feel too familiar, {this} give the same tops a fresh start.
+    // If you are tired of jeans, {it} give the same tops a fresh start.
     // Pack {them} with three tops and you have three outfits.
   | Giving the jeans a day off, in {this}.
   | Your tops have been hoping for something like {this}.
@@ -451,7 +451,7 @@ shorts: shorts p | holidays, hot days, weekends, the park, days at home
   | Add a loose shirt and sandals, and you are dressed.
   | summer shorts, casual shorts, holiday shorts
   | At the beach, in the park or at home, {it} are what hot days are for.
-    // Two T-shirts and {this} are most of a weekend's packing.
+    // Add two T-shirts to {them} and a weekend's packing is nearly done.
     // On the first really warm morning, you will be glad to find {them} in the drawer.
   | The sun is out, and so are {this}.
   | It is officially warm enough for {this}.
@@ -461,7 +461,7 @@ skirt: skirt s | work, weekends, evenings out, holidays, lunch dates
   | Try it with a tucked-in tee now, and with tights and boots later.
   | everyday skirt, fashion skirt, casual skirt
   | With trainers by day and heels by night, {it} does more than one job.
-    // Every top you own is another outfit with {this}.
+    // Every top you own is another outfit with {them}.
     // Bare legs in summer and tights in winter keep {them} in use all year.
     // On a day when trousers feel dull, {it} is the change.
   | A simple top, and {this} doing the rest.
@@ -503,7 +503,7 @@ bathrobe: bathrobe/robe/dressing gown s | slow mornings, bath nights, spa days, 
   | Hang it on the bathroom door, where you will want it.
   | dressing gown, robe, house robe
   | With a coffee and nowhere to be, {it} makes home feel a bit like a hotel.
-    // When the doorbell rings early, {this} is the quickest way to be decent.
+    // {it} is the quickest way to be decent when the doorbell rings early.
     // Over pyjamas, {it} makes the trip from bed to kettle easier.
   | Still in {this} at eleven, and proud of it.
   | Getting dressed can wait. {it} said so.
@@ -513,7 +513,7 @@ socks: socks p | everyday wear, nights in, stocking fillers, weekends, travel
   | Wash them together so that they stay a pair.
   | pair of socks, everyday socks, sock gift
   | Hidden in boots or on show at the ankle, {it} are the easiest thing in the drawer to refresh.
-    // When the shoes come off, {this} are what everyone sees.
+    // Take your shoes off, and {it} are what everyone sees.
     // Everybody needs them and few people buy enough, which makes {them} a safe present.
   | Put your feet up and admire {this}.
   | Retire the odd ones. Bring in {this}.
@@ -533,7 +533,7 @@ bra: bra/bralette s | everyday wear, work, weekends, evenings out
   | Measure both band and cup, as sizes change over time.
   | lingerie, everyday bra, intimates
   | As the first thing you put on, {it} deserves as much thought as anything over it.
-    // With {this} in the drawer, an old favourite can have a day off.
+    // With {them} in the drawer, an old favourite can have a day off.
     // Seen or unseen, {it} is worth choosing well.
   | Starting the day with {this}.
   | Still wearing the same old one? Meet {this}.
@@ -543,7 +543,7 @@ boxer shorts: boxer shorts/boxers p | everyday wear, travel, weekends, work
   | Go by your waist measurement for the size.
   | boxers, underpants, everyday boxers
   | As the first thing on every morning, {it} are worth getting right.
-    // One more pair in the drawer, and {this} put off laundry day a little longer.
+    // One more pair in the drawer, and {it} put off laundry day a little longer.
     // Pack {them} as the spare, and you will be glad on the last day of a trip.
   | Top drawer, topped up with {this}.
   | You know which pair needs to go. Replace it with {this}.
@@ -582,7 +582,7 @@ sun hat: sun hat s | the beach, gardening, picnics, holidays, festivals
   | On bright days, {it} brings its own patch of shade.
   | Fill the crown with socks to pack it in a suitcase.
   | summer hat, beach hat, holiday hat
-  | With a swimsuit or a summer dress, {this} makes it look like a holiday.
+  | With a swimsuit or a summer dress, {it} makes any day look like a holiday.
     // For a long lunch outside, {it} saves you chasing the parasol.
     // On day three of a holiday, {it} also takes care of your hair.
   | Find a deckchair, and bring {this}.
@@ -604,7 +604,7 @@ beanie: beanie/bobble hat s | cold commutes, winter walks, ski trips, dog walks,
   | winter hat, beanie hat, cold weather hat
   | With a parka or a smart coat, {it} adds an easy finish to winter clothes.
     // Pull {them} down over your ears and the walk to the station feels shorter.
-    // When your coat is dark and sensible, {this} is where you can have some fun.
+    // Beside a dark and sensible coat, {it} is where you can have some fun.
     // Indoors, {it} goes into a pocket until it is needed again.
   | Frost on the pavement? Pull on {this}.
     // It is cold enough to see your breath, so bring {this}.
@@ -614,7 +614,7 @@ trapper hat: trapper hat s | snow days, winter walks, ski trips, cold commutes, 
   | With its ear flaps down, {it} covers the parts that other hats leave out in the cold.
   | Wear it with a parka or your biggest coat.
   | ear flap hat, winter hat, ushanka
-  | On the days when the wind has an edge, {this} is the one you will be glad you took.
+  | You will be glad you took {them} when the wind has an edge.
     // Flaps up or flaps down, {it} has more character than the average winter hat.
     // For standing about on a freezing touchline, {it} is hard to beat.
   | Let it snow. We have {this}.
@@ -625,7 +625,7 @@ scarf: scarf s | cool mornings, travel, evenings outside, the commute, weekend w
   | Loop it once, knot it, or let it hang loose.
   | neck scarf, wrap, everyday scarf
   | Worn close to the face, {it} is the first thing that people notice.
-    // There is no size to guess with {this}, which makes it simple to give.
+    // With no size to guess, {it} is simple to give.
     // Keep {them} in your bag for draughty trains and cool evenings.
     // Tied a different way each day, {it} gives plain clothes some variety.
   | Same coat as yesterday, plus {this}.
@@ -637,7 +637,7 @@ neck warmer: neck warmer/snood s | cycling, skiing, winter walks, dog walks, col
   | snood, neck gaiter, tube scarf
   | Pulled on in a second, {it} stays put where a scarf would flap.
     // Under a jacket, {it} takes up less room than a scarf.
-    // When the day warms up, {this} goes into a pocket.
+    // When the day warms up, {it} goes into a pocket.
   | Pull {this} up to your chin and head out.
   | All of the scarf, none of the tangle: {this}.
 
@@ -647,7 +647,7 @@ gloves: gloves p | cold commutes, winter walks, frosty mornings, dog walks, even
   | winter gloves, pair of gloves, cold weather gloves
   | At the bus stop or on a long walk, {it} make the cold easier to ignore.
     // Keep {them} in your coat pockets and the first cold morning is no surprise.
-    // With a plain coat, {this} are the detail that finishes it.
+    // With a plain coat, {it} are the finishing detail.
   | There is frost on the railings, so it is time for {this}.
   | Cold hands are optional. See {this}.
 
@@ -657,7 +657,7 @@ mittens: mittens p | snow days, winter walks, frosty mornings, sledging, cold co
   | mitts, winter mittens, pair of mittens
   | For snowballs and sledges, {it} are the classic choice.
     // There are no fingers to line up, so {it} go on in a moment.
-    // Waiting for a bus in January is easier with {this}.
+    // Waiting for a bus in January is easier with {them}.
   | A hot drink, held in {this}.
   | Fingers are happier together. Ask {this}.
 

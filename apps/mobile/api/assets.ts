@@ -5,8 +5,6 @@ import type { LocalFile } from '@/utils/device/local-file';
 import { http, request, retryHeader } from './client';
 import { fileForm } from './form';
 
-export type { LocalFile };
-
 /** 20 MB takes this long on a weak mobile signal. */
 const UPLOAD_TIMEOUT_MS = 180_000;
 

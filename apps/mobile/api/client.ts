@@ -7,8 +7,6 @@ import { reportUnreachable } from './connection';
 import { ApiError, hasStatus, isUnreachable, toApiError } from './errors';
 import { serverAddress } from './server-address';
 
-export { ApiError, messageOf } from './errors';
-
 const TIMEOUT_MS = 15_000;
 
 export const http = create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });

@@ -28,6 +28,11 @@ export function useCamera(): Camera {
     return () => app.remove();
   }, [permission?.status, recheck]);
 
+  // The view is made anew on coming back, and takes no picture until it is ready again.
+  useEffect(() => {
+    if (!inFront) setDevice('starting');
+  }, [inFront]);
+
   const view = permission?.granted && inFront && (
     <CameraView
       ref={lens}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
 import { chooseFile, drawToFile } from '@/utils/device/photos.web';
@@ -23,16 +24,20 @@ function release(stream: MediaStream): void {
 export function useCamera(): Camera {
   const [state, setState] = useState<Camera['state']>('starting');
   const video = useRef<HTMLVideoElement>(null);
+  const inFront = useIsFocused();
 
   useEffect(() => {
-    if (!isSecureContext) return;
+    if (!isSecureContext || !inFront) return;
     const opening = navigator.mediaDevices.getUserMedia(sharpestRearCamera);
     opening.then(
       (stream) => video.current && (video.current.srcObject = stream),
       (error: DOMException) => setState(error.name === 'NotAllowedError' ? 'denied' : 'missing'),
     );
-    return () => void opening.then(release, () => undefined);
-  }, []);
+    return () => {
+      setState('starting');
+      void opening.then(release, () => undefined);
+    };
+  }, [inFront]);
 
   // Over plain http a page gets no stream.
   if (!isSecureContext) return systemCamera;

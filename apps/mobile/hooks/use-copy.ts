@@ -11,10 +11,11 @@ import {
   type ReadingCorrection,
   type ReadyProduct,
 } from '#contract';
-
 import { correctReading, editCopyResult, getCopyResults, readLabel, saveFacts } from '@/api/copy';
 import { queryClient } from '@/api/query-client';
 import { jot, useCopyDesk } from '@/store/copy-desk';
+import { showToast } from '@/store/toast';
+import { counted } from '@/utils/words';
 
 import { isSettled, useJob, useStartJob } from './use-jobs';
 import { rememberProduct } from './use-product';
@@ -114,6 +115,9 @@ export function useCopyJob({ project, assetId, regenerate, onStarted }: CopyJobO
     if (job?.state !== 'succeeded') return;
     changeResults(job.projectId, (known) =>
       known.some((result) => result.jobId === job.id) ? known : [...job.copyResults, ...known],
+    );
+    showToast(
+      job.params.regenerate ? 'Rewritten' : `${counted(job.copyResults.length, 'card')} written`,
     );
   }, [job]);
 

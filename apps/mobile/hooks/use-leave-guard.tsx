@@ -5,15 +5,21 @@ import { useRef, useState } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
 
+import { undoBrowserBack, useUnloadWarning } from './use-page';
+
 /** Asks before unsaved work is left behind. Call `allowLeaving` once it is saved. */
 export function useLeaveGuard(dirty: boolean) {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction>();
   const allowed = useRef(false);
 
-  usePreventRemove(dirty, ({ data }) =>
-    allowed.current ? navigation.dispatch(data.action) : setHeldBack(data.action),
-  );
+  useUnloadWarning(dirty);
+  usePreventRemove(dirty, ({ data: { action } }) => {
+    if (allowed.current) return navigation.dispatch(action);
+    // The browser's Back arrives as a reset.
+    if (action.type === 'RESET') undoBrowserBack();
+    setHeldBack(action);
+  });
 
   const discard = () => {
     setHeldBack(undefined);

@@ -1,6 +1,12 @@
 import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
 
-import { HOLD_SECONDS, isSettled, type ProjectDetail, type ProjectPage } from '#contract';
+import {
+  HOLD_SECONDS,
+  isSettled,
+  type Asset,
+  type ProjectDetail,
+  type ProjectPage,
+} from '#contract';
 
 import { deleteProject, getProject, getProjects, renameProject } from '@/api/projects';
 import { queryClient } from '@/api/query-client';
@@ -20,6 +26,12 @@ export function useProjectList() {
     ...byCursor,
     select: ({ pages }) => pages.flatMap((page) => page.projects),
   });
+}
+
+/** Names the product in a picture, if Home has listed its project. */
+export function useProductNames() {
+  const projects = useProjectList().data;
+  return ({ projectId }: Asset) => projects?.find(({ id }) => id === projectId)?.name;
 }
 
 export function useProject(id: string) {

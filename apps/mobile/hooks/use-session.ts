@@ -3,8 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { createSession, recoverSession, revokeSession } from '@/api/session';
 import { beginSession, deviceCredential, endSession, renewCredential } from '@/store/session';
 
-export { onSignOut } from '@/store/session';
-
 export function useSignIn() {
   return useMutation({
     mutationFn: () => createSession(deviceCredential()),

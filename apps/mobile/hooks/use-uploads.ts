@@ -10,7 +10,7 @@ import { copyForUpload, openPhoto, type Photo } from '@/utils/photo/intake';
 import { refreshProject } from './use-projects';
 import { useRetryKey } from './use-retry-key';
 
-export interface NewProduct {
+interface NewProduct {
   photo: Photo;
   crop?: Box;
   name: string;

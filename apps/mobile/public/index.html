@@ -25,6 +25,18 @@
       #root {
         display: flex;
       }
+      svg {
+        flex-shrink: 0;
+      }
+      /* A field scrolled clear of the keyboard brings its label and its error with it. */
+      input,
+      textarea {
+        scroll-margin: 32px 0;
+      }
+      /* A new screen's heading takes the focus only for screen readers. */
+      h1:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { createElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 
@@ -16,6 +17,7 @@ import { hideToast } from '@/store/toast';
 import { paperTheme } from '@/theme/library-themes';
 
 import { aUser } from './records';
+import { router } from './router';
 
 const Stack = createNativeStackNavigator();
 
@@ -81,6 +83,17 @@ export function renderInApp(ui) {
       </QueryClientProvider>
     </GestureHandlerRootView>,
   );
+}
+
+/** Renders the first of these screens, by path, then follows the router's pushes and backs. */
+export function renderRoutes(screens) {
+  function Routes() {
+    const [stack, setStack] = useState(Object.keys(screens).slice(0, 1));
+    router.push.mockImplementation((path) => setStack((old) => [...old, path]));
+    router.back.mockImplementation(() => setStack((old) => old.slice(0, -1)));
+    return createElement(screens[stack.at(-1)]);
+  }
+  return renderInApp(<Routes />);
 }
 
 /** Nothing is laid out in a test, so views that measure themselves are told their size. */

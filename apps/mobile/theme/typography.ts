@@ -10,11 +10,12 @@ export const fonts = {
   script: 'Sacramento_400Regular',
 } as const;
 
-export const brandFontFiles: Record<BrandFont, { regular: string; bold: string }> = {
-  Arimo: { regular: fonts.regular, bold: fonts.bold },
-  'Playfair Display': { regular: 'PlayfairDisplay_400Regular', bold: 'PlayfairDisplay_700Bold' },
-  Montserrat: { regular: 'Montserrat_400Regular', bold: 'Montserrat_700Bold' },
-  Oswald: { regular: 'Oswald_400Regular', bold: 'Oswald_700Bold' },
+/** Each brand font's bold face, which is all that an ad card uses. */
+export const brandFaces: Record<BrandFont, string> = {
+  Arimo: fonts.bold,
+  'Playfair Display': 'PlayfairDisplay_700Bold',
+  Montserrat: 'Montserrat_700Bold',
+  Oswald: 'Oswald_700Bold',
 };
 
 export const glow = {
@@ -48,3 +49,6 @@ export const type = {
   },
   script: { ...face(fonts.script, 32, 48, colours.title), ...glow },
 } satisfies Record<string, TextStyle>;
+
+/** The most that text grows with the system's setting. What cannot scroll grows least. */
+export const textScales = { content: 2, titles: 1.5, fixed: 1.2 };

@@ -1,6 +1,8 @@
 import dayjs, { extend } from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
+import { counted } from './words';
+
 extend(relativeTime);
 
 /** A past moment, such as "2 hours ago". The server's clock may be a little ahead of ours. */
@@ -9,5 +11,5 @@ export function relativeDate(iso: string): string {
 }
 
 export function creditsText(count: number): string {
-  return `${count} ${count === 1 ? 'credit' : 'credits'}`;
+  return counted(count, 'credit');
 }

@@ -1,9 +1,16 @@
 import { colorKit } from 'reanimated-color-picker';
 
-import { neutralBrand } from '#contract';
+import { adLayoutSchema, neutralBrand } from '#contract';
 import { anAsset } from '@/testing/records';
 
-import { checkDesign, exportSize, inkOn, startingDesign } from './ad-design';
+import {
+  checkDesign,
+  exportSize,
+  inkOn,
+  shapeOf,
+  startingDesign,
+  startingLayout,
+} from './ad-design';
 
 test('text over its limit, in a script that the font lacks, or none at all, stops the export', () => {
   const design = startingDesign('Linen tote', neutralBrand);
@@ -28,4 +35,28 @@ test('lettering is readable on any grey and on strong colours', () => {
   for (const ground of [...greys, '#ff0000', '#00ff00', '#0000ff', '#ffff00']) {
     expect(colorKit.contrastRatio(ground, inkOn(ground))).toBeGreaterThan(4);
   }
+});
+
+test('a banner starts below the product, or above it when only that side has room', () => {
+  const place = (above, below) =>
+    startingLayout('banner', neutralBrand, { above, below, ground: '#ffffff' }).y;
+  expect(place(0.45, 0.2)).toBe(1);
+  expect(place(0.3, 0.1)).toBe(0);
+  expect(place(0.05, 0.1)).toBe(1);
+});
+
+test('lettering starts in the ink that reads on its backdrop', () => {
+  for (const ground of ['#f4efe6', '#22304a']) {
+    const { cardColour } = startingLayout('lettering', neutralBrand, {
+      above: 0.3,
+      below: 0.2,
+      ground,
+    });
+    expect(colorKit.contrastRatio(ground, cardColour)).toBeGreaterThan(4.5);
+  }
+});
+
+test('a design saved with no shape opens as a card', () => {
+  const { shape, ...saved } = startingDesign('Linen tote', neutralBrand).layout;
+  expect(shapeOf(adLayoutSchema.parse(saved))).toBe('card');
 });

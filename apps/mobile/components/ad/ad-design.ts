@@ -15,19 +15,37 @@ import { fieldErrors } from '@/utils/field-errors';
 
 export type AdDesign = Omit<AdCardDraft, 'assetId'>;
 
+export type AdShape = NonNullable<AdLayout['shape']>;
+
 export const adTexts = ['headline', 'badge', 'cta'] as const;
 export const cardWidths = { min: 0.3, max: 1 };
+const startingWidths: Record<AdShape, number> = { banner: 1, card: 0.45, lettering: 0.8 };
 
 const PAPER = '#ffffff';
 const INK = '#16161a';
 const RED = '#cf3a24';
-const houseColours = [PAPER, INK, '#f3e9dc', RED, '#f2b705', '#1f6f54'];
+const houseColours: Record<string, string> = {
+  [PAPER]: 'white',
+  [INK]: 'black',
+  '#f3e9dc': 'cream',
+  [RED]: 'red',
+  '#f2b705': 'yellow',
+  '#1f6f54': 'green',
+};
 
 /** Below this a button would not stand out from its card. */
 const LEAST_ACCENT_CONTRAST = 1.4;
 
 export function colourChoices(brand: Brand, current: string): string[] {
-  return [...new Set([...brand.colours, ...houseColours, current])];
+  return [...new Set([...brand.colours, ...Object.keys(houseColours), current])];
+}
+
+export function colourName(colour: string): string {
+  return houseColours[colour] ?? colour;
+}
+
+export function shapeOf(layout: AdLayout): AdShape {
+  return layout.shape ?? 'card';
 }
 
 /** Black or white, whichever reads better on `ground`. */
@@ -35,25 +53,55 @@ export function inkOn(ground: string): string {
   return colorKit.contrastRatio(ground, PAPER) >= colorKit.contrastRatio(ground, INK) ? PAPER : INK;
 }
 
-export function visibleAccent({ cardColour, accentColour }: AdLayout): string {
+export function visibleAccent(layout: AdLayout): string {
+  const { cardColour, accentColour } = layout;
+  if (shapeOf(layout) === 'lettering') return accentColour;
   const standsOut = colorKit.contrastRatio(cardColour, accentColour) >= LEAST_ACCENT_CONTRAST;
   return standsOut ? accentColour : inkOn(cardColour);
 }
 
-/** The card starts at the bottom, which in a Studio picture is empty ground. */
-export function startingDesign(productName: string, brand: Brand): AdDesign {
+/** What is known of the picture under the card. */
+export interface Setting {
+  /** The shares of its height that are free of the product. */
+  above: number;
+  below: number;
+  /** The backdrop's colour. */
+  ground: string;
+}
+
+/** For a photo or a pose, where the top holds the face. */
+export const unknownSetting: Setting = { above: 0, below: 1, ground: INK };
+/** A banner takes about this share of a picture's height. */
+const BANNER_ROOM = 0.17;
+
+/** A shape's first place, size and colours: clear of the product wherever the picture has room. */
+export function startingLayout(
+  shape: AdShape,
+  brand: Brand,
+  { above, below, ground }: Setting,
+): AdLayout {
+  const prefersTop = shape !== 'banner' || below < BANNER_ROOM;
+  return {
+    shape,
+    x: 0,
+    y: prefersTop && above > below ? 0 : 1,
+    width: startingWidths[shape],
+    fontFamily: brand.fontFamily,
+    cardColour: shape === 'lettering' ? inkOn(ground) : (brand.colours[1] ?? PAPER),
+    accentColour: brand.colours[0] ?? RED,
+  };
+}
+
+export function startingDesign(
+  productName: string,
+  brand: Brand,
+  setting = unknownSetting,
+): AdDesign {
   return {
     headline: productName,
     badge: '',
     cta: 'Shop now',
-    layout: {
-      x: 0,
-      y: 1,
-      width: 0.5,
-      fontFamily: brand.fontFamily,
-      cardColour: brand.colours[1] ?? PAPER,
-      accentColour: brand.colours[0] ?? RED,
-    },
+    layout: startingLayout('banner', brand, setting),
   };
 }
 

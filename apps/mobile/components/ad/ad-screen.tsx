@@ -1,11 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
-import { neutralBrand, type AdCard, type ProjectDetail } from '#contract';
-
+import { clamp, neutralBrand, type AdCard, type ProjectDetail } from '#contract';
 import {
   likeliestPicture,
   ProjectPictures,
@@ -19,16 +17,19 @@ import { Tabs } from '@/components/ui/tabs';
 import { useBrand } from '@/hooks/use-brand';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOnline } from '@/hooks/use-online';
+import { useRoom } from '@/hooks/use-room';
 import { useAdOutbox } from '@/store/ad-outbox';
 import { showToast } from '@/store/toast';
-import { MAX_CONTENT_WIDTH, space } from '@/theme';
+import { space } from '@/theme';
 import { shareFile } from '@/utils/device/files';
 import { counted } from '@/utils/words';
 
 import { AdCanvas } from './ad-canvas';
-import { AdStyle, AdWords } from './ad-controls';
 import { checkDesign, startingDesign, type AdDesign } from './ad-design';
+import { AdStyle } from './ad-style';
+import { AdWords } from './ad-words';
 import { exportAd } from './export-ad';
+import { useSetting } from './use-setting';
 
 const header = { title: 'Ad', script: 'creative' };
 
@@ -38,7 +39,9 @@ const tabs = [
   { value: 'picture', label: 'Picture' },
 ] as const;
 
-const SHARE_OF_SCREEN = { resting: 0.36, typing: 0.14 };
+const SHARE_OF_SCREEN = 0.42;
+/** The header, the tabs, one field and the footer, which come first when the keyboard is open. */
+const BESIDE_CANVAS = 320;
 
 export function AdScreen() {
   return <ProjectGate {...header}>{(tool) => <AdTool {...tool} />}</ProjectGate>;
@@ -64,6 +67,7 @@ function AdEditor({ project, pictureId, earlier }: AdEditorProps) {
   const online = useOnline();
   const room = useCanvasRoom();
   const canvas = useRef<View>(null);
+  const scroller = useRef<ScrollView>(null);
   const [tab, setTab] = useState<(typeof tabs)[number]['value']>('words');
   const [chosenId, setChosenId] = useState(pictureId ?? likeliestPicture(project).id);
   const [loadedId, setLoadedId] = useState<string>();
@@ -72,7 +76,8 @@ function AdEditor({ project, pictureId, earlier }: AdEditorProps) {
   const guard = useLeaveGuard(changed !== exported);
 
   const picture = pictures.assets.find(({ id }) => id === chosenId) ?? project.sourceAsset;
-  const design = changed ?? earlier ?? startingDesign(project.name, brand);
+  const setting = useSetting(project, picture);
+  const design = changed ?? earlier ?? startingDesign(project.name, brand, setting);
   const { draft, errors, problem } = checkDesign(design, picture.id);
   const loaded = loadedId === picture.id;
 
@@ -92,6 +97,8 @@ function AdEditor({ project, pictureId, earlier }: AdEditorProps) {
   return (
     <Screen
       {...header}
+      tab={tab}
+      scrollRef={scroller}
       pinned={
         <View style={styles.pinned}>
           <AdCanvas
@@ -132,8 +139,12 @@ function AdEditor({ project, pictureId, earlier }: AdEditorProps) {
       {earlier?.assetId === null && (
         <Notice message="This card's picture was deleted, so another is shown." />
       )}
-      {tab === 'words' && <AdWords design={design} errors={errors} onChange={setChanged} />}
-      {tab === 'style' && <AdStyle design={design} brand={brand} onChange={setChanged} />}
+      {tab === 'words' && (
+        <AdWords design={design} errors={errors} scroller={scroller} onChange={setChanged} />
+      )}
+      {tab === 'style' && (
+        <AdStyle design={design} brand={brand} setting={setting} onChange={setChanged} />
+      )}
       {tab === 'picture' && (
         <ProjectPictures
           {...pictures}
@@ -147,13 +158,12 @@ function AdEditor({ project, pictureId, earlier }: AdEditorProps) {
   );
 }
 
-/** The canvas shrinks to leave the field in view above the keyboard. */
 function useCanvasRoom() {
-  const { width, height } = useWindowDimensions();
-  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { width, height } = useRoom();
+  // Never nothing: the canvas must stay laid out to be exported.
   return {
-    width: Math.min(width, MAX_CONTENT_WIDTH) - 2 * space.gutter,
-    height: height * SHARE_OF_SCREEN[typing ? 'typing' : 'resting'],
+    width: width - 2 * space.gutter,
+    height: clamp(height - BESIDE_CANVAS, 1, height * SHARE_OF_SCREEN),
   };
 }
 

@@ -18,9 +18,12 @@ interface AssetPickerProps {
   onChange: (ids: string[]) => void;
   max: number;
   numbered?: boolean;
+  /** For pictures of several products. */
+  productOf?: (asset: Asset) => string | undefined;
 }
 
-export function AssetPicker({ assets, selectedIds, onChange, max, numbered }: AssetPickerProps) {
+export function AssetPicker(props: AssetPickerProps) {
+  const { assets, selectedIds, onChange, max, numbered, productOf } = props;
   const single = max === 1;
   const toggle = (id: string) => {
     if (single) return onChange([id]);
@@ -32,12 +35,17 @@ export function AssetPicker({ assets, selectedIds, onChange, max, numbered }: As
     <Columns count={3} gap={space.sm}>
       {assets.map((asset, index) => {
         const place = selectedIds.indexOf(asset.id) + 1;
+        const about = [
+          productOf?.(asset),
+          describeAsset(asset),
+          numbered && place > 0 && `number ${place}`,
+        ];
         return (
           <Touchable
             key={asset.id}
             role={single ? 'radio' : 'checkbox'}
-            label={`Picture ${index + 1}: ${describeAsset(asset)}`}
-            checked={place > 0}
+            label={`Picture ${index + 1}: ${about.filter(Boolean).join(', ')}`}
+            selected={place > 0}
             disabled={!single && place === 0 && selectedIds.length >= max}
             onPress={() => toggle(asset.id)}
           >

@@ -5,7 +5,7 @@ import { brandFonts, type BrandFont } from '#contract';
 import { Columns } from '@/components/ui/columns';
 import { OptionCard } from '@/components/ui/option-card';
 import { Text } from '@/components/ui/text';
-import { brandFontFiles, space } from '@/theme';
+import { brandFaces, space } from '@/theme';
 
 interface FontPickerProps {
   value: BrandFont;
@@ -29,9 +29,9 @@ export function FontPicker({ value, onChange }: FontPickerProps) {
               centred
               numberOfLines={1}
               allowFontScaling={false}
-              style={{ fontFamily: brandFontFiles[font].bold, lineHeight: 32 }}
+              style={{ fontFamily: brandFaces[font], lineHeight: 32 }}
             >
-              Aa 30%
+              Abc
             </Text>
           </View>
         </OptionCard>

@@ -37,7 +37,7 @@ async function open({ films = true } = {}) {
 test('shows the total, and orders what the preview showed', async () => {
   const lastParams = await open();
   fireEvent.press(screen.getByLabelText('4'));
-  fireEvent(screen.getByLabelText('Add 5-s film'), 'valueChange', true);
+  fireEvent.press(screen.getByLabelText('Add 5-s film'));
   expect(screen.getByText('16 credits')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Generate'));
 

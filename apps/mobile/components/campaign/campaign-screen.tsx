@@ -23,7 +23,6 @@ import { PlacementControls } from '@/components/studio/placement-controls';
 import { Notice } from '@/components/ui/notice';
 import { PillGroup } from '@/components/ui/pills';
 import { Section } from '@/components/ui/section';
-import { Segmented } from '@/components/ui/segmented';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { categoryOptions } from '@/constants/categories';
 import { useBrand } from '@/hooks/use-brand';
@@ -114,7 +113,8 @@ function CampaignSetup({ projectId, product }: CampaignSetupProps) {
         />
       </Section>
       <Section title="Model" hint={modelLooks.find(({ id }) => id === look)?.note}>
-        <Segmented
+        <PillGroup
+          fill
           label="Model"
           options={optionsOf(modelLooks)}
           value={look}
@@ -122,7 +122,8 @@ function CampaignSetup({ projectId, product }: CampaignSetupProps) {
         />
       </Section>
       <Section title="Scene" hint={campaignScenes.find(({ id }) => id === scene)?.note}>
-        <Segmented
+        <PillGroup
+          fill
           label="Scene"
           options={optionsOf(campaignScenes)}
           value={scene}

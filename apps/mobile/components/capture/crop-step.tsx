@@ -1,22 +1,26 @@
+import { Redirect, router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { type Box } from '#contract';
 import { Footer } from '@/components/layout/footer';
 import { Button } from '@/components/ui/button';
-import { Segmented } from '@/components/ui/segmented';
+import { PillGroup } from '@/components/ui/pills';
 import { Text } from '@/components/ui/text';
+import { useNewProduct } from '@/store/new-product';
 import { space } from '@/theme';
 import { centredCrop, isLargeEnough, wholeOf } from '@/utils/photo/crop';
 
-import { Cropper, type CropperProps } from './cropper';
+import { Cropper } from './cropper';
 import { StepFrame } from './step-frame';
 
-interface CropStepProps extends CropperProps {
-  onBack: () => void;
-  onDone: () => void;
-}
+export function CropStep() {
+  const draft = useNewProduct();
+  const { crop } = draft;
+  // A reloaded page has lost its photo.
+  if (!draft.photo?.size || !crop) return <Redirect href="/capture" />;
 
-export function CropStep({ onBack, onDone, ...cropper }: CropStepProps) {
-  const { photo, crop, onChange } = cropper;
+  const { uri, size: photo } = draft.photo;
+  const onChange = (changed: Box) => useNewProduct.setState({ crop: changed });
   // These also let a seller who cannot drag make a crop.
   const presets = [
     { label: 'Whole photo', box: wholeOf(photo) },
@@ -27,17 +31,18 @@ export function CropStep({ onBack, onDone, ...cropper }: CropStepProps) {
 
   const footer = (
     <Footer>
-      <Button label="Continue" onPress={onDone} />
+      <Button label="Continue" onPress={() => router.push('/capture/name')} />
     </Footer>
   );
   return (
-    <StepFrame step={2} title="Crop" script="photo" scroll={false} onBack={onBack} footer={footer}>
-      <Cropper {...cropper} />
+    <StepFrame step={2} title="Crop" script="photo" scroll={false} footer={footer}>
+      <Cropper uri={uri} photo={photo} crop={crop} onChange={onChange} />
       <View style={styles.below}>
         <Text variant="small" centred>
           Drag the corners. Leave a little room all round.
         </Text>
-        <Segmented
+        <PillGroup
+          fill
           label="Crop shape"
           options={presets.map(({ label }) => ({ value: label, label }))}
           value={current?.label}

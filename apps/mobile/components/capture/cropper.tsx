@@ -11,7 +11,7 @@ import { dragCorner, moveCrop, wholeOf, type Corner } from '@/utils/photo/crop';
 import { CornerMark, corners } from './corner-mark';
 import { CroppedPhoto } from './cropped-photo';
 
-export interface CropperProps {
+interface CropperProps {
   uri: string;
   photo: Size;
   crop: Box;

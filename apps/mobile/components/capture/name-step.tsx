@@ -1,35 +1,31 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
 import { fitInto, projectNameSchema } from '#contract';
-
 import { Footer } from '@/components/layout/footer';
 import { NameField } from '@/components/project/name-field';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOnline } from '@/hooks/use-online';
-import { useCreateProject, type NewProduct } from '@/hooks/use-uploads';
+import { useCreateProject } from '@/hooks/use-uploads';
+import { useNewProduct } from '@/store/new-product';
 import { colours, radii } from '@/theme';
 import { projectPath } from '@/utils/navigation';
 
 import { CroppedPhoto } from './cropped-photo';
 import { StepFrame } from './step-frame';
 
-interface NameStepProps extends NewProduct {
-  onChange: (name: string) => void;
-  onBack: () => void;
-}
-
 const PREVIEW_ROOM = { width: 280, height: 240 };
 
-export function NameStep({ photo, crop, name, onChange, onBack }: NameStepProps) {
+export function NameStep() {
+  const { photo, crop, name } = useNewProduct();
   const create = useCreateProject();
   const online = useOnline();
   const [tried, setTried] = useState(false);
-  const { dialog, allowLeaving } = useLeaveGuard(name !== '');
+
+  if (!photo) return <Redirect href="/capture" />;
 
   const submit = () => {
     setTried(true);
@@ -39,8 +35,10 @@ export function NameStep({ photo, crop, name, onChange, onBack }: NameStepProps)
       { photo, crop, name: valid.data },
       {
         onSuccess: (project) => {
-          allowLeaving();
+          router.dismissTo('/capture');
           router.replace(projectPath(project.id));
+          useNewProduct.setState({ name: '' });
+          setTried(false);
         },
       },
     );
@@ -58,7 +56,7 @@ export function NameStep({ photo, crop, name, onChange, onBack }: NameStepProps)
     </Footer>
   );
   return (
-    <StepFrame step={3} title="Name" script="it" onBack={onBack} footer={footer}>
+    <StepFrame step={3} title="Name" script="it" footer={footer}>
       {photo.size && crop ? (
         <View style={styles.preview}>
           <CroppedPhoto
@@ -71,8 +69,12 @@ export function NameStep({ photo, crop, name, onChange, onBack }: NameStepProps)
       ) : (
         <Notice message="This photo's format can't be shown or cropped here, so it goes up whole. You will see it in a moment." />
       )}
-      <NameField name={name} tried={tried} onChange={onChange} onSubmit={submit} />
-      {dialog}
+      <NameField
+        name={name}
+        tried={tried}
+        onChange={(typed) => useNewProduct.setState({ name: typed })}
+        onSubmit={submit}
+      />
     </StepFrame>
   );
 }
@@ -80,7 +82,7 @@ export function NameStep({ photo, crop, name, onChange, onBack }: NameStepProps)
 const styles = StyleSheet.create({
   preview: {
     alignSelf: 'center',
-    marginTop: 12,
+
     borderRadius: radii.card,
     backgroundColor: colours.chequer,
     overflow: 'hidden',

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
@@ -13,9 +14,11 @@ import { EmptyState, LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useCamera, type Camera } from '@/hooks/use-camera';
+import { useNewProduct } from '@/store/new-product';
 import { colours, MIN_TOUCH, radii, space } from '@/theme';
 import type { LocalFile } from '@/utils/device/local-file';
 import { interruptedPick, pickPhoto } from '@/utils/device/photos';
+import { wholeOf } from '@/utils/photo/crop';
 import { openPhoto, type Photo } from '@/utils/photo/intake';
 
 import { CornerMark, corners } from './corner-mark';
@@ -23,7 +26,12 @@ import { StepFrame } from './step-frame';
 
 const GALLERY = 'Choose from gallery';
 
-export function ShootStep({ onPhoto }: { onPhoto: (photo: Photo) => void }) {
+function carryOnWith(photo: Photo): void {
+  useNewProduct.setState({ photo, crop: photo.size && wholeOf(photo.size) });
+  router.push(photo.size ? '/capture/crop' : '/capture/name');
+}
+
+export function ShootStep() {
   const camera = useCamera();
   const [reading, setReading] = useState(false);
   const { mutate: open, ...opening } = useMutation({
@@ -32,8 +40,8 @@ export function ShootStep({ onPhoto }: { onPhoto: (photo: Photo) => void }) {
       setReading(file !== null);
       return file && openPhoto(file);
     },
-    onSuccess: (photo) => photo && onPhoto(photo),
-    onError: () => setReading(false),
+    onSuccess: (photo) => photo && carryOnWith(photo),
+    onSettled: () => setReading(false),
   });
   useEffect(() => open(interruptedPick()), [open]);
 

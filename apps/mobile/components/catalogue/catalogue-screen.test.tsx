@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Sharing from 'expo-sharing';
 
-import { fakeServer, goOffline, renderInApp } from '@/testing/harness';
+import { fakeServer, goOffline, renderRoutes } from '@/testing/harness';
 import { anAsset, aUser, someCredits } from '@/testing/records';
 
+import { ArrangeScreen } from './arrange-screen';
 import { CatalogueScreen } from './catalogue-screen';
 
 jest.mock('expo-router', () => require('@/testing/router'));
@@ -25,7 +26,7 @@ async function chooseBoth() {
       createdAt: first.createdAt,
     }),
   });
-  renderInApp(<CatalogueScreen />);
+  renderRoutes({ '/lookbook': CatalogueScreen, '/lookbook-order': ArrangeScreen });
   for (const picture of await screen.findAllByRole('checkbox')) fireEvent.press(picture);
   fireEvent.press(screen.getByText('Continue with 2 pictures'));
   return () => calls.filter(({ route }) => route === 'POST /catalogues');

@@ -6,10 +6,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import type { Catalogue } from '#contract';
-
 import { serverUrl } from '@/api/server-address';
 import { Button } from '@/components/ui/button';
-import { Columns } from '@/components/ui/columns';
+import { ButtonRow } from '@/components/ui/button-row';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -68,7 +67,7 @@ export function CatalogueSheet({ catalogue, onClose }: CatalogueSheetProps) {
             icon={Link}
             onPress={() => shareLink(link, title)}
           />
-          <Columns count={2}>
+          <ButtonRow>
             <Button kind="quiet" label="Open" disabled={!online} onPress={() => openURL(link)} />
             <Button
               kind="quiet"
@@ -76,7 +75,7 @@ export function CatalogueSheet({ catalogue, onClose }: CatalogueSheetProps) {
               disabled={!online}
               onPress={() => setDeleting(true)}
             />
-          </Columns>
+          </ButtonRow>
         </>
       )}
     </Sheet>

@@ -1,8 +1,8 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Catalogue } from '#contract';
-
 import { IconWell } from '@/components/ui/icon-well';
 import { ListRow } from '@/components/ui/list-row';
 import { MoreButton } from '@/components/ui/more-button';
@@ -12,13 +12,11 @@ import { space } from '@/theme';
 import { relativeDate } from '@/utils/format';
 import { counted } from '@/utils/words';
 
-interface MadeCataloguesProps {
-  onOpen: (catalogue: Catalogue) => void;
-  onNew: () => void;
-}
+import { CatalogueSheet } from './catalogue-sheet';
 
-export function MadeCatalogues({ onOpen, onNew }: MadeCataloguesProps) {
+export function MadeCatalogues({ onNew }: { onNew: () => void }) {
   const catalogues = useCatalogues();
+  const [opened, setOpened] = useState<Catalogue>();
   return (
     <QueryState query={catalogues}>
       {(made) =>
@@ -37,10 +35,11 @@ export function MadeCatalogues({ onOpen, onNew }: MadeCataloguesProps) {
                 title={catalogue.title}
                 subtitle={`${counted(catalogue.assetIds.length, 'picture')} · ${relativeDate(catalogue.createdAt)}`}
                 leading={<IconWell icon={BookOpen} size={42} />}
-                onPress={() => onOpen(catalogue)}
+                onPress={() => setOpened(catalogue)}
               />
             ))}
             <MoreButton label="Show older" pages={catalogues} />
+            {opened && <CatalogueSheet catalogue={opened} onClose={() => setOpened(undefined)} />}
           </View>
         )
       }

@@ -4,11 +4,13 @@ import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 
 import type { Asset } from '#contract';
-
 import { AssetImage } from '@/components/assets/asset-image';
+import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useProductNames } from '@/hooks/use-projects';
+import { useRoom } from '@/hooks/use-room';
 import { radii, space } from '@/theme';
 import { moved } from '@/utils/lists';
 
@@ -21,18 +23,24 @@ interface PageOrderProps {
 
 export function PageOrder({ pictures, coverId, onReorder, onCover }: PageOrderProps) {
   const ids = pictures.map(({ id }) => id);
+  const productOf = useProductNames();
+  const { narrow } = useRoom();
 
   return pictures.map((picture, index) => {
     const place = index + 1;
     const isCover = picture.id === coverId;
     return (
       <Card key={picture.id} style={styles.row}>
-        <AssetImage asset={picture} style={styles.picture} />
+        <View>
+          <AssetImage asset={picture} label={productOf(picture)} style={styles.picture} />
+          <View style={styles.place}>
+            <Badge label={isCover ? 'Cover' : String(place)} />
+          </View>
+        </View>
         <View style={styles.words}>
-          <Text variant="strong">{place}</Text>
-          {isCover && (
-            <Text variant="caption" colour="accent">
-              Cover
+          {!narrow && (
+            <Text variant="label" colour="body" numberOfLines={3}>
+              {productOf(picture)}
             </Text>
           )}
         </View>
@@ -68,5 +76,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   picture: { width: 60, height: 60, borderRadius: radii.control },
+  place: { position: 'absolute', left: -2, bottom: -2 },
   words: { flex: 1, paddingLeft: 6 },
 });

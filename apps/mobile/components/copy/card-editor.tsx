@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { copyEditSchema, type CopyResult } from '#contract';
-
 import { Button } from '@/components/ui/button';
-import { Columns } from '@/components/ui/columns';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Field } from '@/components/ui/field';
 import { ErrorNotice } from '@/components/ui/notice';
 import { useEditCard } from '@/hooks/use-copy';
 import { useOnline } from '@/hooks/use-online';
+import { useRoom } from '@/hooks/use-room';
 import { jot } from '@/store/copy-desk';
 import { space } from '@/theme';
 
@@ -21,10 +21,14 @@ interface CardEditorProps {
 
 const LISTING_HINT = 'The first line is the title and the last holds the tags.';
 const LONG_TEXT = 80;
+const TALLEST_FIELD = 260;
+/** The header, the tabs, the label and the buttons, which stay in view above the keyboard. */
+const BESIDE_FIELD = 240;
 
 export function CardEditor({ projectId, result, draft }: CardEditorProps) {
   const edit = useEditCard(projectId, result.id);
   const online = useOnline();
+  const height = Math.min(useRoom().height - BESIDE_FIELD, TALLEST_FIELD);
   const typed = copyEditSchema.safeParse({ editedText: draft });
   const editedText = typed.data?.editedText;
 
@@ -38,15 +42,14 @@ export function CardEditor({ projectId, result, draft }: CardEditorProps) {
         hint={result.type === 'marketplace' ? LISTING_HINT : undefined}
         error={typed.error?.issues[0].message}
         onChangeText={(text) => jot('edits', result.id, text)}
-        style={result.text.length > LONG_TEXT && styles.tall}
+        style={result.text.length > LONG_TEXT && { height }}
       />
       <ErrorNotice error={edit.error} />
-      <Columns count={2}>
+      <ButtonRow>
         <Button
           kind="secondary"
           label="Cancel"
           onPress={() => jot('edits', result.id, undefined)}
-          style={styles.button}
         />
         <Button
           label="Save"
@@ -54,7 +57,7 @@ export function CardEditor({ projectId, result, draft }: CardEditorProps) {
           disabled={!online || !editedText}
           onPress={() => edit.mutate(editedText === result.text ? null : draft)}
         />
-      </Columns>
+      </ButtonRow>
       {draft !== result.text && (
         <Button
           kind="quiet"
@@ -68,6 +71,4 @@ export function CardEditor({ projectId, result, draft }: CardEditorProps) {
 
 const styles = StyleSheet.create({
   editor: { gap: space.md },
-  tall: { height: 220 },
-  button: { flexGrow: 1 },
 });

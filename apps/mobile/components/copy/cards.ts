@@ -1,4 +1,13 @@
-import { cardTypes, listingRules, type CardType, type CopyResult } from '#contract';
+import {
+  cardsOfOutput,
+  cardTypes,
+  copyLanguages,
+  listingRules,
+  type CardType,
+  type CopyParams,
+  type CopyResult,
+} from '#contract';
+import { counted } from '@/utils/words';
 
 const cardNames: Record<Exclude<CardType, 'marketplace'>, string> = {
   description: 'Description',
@@ -12,6 +21,22 @@ const cardNames: Record<Exclude<CardType, 'marketplace'>, string> = {
 
 export function cardName({ type, marketplace }: CopyResult): string {
   return type === 'marketplace' ? `${listingRules[marketplace].name} listing` : cardNames[type];
+}
+
+/** A language that the seller typed is its own name. */
+export function languageName(language: string): string {
+  return copyLanguages.find(({ code }) => code === language)?.name ?? language;
+}
+
+/** The choices are kept from the last product and lie far down the form, so the footer repeats them. */
+export function describeOrder({
+  outputs,
+  language,
+  marketplace,
+}: Pick<CopyParams, 'outputs' | 'language' | 'marketplace'>): string {
+  const cards = counted(outputs.flatMap((output) => cardsOfOutput[output]).length, 'card');
+  const listing = outputs.includes('marketplace') && listingRules[marketplace].name;
+  return [cards, languageName(language), listing].filter(Boolean).join(' · ');
 }
 
 export function textOf({ text, editedText }: CopyResult): string {

@@ -12,7 +12,6 @@ import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import { Pill, PillGroup, PillRow } from '@/components/ui/pills';
 import { Section } from '@/components/ui/section';
-import { Segmented } from '@/components/ui/segmented';
 import { useServerInfo } from '@/hooks/use-server-info';
 import { chooseCopy, useCopyDesk } from '@/store/copy-desk';
 import { toggled } from '@/utils/lists';
@@ -58,7 +57,8 @@ export function CopyChoices({ facts }: { facts: Facts }) {
       </Section>
       {outputs.includes('marketplace') && (
         <Section title="Marketplace">
-          <Segmented
+          <PillGroup
+            fill
             label="Marketplace"
             options={marketplaceOptions}
             value={marketplace}

@@ -8,20 +8,15 @@ import { costs, type ProjectDetail, type ReadyProduct } from '#contract';
 
 import { WithCutout } from '@/components/cutout/with-cutout';
 import { CostFooter } from '@/components/layout/cost-footer';
-import { Footer } from '@/components/layout/footer';
 import { Screen } from '@/components/layout/screen';
-import { Button } from '@/components/ui/button';
 import { EmptyState, LoadingState, QueryState } from '@/components/ui/states';
 import { Tabs } from '@/components/ui/tabs';
-import { Text } from '@/components/ui/text';
 import { useCopyJob, useCopyResults } from '@/hooks/use-copy';
-import { useBalance } from '@/hooks/use-credits';
 import { useCopyDesk } from '@/store/copy-desk';
 import { space } from '@/theme';
 import { copyText } from '@/utils/device/clipboard';
-import { creditsText } from '@/utils/format';
 
-import { allCardsText, stackCards, type CardStack } from './cards';
+import { allCardsText, describeOrder, stackCards } from './cards';
 import { CopyBrief } from './copy-brief';
 import { CopyCard } from './copy-card';
 import { RefundNotice } from './refund-notice';
@@ -43,11 +38,9 @@ function CopyTool({ project, product }: { project: ProjectDetail; product: Ready
   const written = project.jobs.some(({ tool, state }) => tool === 'copy' && state !== 'refunded');
   const [tab, setTab] = useState<Tab>(written ? 'cards' : 'details');
   const results = useCopyResults(project.id);
-  const { otherLanguage, ...choices } = useCopyDesk((desk) => desk.choices);
-  const stacks = stackCards(
-    results.data ?? [],
-    useCopyDesk((desk) => desk.shown),
-  );
+  const desk = useCopyDesk();
+  const { otherLanguage, ...choices } = desk.choices;
+  const stacks = stackCards(results.data ?? [], desk.shown);
   const writing = useCopyJob({ project, assetId, onStarted: () => setTab('cards') });
 
   const tabs = (
@@ -62,36 +55,41 @@ function CopyTool({ project, product }: { project: ProjectDetail; product: Ready
     />
   );
 
-  // Each tab is its own Screen, so that it opens at the top.
   if (tab === 'details') {
     const nothingChosen = choices.outputs.length === 0;
+    const order = { ...choices, language: otherLanguage.trim() || choices.language };
     const footer = (
       <CostFooter
         cost={costs.copy}
         busy={writing.working}
         disabled={nothingChosen}
-        note={nothingChosen ? 'Choose at least one thing to write.' : undefined}
+        note={nothingChosen ? 'Choose at least one thing to write.' : describeOrder(order)}
         error={writing.error}
-        onPress={() =>
-          writing.write({ ...choices, language: otherLanguage.trim() || choices.language })
-        }
+        onPress={() => writing.write(order)}
       />
     );
     return (
-      <Screen key={tab} {...header} pinned={tabs} footer={footer}>
+      <Screen tab={tab} {...header} pinned={tabs} footer={footer}>
         <CopyBrief project={project} assetId={assetId} product={product} />
       </Screen>
     );
   }
 
   const arriving = writing.working || (stacks.length === 0 && writing.job?.state === 'succeeded');
+  // An open editor needs the room, and its own Save is the main action.
+  const editing = stacks.some(({ shown }) => desk.edits[shown.id] !== undefined);
+  const footer = stacks.length > 0 && !editing && (
+    <CostFooter
+      cost={costs.copy}
+      costOf="Regenerate"
+      label="Copy all"
+      icon={Copy}
+      worksOffline
+      onPress={() => copyText(allCardsText(stacks))}
+    />
+  );
   return (
-    <Screen
-      key={tab}
-      {...header}
-      pinned={tabs}
-      footer={stacks.length > 0 && <CardsFooter stacks={stacks} />}
-    >
+    <Screen tab={tab} {...header} pinned={tabs} footer={footer}>
       <RefundNotice job={writing.job} />
       {arriving ? (
         <LoadingState label="Writing" />
@@ -124,31 +122,4 @@ function CopyTool({ project, product }: { project: ProjectDetail; product: Ready
   );
 }
 
-function CardsFooter({ stacks }: { stacks: CardStack[] }) {
-  const balance = useBalance();
-  return (
-    <Footer>
-      <View style={styles.footer}>
-        <View style={styles.price}>
-          <Text variant="small" colour="body">
-            Regenerate: {creditsText(costs.copy)}
-          </Text>
-          {balance !== undefined && <Text variant="caption">You have {balance}</Text>}
-        </View>
-        <Button
-          label="Copy all"
-          icon={Copy}
-          onPress={() => copyText(allCardsText(stacks))}
-          style={styles.copyAll}
-        />
-      </View>
-    </Footer>
-  );
-}
-
-const styles = StyleSheet.create({
-  cards: { gap: space.md },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  price: { maxWidth: '50%' },
-  copyAll: { flex: 1 },
-});
+const styles = StyleSheet.create({ cards: { gap: space.md } });

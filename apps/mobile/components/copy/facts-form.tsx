@@ -48,6 +48,7 @@ export function FactsForm({ project, product }: FactsFormProps) {
   const facts = useFacts(project);
   // A failure here keeps the draft, and shows when Generate sends it again.
   const save = useSaveFacts(project.id);
+  const labelLines = useLabelText(product).data ?? [];
   const [everything, setEverything] = useState(false);
   const [opened, setOpened] = useState<FactName[]>([]);
   const errors = fieldErrors(factsSchema.safeParse(facts).error);
@@ -64,6 +65,10 @@ export function FactsForm({ project, product }: FactsFormProps) {
   ];
 
   const change = (changes: Partial<Facts>) => jot('facts', project.id, { ...facts, ...changes });
+  const settle = (changes: Partial<Facts>) => {
+    change(changes);
+    save.mutate();
+  };
 
   return (
     <Section
@@ -71,6 +76,12 @@ export function FactsForm({ project, product }: FactsFormProps) {
       hint="Optional. A photo can't prove these, so the text states only what you give here."
     >
       <View style={styles.fields}>
+        <FactOffer
+          caption="Tap to use this name in the text."
+          offers={[project.name]}
+          value={facts.name}
+          onChoose={(name) => settle({ name })}
+        />
         {fields.map(({ name, question, example }) => (
           <Field
             key={name}
@@ -95,13 +106,11 @@ export function FactsForm({ project, product }: FactsFormProps) {
           />
         )}
         {/* Last, since it arrives late and would push a field from under the finger. */}
-        <LabelOffer
-          product={product}
-          brand={facts.brand}
-          onChoose={(brand) => {
-            change({ brand });
-            save.mutate();
-          }}
+        <FactOffer
+          caption="Read on the label. Tap one if it is the brand."
+          offers={labelLines}
+          value={facts.brand}
+          onChoose={(brand) => settle({ brand })}
         />
         {shownOthers.length < others.length && (
           <Button
@@ -116,27 +125,27 @@ export function FactsForm({ project, product }: FactsFormProps) {
   );
 }
 
-interface LabelOfferProps {
-  product: ReadyProduct;
-  brand: string;
-  onChoose: (brand: string) => void;
+interface FactOfferProps {
+  caption: string;
+  offers: string[];
+  value: string;
+  onChoose: (value: string) => void;
 }
 
-function LabelOffer({ product, brand, onChoose }: LabelOfferProps) {
-  const lines = useLabelText(product).data ?? [];
-  if (lines.length === 0) return null;
-
+/** Words that the app already has. They become a fact only by the seller's tap. */
+function FactOffer({ caption, offers, value, onChoose }: FactOfferProps) {
+  if (offers.length === 0) return null;
   return (
     <View style={styles.offer}>
-      <Text variant="label">Read on the label. Tap one if it is the brand.</Text>
+      <Text variant="label">{caption}</Text>
       <PillRow>
-        {lines.map((line) => (
+        {offers.map((offer) => (
           <Pill
-            key={line}
+            key={offer}
             role="checkbox"
-            label={line}
-            selected={line === brand}
-            onPress={() => onChoose(line === brand ? '' : line)}
+            label={offer}
+            selected={offer === value}
+            onPress={() => onChoose(offer === value ? '' : offer)}
           />
         ))}
       </PillRow>

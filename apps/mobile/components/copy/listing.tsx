@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countField, listingParts, listingRules, splitTags, type Marketplace } from '#contract';
-
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { colours, MIN_TOUCH, radii, space } from '@/theme';
+import { colours, radii, space } from '@/theme';
 import { copyText } from '@/utils/device/clipboard';
 
 import { Counter } from './counter';
@@ -49,13 +48,12 @@ function Part({ name, text, counter }: { name: string; text: string; counter?: R
       <View style={styles.head}>
         <Text variant="label">{name}</Text>
         <View style={styles.counter}>{counter}</View>
-        <Touchable
+        <IconButton
+          quiet
+          icon={Copy}
           label={`Copy ${name.toLowerCase()}`}
           onPress={() => copyText(text)}
-          style={styles.copy}
-        >
-          <Copy size={18} color={colours.link} />
-        </Touchable>
+        />
       </View>
       <Text selectable>{text}</Text>
     </View>
@@ -69,13 +67,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colours.deep,
   },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: -space.xs },
-  counter: { flex: 1 },
-  copy: {
-    width: MIN_TOUCH,
-    height: MIN_TOUCH,
+  head: {
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: space.sm,
+    marginBottom: -space.xs,
     marginRight: -space.md,
   },
+  counter: { flex: 1 },
 });

@@ -5,9 +5,10 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { Segmented } from '@/components/ui/segmented';
+import { PillGroup } from '@/components/ui/pills';
 import { Slider } from '@/components/ui/slider';
 import { Text } from '@/components/ui/text';
+import { useRoom } from '@/hooks/use-room';
 import { space } from '@/theme';
 
 import type { FixTool } from './fix-canvas';
@@ -18,13 +19,15 @@ const effects = [
 ] as const;
 
 export function FixTools({ tool, onChange }: { tool: FixTool; onChange: (tool: FixTool) => void }) {
+  const { narrow } = useRoom();
   return (
     <View>
       <View style={styles.row}>
         <View style={styles.effects}>
-          <Segmented
+          <PillGroup
+            fill
             label="What a touch does"
-            options={effects}
+            options={narrow ? effects.map(({ value, label }) => ({ value, label })) : effects}
             value={tool.keep ? 'keep' : 'remove'}
             onChange={(effect) => onChange({ ...tool, keep: effect === 'keep' })}
           />

@@ -8,7 +8,6 @@ import {
   proVideoParamsSchema,
   type MotionStyle,
 } from '#contract';
-
 import {
   likeliestPicture,
   ProjectPictures,
@@ -17,7 +16,7 @@ import {
 import { CostFooter } from '@/components/layout/cost-footer';
 import { ProjectGate, type ToolProps } from '@/components/layout/project-gate';
 import { Screen } from '@/components/layout/screen';
-import { Segmented } from '@/components/ui/segmented';
+import { PillGroup } from '@/components/ui/pills';
 import { Section } from '@/components/ui/section';
 import { useStartJob } from '@/hooks/use-jobs';
 
@@ -61,7 +60,8 @@ function ProVideoTool({ project, assetId }: ToolProps) {
   return (
     <Screen {...header} footer={footer}>
       <Section title="Motion" hint={motions[params.motion].note}>
-        <Segmented
+        <PillGroup
+          fill
           label="Motion"
           options={motionOptions}
           value={params.motion}
@@ -69,7 +69,8 @@ function ProVideoTool({ project, assetId }: ToolProps) {
         />
       </Section>
       <Section title="Shape" hint={`${FILM_SECONDS} seconds at 1080p. Reels and TikTok take 9:16.`}>
-        <Segmented
+        <PillGroup
+          fill
           label="Shape"
           options={ratioOptions}
           value={params.aspectRatio}

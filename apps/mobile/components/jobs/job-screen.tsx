@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { campaignCost, jobRequestSchema, type JobDetail } from '#contract';
 
@@ -14,17 +13,13 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { QueryState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { jobStateBadges, toolNames } from '@/constants/jobs';
 import { useJob, useStartJob } from '@/hooks/use-jobs';
-import { space } from '@/theme';
 import { askToNotify } from '@/utils/device/notifications';
 import { jobPath, projectPath } from '@/utils/navigation';
 
-import { outcomePath, refundSentence } from './outcome';
+import { hasFailed, outcomePath, refundSentence } from './outcome';
 import { ProductInTheWorks } from './product-in-the-works';
-
-const hasFailed = ({ state }: JobDetail) => state === 'failed' || state === 'refunded';
 
 export function JobScreen() {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
@@ -52,21 +47,16 @@ function Progress({ job }: { job: JobDetail }) {
   const underWay = job.state === 'queued' ? 'Waiting for its turn' : `Making your ${name}`;
 
   return (
-    <View style={styles.progress}>
-      <ProductInTheWorks projectId={job.projectId} working={!failed} />
-      <View aria-live="polite" style={styles.words}>
-        <View>
-          <Badge {...jobStateBadges[job.state]} />
-        </View>
-        <Text variant="heading" centred>
-          {failed ? `We couldn't make your ${name}` : underWay}
-        </Text>
-        <Text colour="label" centred>
-          {failed ? job.errorMessage : 'You can leave; it will be in your project.'}
-        </Text>
-      </View>
+    <>
+      <ProductInTheWorks
+        projectId={job.projectId}
+        working={!failed}
+        badge={<Badge {...jobStateBadges[job.state]} />}
+        title={failed ? `We couldn't make your ${name}` : underWay}
+        message={failed ? job.errorMessage : 'You can leave; it will be in your project.'}
+      />
       {failed && <Notice tone="success" message={refundSentence(job.cost)} />}
-    </View>
+    </>
   );
 }
 
@@ -109,8 +99,3 @@ function RetryFooter({ job }: { job: JobDetail }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { flexGrow: 1, justifyContent: 'center', gap: space.section },
-  words: { alignItems: 'center', gap: space.md },
-});

@@ -1,8 +1,12 @@
-import type { JobDetail } from '#contract';
+import { type Job, type JobDetail } from '#contract';
 
 import { toolNames } from '@/constants/jobs';
 import { creditsText } from '@/utils/format';
 import { assetPath, jobPath, projectPath } from '@/utils/navigation';
+
+export function hasFailed({ state }: Job): boolean {
+  return state === 'failed' || state === 'refunded';
+}
 
 /** Where a settled job is seen. */
 export function outcomePath({ id, projectId, tool, state, assets }: JobDetail): string {

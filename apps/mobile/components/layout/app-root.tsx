@@ -20,7 +20,7 @@ import { interfaceFonts, otherBrandFonts } from '@/theme/font-files';
 import { navigationTheme, paperTheme } from '@/theme/library-themes';
 
 import { SignedInExtras } from './signed-in-extras';
-import { stackOptions } from './tool-navigator';
+import { stackOptions } from './seller-navigator';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -63,8 +63,7 @@ function SignInGate() {
     <>
       <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={signedIn}>
-          <Stack.Screen name="(menu)" />
-          <Stack.Screen name="(tools)" />
+          <Stack.Screen name="(seller)" />
         </Stack.Protected>
         <Stack.Protected guard={!signedIn}>
           <Stack.Screen name="sign-in" />

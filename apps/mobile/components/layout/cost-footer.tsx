@@ -14,6 +14,8 @@ import { Footer } from './footer';
 
 interface CostFooterProps {
   cost: number;
+  /** What costs it, when that is not the button. */
+  costOf?: string;
   label?: string;
   icon?: LucideIcon;
   onPress: () => void;
@@ -29,6 +31,7 @@ export function CostFooter(props: CostFooterProps) {
   const { cost, label = 'Generate', icon = cost > 0 ? Sparkles : undefined, note } = props;
   const balance = useBalance();
   const online = useOnline();
+  const price = cost === 0 ? 'Free' : creditsText(cost);
 
   return (
     <Footer>
@@ -39,8 +42,14 @@ export function CostFooter(props: CostFooterProps) {
         </Text>
       )}
       <View style={styles.row}>
-        <View style={styles.price}>
-          <Text variant="strong">{cost === 0 ? 'Free' : creditsText(cost)}</Text>
+        <View accessible style={styles.price}>
+          {props.costOf ? (
+            <Text variant="small" colour="body">
+              {props.costOf}: {price}
+            </Text>
+          ) : (
+            <Text variant="strong">{price}</Text>
+          )}
           {balance !== undefined && (
             <Text variant="caption" colour={balance < cost ? 'warning' : 'label'}>
               You have {balance}
@@ -62,6 +71,6 @@ export function CostFooter(props: CostFooterProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  price: { minWidth: 88, maxWidth: '45%' },
+  price: { minWidth: 88, maxWidth: '50%' },
   button: { flex: 1 },
 });

@@ -2,11 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colours, space } from '@/theme';
+import { TextScaleLimit } from '@/components/ui/text';
+import { colours, space, textScales } from '@/theme';
 
 export function Footer({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
-  return <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+      <TextScaleLimit value={textScales.fixed}>{children}</TextScaleLimit>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { ScreenHeading } from '@/components/ui/screen-heading';
 import { Text } from '@/components/ui/text';
 import { MIN_TOUCH, space } from '@/theme';
 import { goBack } from '@/utils/navigation';
@@ -16,42 +17,33 @@ export interface HeaderProps {
   /** The one glowing word after it. */
   script?: string;
   leading?: 'back' | 'menu';
-  onBack?: () => void;
+
   right?: ReactNode;
 }
 
-const LARGEST_TITLE_SCALE = 1.2;
-
-export function Header({ title, script, leading = 'back', onBack = goBack, right }: HeaderProps) {
+export function Header({ title, script, leading = 'back', right }: HeaderProps) {
   const navigation = useNavigation();
   const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
   const heading = [title, script].filter(Boolean).join(' ');
-  const word = { numberOfLines: 1, maxFontSizeMultiplier: LARGEST_TITLE_SCALE };
 
   return (
     <View style={styles.bar}>
       {leading === 'menu' ? (
         <IconButton icon={Menu} label="Open menu" onPress={openMenu} />
       ) : (
-        <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+        <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
       )}
-      <View
-        accessible={!!heading}
-        role={heading ? 'heading' : undefined}
-        aria-label={heading || undefined}
-        style={styles.title}
-      >
-        {!!title && (
-          <Text variant="caps" {...word} style={styles.capitals}>
+      {!!heading && (
+        <ScreenHeading title={heading} style={styles.title}>
+          <Text variant="caps" numberOfLines={1} style={styles.capitals}>
             {title}
           </Text>
-        )}
-        {!!script && (
-          <Text variant="script" {...word} style={styles.script}>
+          <Text variant="script" numberOfLines={1} style={styles.script}>
             {script}
           </Text>
-        )}
-      </View>
+        </ScreenHeading>
+      )}
+
       <View style={styles.right}>{right}</View>
     </View>
   );
@@ -61,6 +53,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

@@ -31,6 +31,7 @@ export function Menu({ state, navigation }: DrawerContentComponentProps) {
 
   return (
     <ScrollView
+      role="navigation"
       aria-hidden={closed}
       contentContainerStyle={[styles.menu, { paddingTop: top + 40, paddingBottom: bottom }]}
     >

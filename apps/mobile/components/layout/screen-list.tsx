@@ -1,8 +1,9 @@
 import { createContext, use } from 'react';
 import { FlatList, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
 
+import { TextScaleLimit } from '@/components/ui/text';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { space } from '@/theme';
+import { space, textScales } from '@/theme';
 
 /** Lets the screen shade its header once its list has scrolled. */
 export const ScrollListener = createContext<ScrollViewProps['onScroll']>(undefined);
@@ -16,12 +17,14 @@ export function ScreenList<Item>({
   ...list
 }: ScreenListProps<Item>) {
   return (
-    <FlatList
-      onScroll={use(ScrollListener)}
-      refreshControl={usePullToRefresh(onRefresh)}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
-      {...list}
-    />
+    <TextScaleLimit value={textScales.content}>
+      <FlatList
+        onScroll={use(ScrollListener)}
+        refreshControl={usePullToRefresh(onRefresh)}
+        contentContainerStyle={[styles.content, contentContainerStyle]}
+        {...list}
+      />
+    </TextScaleLimit>
   );
 }
 

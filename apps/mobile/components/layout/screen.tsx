@@ -1,14 +1,15 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OFFLINE_MESSAGE } from '@/api/errors';
 import { Notice } from '@/components/ui/notice';
+import { TextScaleLimit } from '@/components/ui/text';
 import { useOnline } from '@/hooks/use-online';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { colours, MAX_CONTENT_WIDTH, space } from '@/theme';
+import { colours, MAX_CONTENT_WIDTH, space, textScales } from '@/theme';
 
 import { Haze } from './haze';
 import { Header, type HeaderProps } from './header';
@@ -20,12 +21,15 @@ interface ScreenProps extends HeaderProps {
   footer?: ReactNode;
   /** Off for a body that fills the screen or brings its own list. */
   scroll?: boolean;
+  /** The tab on show. Each opens at its top. */
+  tab?: string;
+  scrollRef?: Ref<ScrollView>;
   onRefresh?: () => unknown;
   children?: ReactNode;
 }
 
 export function Screen(props: ScreenProps) {
-  const { pinned, footer, scroll = true, onRefresh, children, ...header } = props;
+  const { pinned, footer, scroll = true, tab, scrollRef, onRefresh, children, ...header } = props;
   const insets = useSafeAreaInsets();
   const online = useOnline();
   const refreshControl = usePullToRefresh(onRefresh);
@@ -33,24 +37,29 @@ export function Screen(props: ScreenProps) {
   const [scrolled, setScrolled] = useState(false);
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) =>
     setScrolled(nativeEvent.contentOffset.y > space.sm);
+  useEffect(() => setScrolled(false), [tab]);
   const homeBar = footer ? 0 : insets.bottom;
 
   return (
     <View style={styles.page}>
       <Haze />
-      <View style={styles.column}>
+      <View role="main" style={styles.column}>
         <View style={[styles.top, scrolled && styles.overContent, { paddingTop: insets.top }]}>
-          <Header {...header} />
-          {!online && (
-            <View style={styles.offline}>
-              <Notice tone="warning" icon={WifiOff} message={OFFLINE_MESSAGE} />
-            </View>
-          )}
-          {pinned}
+          <TextScaleLimit value={textScales.fixed}>
+            <Header {...header} />
+            {!online && (
+              <View style={styles.offline}>
+                <Notice tone="warning" icon={WifiOff} message={OFFLINE_MESSAGE} />
+              </View>
+            )}
+            {pinned}
+          </TextScaleLimit>
         </View>
         {scroll ? (
           <KeyboardAwareScrollView
-            bottomOffset={footerHeight + space.section}
+            key={tab}
+            ref={scrollRef}
+            bottomOffset={(footer ? footerHeight : 0) + space.section}
             extraKeyboardSpace={-insets.bottom}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
@@ -63,7 +72,9 @@ export function Screen(props: ScreenProps) {
           </KeyboardAwareScrollView>
         ) : (
           <View style={[styles.body, { paddingBottom: homeBar }]}>
-            <ScrollListener value={onScroll}>{children}</ScrollListener>
+            <TextScaleLimit value={textScales.fixed}>
+              <ScrollListener value={onScroll}>{children}</ScrollListener>
+            </TextScaleLimit>
           </View>
         )}
         {footer && (

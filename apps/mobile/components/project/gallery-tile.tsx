@@ -54,7 +54,7 @@ function JobTile({ job }: { job: Job }) {
   const name = toolNames[job.tool];
   return (
     <Tile name={name} badge={jobStateBadges[job.state]} path={jobPath(job.id)} working={working}>
-      {working ? <ActivityIndicator /> : <Undo2 size={24} color={colours.warning} />}
+      {working ? <ActivityIndicator aria-hidden /> : <Undo2 size={24} color={colours.warning} />}
       <Text variant="caption" centred style={styles.jobName}>
         {name}
       </Text>

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import type { ProductState, ProjectDetail, ReadyProduct } from '#contract';
-
 import { AssetImage } from '@/components/assets/asset-image';
 import { CutoutImage } from '@/components/assets/cutout-image';
 import { DoubtNotice } from '@/components/cutout/doubt-notice';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Chequer } from '@/components/ui/chequer';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -71,7 +71,11 @@ function Cutout({ product }: { product: ProductState | undefined }) {
   const missing = product?.state === 'noProduct';
   return (
     <View style={styles.waiting}>
-      {missing ? <ScanSearch size={28} color={colours.warning} /> : <ActivityIndicator />}
+      {missing ? (
+        <ScanSearch size={28} color={colours.warning} />
+      ) : (
+        <ActivityIndicator aria-hidden />
+      )}
       <Text variant="small" centred>
         {missing ? 'Nothing to cut out' : 'Cutting out…'}
       </Text>
@@ -83,14 +87,13 @@ function CutoutActions({ projectId, product }: { projectId: string; product?: Re
   const file = useFileExport(product && { url: product.cutoutUrl, name: product.cutoutFileName });
   return (
     <>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           kind="secondary"
           icon={Scissors}
           label="Fix cut-out"
           disabled={!product}
           onPress={() => router.push(projectPath(projectId, 'fix'))}
-          style={styles.action}
         />
         <Button
           kind="secondary"
@@ -98,9 +101,8 @@ function CutoutActions({ projectId, product }: { projectId: string; product?: Re
           label="Save PNG"
           disabled={!product}
           {...file.save}
-          style={styles.action}
         />
-      </View>
+      </ButtonRow>
       {file.notice}
     </>
   );
@@ -112,6 +114,4 @@ const styles = StyleSheet.create({
   half: { flex: 1, aspectRatio: 1 },
   cutout: { flex: 1, margin: space.md },
   waiting: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1 },
 });

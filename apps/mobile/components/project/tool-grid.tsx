@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { TravellingBorder } from '@/components/ui/travelling-border';
 import { useProduct } from '@/hooks/use-product';
-import { colours, glow, radii, space } from '@/theme';
+import { colours, glow, radii, space, textScales } from '@/theme';
 import { creditsText } from '@/utils/format';
 import { projectPath, type ProjectPage } from '@/utils/navigation';
 
@@ -73,6 +73,7 @@ export function ToolGrid({ project }: { project: ProjectDetail }) {
                   variant="label"
                   colour="title"
                   centred
+                  maxFontSizeMultiplier={textScales.titles}
                   style={[styles.name, featured && glow]}
                 >
                   {name}

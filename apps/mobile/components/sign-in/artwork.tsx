@@ -68,7 +68,7 @@ export function Artwork() {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, minHeight: 180 },
+  room: { flex: 1, minHeight: 110 },
   fan: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
   behind: { position: 'absolute', borderRadius: radii.dialog, overflow: 'hidden', opacity: 0.9 },
   front: { boxShadow: `0 0 48px ${tint(colours.selection, 0.35)}, 0 8px 24px ${colours.scrim}` },

@@ -23,13 +23,13 @@ export function SignInScreen() {
   return (
     <View style={styles.page}>
       <Haze />
-      <SafeAreaView style={styles.column}>
+      <SafeAreaView role="main" style={styles.column}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <PageTitle capitals="Ai Product" script="Photo" />
           <Artwork />
           <View style={styles.words}>
             <Text variant="heading" centred>
-              One photo. A whole shoot.
+              One photo. A&nbsp;whole&nbsp;shoot.
             </Text>
             <Text colour="label" centred>
               Studio images, films and shop text from a single photo of your product.
@@ -64,7 +64,7 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colours.page },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
-  content: { flexGrow: 1, gap: space.gutter, padding: space.gutter, paddingTop: 44 },
+  content: { flexGrow: 1, gap: space.md, padding: space.gutter, paddingTop: space.section },
   words: { gap: space.sm, paddingHorizontal: space.sm },
   actions: { gap: space.md, marginTop: space.sm },
 });

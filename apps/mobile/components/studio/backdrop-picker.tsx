@@ -1,30 +1,34 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   backdrops,
+  clamp,
   findBackdrop,
+  layoutStudio,
   WHITE_BACKDROP,
   type BackdropChoice,
   type BackdropGroup,
   type CameraAngle,
   type Mood,
+  type ReadyProduct,
 } from '#contract';
-
 import type { Action } from '@/components/ui/button';
 import { OptionCard } from '@/components/ui/option-card';
+import { PillGroup } from '@/components/ui/pills';
 import { Section } from '@/components/ui/section';
-import { Segmented } from '@/components/ui/segmented';
 import { Swatch } from '@/components/ui/swatch';
 import { Text } from '@/components/ui/text';
-import { space } from '@/theme';
+import { space, textScales } from '@/theme';
 
-import { PlateImage } from './plate-image';
+import { StagedProduct } from './staged-product';
 
 interface BackdropPickerProps {
+  product: ReadyProduct;
   choice: BackdropChoice;
   brandColours: string[];
-  angle: CameraAngle;
+  /** Missing until the seller chooses one. */
+  angle: CameraAngle | undefined;
   mood: Mood;
   /** Takes the place of the chosen backdrop's name. */
   shortcut?: Action;
@@ -37,10 +41,13 @@ const groups = [
   { value: 'location', label: 'Location' },
 ] as const;
 
+const CARD_WIDTH = 96;
+
 const inGroup = (group: BackdropGroup) => backdrops.filter((backdrop) => backdrop.group === group);
 
 export function BackdropPicker(props: BackdropPickerProps) {
-  const { choice, angle, mood, onChange } = props;
+  const { product, choice, angle, mood, onChange } = props;
+  const cardWidth = CARD_WIDTH * clamp(useWindowDimensions().fontScale, 1, textScales.titles);
   const chosen = findBackdrop(choice);
   // Browsing another group changes nothing, and a new choice from elsewhere brings its own group.
   const [browsing, setBrowsing] = useState<{ group: BackdropGroup; from: string }>();
@@ -62,7 +69,8 @@ export function BackdropPicker(props: BackdropPickerProps) {
         )
       }
     >
-      <Segmented
+      <PillGroup
+        fill
         label="Backdrop type"
         options={groups}
         value={group}
@@ -74,16 +82,22 @@ export function BackdropPicker(props: BackdropPickerProps) {
         <ScrollView key={group} horizontal style={styles.shelf}>
           <View role="radiogroup" aria-label="Backdrop" style={styles.cards}>
             {inGroup(group).map(({ id, name: label }) => (
-              <View key={id} style={styles.card}>
+              <View key={id} style={{ width: cardWidth }}>
                 <OptionCard
                   label={label}
-                  pictureRatio={1.15}
+                  pictureRatio={1}
                   selected={id === chosen.id}
                   onPress={() => choose({ backdrop: id })}
                 >
-                  <PlateImage
-                    plate={{ backdrop: id, angle, mood }}
-                    style={StyleSheet.absoluteFill}
+                  <StagedProduct
+                    product={product}
+                    choice={{ backdrop: id }}
+                    layout={layoutStudio(product.shape, product.stance, {
+                      backdrop: id,
+                      aspectRatio: '1:1',
+                      angle,
+                    })}
+                    mood={mood}
                   />
                 </OptionCard>
               </View>
@@ -130,5 +144,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingBottom: space.xs,
   },
-  card: { width: 100 },
 });

@@ -11,16 +11,14 @@ import {
   type StudioLayout,
   type StudioParams,
 } from '#contract';
-
 import { CachedImage } from '@/components/assets/cached-image';
-import { CutoutImage } from '@/components/assets/cutout-image';
 import { useSize } from '@/hooks/use-size';
 import { useRenderedPreview } from '@/hooks/use-studio-preview';
 import { colours, radii } from '@/theme';
 
 import { describeLook } from './look';
 import { PlacementSurface } from './placement-surface';
-import { PlateImage } from './plate-image';
+import { StagedProduct } from './staged-product';
 
 interface LivePreviewProps {
   product: ReadyProduct;
@@ -32,31 +30,19 @@ interface LivePreviewProps {
 
 /** The preview takes half of what the header, the footer and the status bar leave. */
 const SCREEN_FURNITURE = 180;
+/** At its shortest it is as tall as the ratios beside it. */
+const HEIGHTS = { least: 226, most: 440 };
 const FADE_MS = 250;
-
-const percent = (fraction: number) => `${fraction * 100}%` as const;
 
 /** Laid out on the device at once; the server's render, with shadows, fades in after a pause. */
 export function LivePreview({ product, params, layout, mood, onPlace }: LivePreviewProps) {
   const [stage, onLayout] = useSize();
-  const height = clamp((useWindowDimensions().height - SCREEN_FURNITURE) / 2, 226, 440);
+  const height = clamp(
+    (useWindowDimensions().height - SCREEN_FURNITURE) / 2,
+    HEIGHTS.least,
+    HEIGHTS.most,
+  );
   const rendered = useRenderedPreview(product, params, mood);
-  const { frame, crop, product: box } = layout;
-
-  const plate = { backdrop: params.backdrop, colour: params.colour, angle: layout.angle, mood };
-  const plateBox = {
-    left: percent(-crop.x / crop.width),
-    top: percent(-crop.y / crop.height),
-    width: percent(1 / crop.width),
-    height: percent(1 / crop.height),
-  };
-  const productBox = {
-    left: percent(box.x / frame.width),
-    top: percent(box.y / frame.height),
-    width: percent(box.width / frame.width),
-    height: percent(box.height / frame.height),
-    transform: [{ rotate: `${layout.rotation}deg` }],
-  };
 
   return (
     <View testID="preview-stage" onLayout={onLayout} style={[styles.stage, { height }]}>
@@ -70,12 +56,9 @@ export function LivePreview({ product, params, layout, mood, onPlace }: LivePrev
           <PlacementSurface
             placement={params.placement ?? untouchedPlacement}
             onChange={onPlace}
-            frame={fitInto(frame, stage)}
+            frame={fitInto(layout.frame, stage)}
           >
-            <PlateImage plate={plate} sharp style={[styles.layer, plateBox]} />
-            <View testID="preview-product" style={[styles.layer, productBox]}>
-              <CutoutImage product={product} fit="fill" style={StyleSheet.absoluteFill} />
-            </View>
+            <StagedProduct sharp product={product} choice={params} layout={layout} mood={mood} />
             {rendered && (
               <Animated.View
                 testID="preview-rendered"
@@ -99,5 +82,4 @@ const styles = StyleSheet.create({
     flex: 1,
   },
   print: { borderRadius: radii.row, backgroundColor: colours.card, overflow: 'hidden' },
-  layer: { position: 'absolute' },
 });

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { untouchedPlacement, type Placement } from '#contract';
-
 import { Section } from '@/components/ui/section';
 import { Slider } from '@/components/ui/slider';
+import { percent } from '@/utils/words';
 
 import { placementLimits } from './placement';
 
@@ -14,7 +14,6 @@ interface PlacementControlsProps {
   onChange: (placement: Placement | undefined) => void;
 }
 
-const percent = (value: number) => `${Math.round(value * 100)}%`;
 const degrees = (value: number) => `${Math.round(value)}°`;
 
 const controls = [

@@ -33,11 +33,7 @@ export function RatioPicker({ value, onChange }: RatioPickerProps) {
             <View
               style={[styles.outline, fitInto(stillSizes[ratio], OUTLINE_ROOM), { borderColor }]}
             />
-            <Text
-              variant="caption"
-              colour={selected ? 'title' : 'label'}
-              maxFontSizeMultiplier={1.3}
-            >
+            <Text variant="caption" colour={selected ? 'title' : 'label'}>
               {ratio}
             </Text>
           </Touchable>

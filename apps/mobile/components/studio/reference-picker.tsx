@@ -2,14 +2,14 @@ import Images from 'lucide-react-native/icons/images';
 import Link from 'lucide-react-native/icons/link';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Asset, ProjectDetail } from '#contract';
-
 import { messageOf } from '@/api/errors';
 import { AssetImage } from '@/components/assets/asset-image';
 import { AssetPicker } from '@/components/assets/asset-picker';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Dialog } from '@/components/ui/dialog';
 import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
@@ -18,7 +18,7 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { useOnline } from '@/hooks/use-online';
 import { useAddReference } from '@/hooks/use-uploads';
-import { radii, space } from '@/theme';
+import { radii } from '@/theme';
 import { pickPhoto } from '@/utils/device/photos';
 
 interface ReferencePickerProps {
@@ -61,7 +61,7 @@ export function ReferencePicker({
         />
       ) : (
         <>
-          <View style={styles.sources}>
+          <ButtonRow>
             <Button
               kind="secondary"
               icon={Images}
@@ -69,7 +69,6 @@ export function ReferencePicker({
               busy={add.isPending}
               disabled={offline}
               onPress={fromGallery}
-              style={styles.source}
             />
             <Button
               kind="secondary"
@@ -77,9 +76,8 @@ export function ReferencePicker({
               label="From a link"
               disabled={offline}
               onPress={() => setLinking(true)}
-              style={styles.source}
             />
-          </View>
+          </ButtonRow>
           <ErrorNotice error={add.error} />
           {earlier.length > 0 && (
             <AssetPicker
@@ -133,7 +131,5 @@ function LinkDialog({ projectId, onAdded, onClose }: LinkDialogProps) {
 }
 
 const styles = StyleSheet.create({
-  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  source: { flexGrow: 1 },
   thumbnail: { width: 56, height: 56, borderRadius: radii.control },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colours, fonts, radii, space, tint, toneColours, type Tone } from '@/theme';
+import { colours, fonts, radii, space, textScales, tint, toneColours, type Tone } from '@/theme';
 
 import { Text } from './text';
 
@@ -8,7 +8,12 @@ export function Badge({ label, tone = 'info' }: { label: string; tone?: Tone }) 
   const colour = toneColours[tone];
   return (
     <View style={[styles.badge, { borderColor: tint(colour, 0.4) }]}>
-      <Text variant="caption" numberOfLines={1} style={{ color: colour, fontFamily: fonts.bold }}>
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={textScales.fixed}
+        style={{ color: colour, fontFamily: fonts.bold }}
+      >
         {label}
       </Text>
     </View>

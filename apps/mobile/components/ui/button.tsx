@@ -18,6 +18,7 @@ export interface Action {
 
 interface ButtonProps extends Action {
   kind?: keyof typeof inks;
+  hint?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,7 +39,7 @@ export function Button({ kind = 'primary', icon: Icon, style, ...action }: Butto
       )}
       <View style={styles.face}>
         {action.busy ? (
-          <ActivityIndicator size={18} color={colours[ink]} />
+          <ActivityIndicator aria-hidden size={18} color={colours[ink]} />
         ) : (
           Icon && <Icon size={18} color={kind === 'primary' ? colours.accent : colours[ink]} />
         )}

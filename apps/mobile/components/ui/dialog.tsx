@@ -59,7 +59,7 @@ export function Dialog(props: DialogProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', width: '88%', maxWidth: 400, maxHeight: '88%' },
+  frame: { alignSelf: 'center', width: '88%', maxWidth: 400, maxHeight: '94%' },
   content: { gap: space.gutter, padding: space.section, paddingBottom: space.md },
   head: { alignItems: 'center', gap: space.md },
   buttons: { gap: space.xs },

@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { use, useId, useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colours, radii, space, type } from '@/theme';
 
-import { Text } from './text';
+import { SpokenText, Text, TextScaleLimit } from './text';
 import { TravellingBorder } from './travelling-border';
 
 interface FieldProps extends TextInputProps {
@@ -17,6 +17,7 @@ interface FieldProps extends TextInputProps {
 
 export function Field({ label, error, hint, limit, style, ...input }: FieldProps) {
   const [focused, setFocused] = useState(false);
+  const noteId = useId();
   const length = input.value.length;
 
   return (
@@ -38,6 +39,10 @@ export function Field({ label, error, hint, limit, style, ...input }: FieldProps
       >
         <TextInput
           aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || hint ? noteId : undefined}
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={use(TextScaleLimit)}
           keyboardAppearance="dark"
           placeholderTextColor={colours.secondary}
           selectionColor={colours.selection}
@@ -54,11 +59,15 @@ export function Field({ label, error, hint, limit, style, ...input }: FieldProps
         />
       </TravellingBorder>
       {error ? (
-        <Text variant="small" colour="error" role="alert">
+        <SpokenText id={noteId} variant="small" colour="error">
           {error}
-        </Text>
+        </SpokenText>
       ) : (
-        !!hint && <Text variant="caption">{hint}</Text>
+        !!hint && (
+          <Text id={noteId} variant="caption">
+            {hint}
+          </Text>
+        )
       )}
     </View>
   );

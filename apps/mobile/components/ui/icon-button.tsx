@@ -11,12 +11,18 @@ interface IconButtonProps {
   onPress: () => void;
   disabled?: boolean;
   selected?: boolean;
+  /** A bare icon, for the corner of a card. */
+  quiet?: boolean;
 }
 
-export function IconButton({ icon: Icon, ...button }: IconButtonProps) {
+export function IconButton({ icon: Icon, quiet, ...button }: IconButtonProps) {
+  const restingInk = quiet ? colours.link : colours.body;
   return (
-    <Touchable {...button} style={[styles.button, button.selected && styles.selected]}>
-      <Icon size={21} color={button.selected ? colours.accent : colours.body} />
+    <Touchable
+      {...button}
+      style={[styles.button, quiet && styles.quiet, button.selected && styles.selected]}
+    >
+      <Icon size={quiet ? 18 : 21} color={button.selected ? colours.accent : restingInk} />
     </Touchable>
   );
 }
@@ -32,5 +38,6 @@ const styles = StyleSheet.create({
     borderColor: colours.line,
     backgroundColor: colours.card,
   },
+  quiet: { borderColor: 'transparent', backgroundColor: 'transparent' },
   selected: { borderColor: colours.selectionEdge, backgroundColor: colours.selectionTint },
 });

@@ -6,10 +6,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { messageOf } from '@/api/errors';
+import { useRoom } from '@/hooks/use-room';
 import { radii, space, tint, toneColours, type Tone } from '@/theme';
 
 import { Button, type Action } from './button';
-import { Text } from './text';
+import { SpokenText, Text } from './text';
 
 interface NoticeProps {
   tone?: Tone;
@@ -23,13 +24,21 @@ const icons = { info: Info, success: CircleCheck, warning: TriangleAlert, error:
 export function Notice({ tone = 'info', icon: Icon = icons[tone], message, action }: NoticeProps) {
   const colour = toneColours[tone];
   const tinted = { borderColor: tint(colour, 0.3), backgroundColor: tint(colour, 0.08) };
+  // Advice is read in its turn. Anything else has just happened, and interrupts.
+  const Words = tone === 'info' ? Text : SpokenText;
+  const { narrow } = useRoom();
+
   return (
     <View style={[styles.notice, tinted]}>
-      <Icon size={18} color={colour} style={styles.icon} />
-      <Text variant="small" colour="body" role="alert" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button kind="quiet" style={styles.action} {...action} />}
+      <Icon size={18} color={colour} />
+      <View style={[styles.words, !narrow && styles.beside]}>
+        <Words variant="small" colour="body" style={!narrow && styles.message}>
+          {message}
+        </Words>
+        {action && (
+          <Button kind="quiet" style={narrow ? styles.actionBelow : styles.action} {...action} />
+        )}
+      </View>
     </View>
   );
 }
@@ -48,7 +57,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  icon: { flexShrink: 0 },
+  words: { flex: 1 },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   message: { flex: 1 },
   action: { maxWidth: '45%', marginVertical: -10, marginRight: -space.xs },
+  actionBelow: { alignSelf: 'flex-start', marginBottom: -10, marginLeft: -space.sm },
 });

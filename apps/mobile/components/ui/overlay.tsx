@@ -3,9 +3,12 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colours } from '@/theme';
+import { useCloseOnLeaving } from '@/hooks/use-page';
+import { colours, textScales } from '@/theme';
 
+import { TextScaleLimit } from './text';
 import { Toast } from './toast';
 
 interface OverlayProps {
@@ -19,6 +22,8 @@ interface OverlayProps {
 /** The dark blur under dialogs and sheets. Tapping it, Back and Escape all close. */
 export function Overlay({ visible, label, place, onClose, children }: OverlayProps) {
   const stillness = useReducedMotion();
+  const { top } = useSafeAreaInsets();
+  useCloseOnLeaving(visible, onClose);
   return (
     <Modal
       visible={visible}
@@ -31,9 +36,9 @@ export function Overlay({ visible, label, place, onClose, children }: OverlayPro
     >
       <BlurView tint="dark" intensity={20} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.fill, { justifyContent: place }]}>
+        <View style={[styles.fill, { justifyContent: place, paddingTop: top }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-          {children}
+          <TextScaleLimit value={textScales.content}>{children}</TextScaleLimit>
         </View>
       </KeyboardAvoidingView>
       {visible && <Toast overOverlay />}

@@ -1,20 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { space } from '@/theme';
+import { space, textScales } from '@/theme';
 
+import { ScreenHeading } from './screen-heading';
 import { Text } from './text';
 
 /** Spaced capitals over one large glowing script word. */
 export function PageTitle({ capitals, script }: { capitals: string; script: string }) {
   return (
-    <View accessible role="heading" aria-label={`${capitals} ${script}`}>
+    <ScreenHeading title={`${capitals} ${script}`}>
       <Text variant="caps" centred>
         {capitals}
       </Text>
-      <Text variant="script" centred maxFontSizeMultiplier={1.2} style={styles.script}>
+      <Text variant="script" centred maxFontSizeMultiplier={textScales.fixed} style={styles.script}>
         {script}
       </Text>
-    </View>
+    </ScreenHeading>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colours, radii, space } from '@/theme';
 
@@ -19,7 +20,8 @@ interface PillProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Pill({ icon: Icon, dot, style, ...pill }: PillProps) {
+export function Pill({ icon, dot, style, ...pill }: PillProps) {
+  const Icon = pill.role === 'checkbox' && pill.selected && !dot ? Check : icon;
   const isChoice = pill.role === 'radio' || pill.role === 'checkbox';
   const restingInk = isChoice ? 'label' : 'body';
   return (
@@ -37,7 +39,7 @@ export function PillRow({ children }: { children: ReactNode }) {
   return <View style={styles.row}>{children}</View>;
 }
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   icon?: LucideIcon;
@@ -51,29 +53,26 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function PillGroup<Value extends string | number>(
-  props: ChoiceProps<Value> & { scroll?: boolean },
-) {
-  const { label, options, value, onChange, scroll } = props;
-  const pills = (
-    <View role="radiogroup" aria-label={label} style={[styles.row, scroll && styles.oneLine]}>
-      {options.map((option) => (
+interface PillGroupProps<Value> extends ChoiceProps<Value> {
+  /** The pills grow to fill their line. */
+  fill?: boolean;
+}
+
+export function PillGroup<Value extends string | number>(props: PillGroupProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.row}>
+      {props.options.map(({ value, label, icon }) => (
         <Pill
-          key={option.value}
+          key={value}
           role="radio"
-          label={option.label}
-          icon={option.icon}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
+          label={label}
+          icon={icon}
+          selected={value === props.value}
+          onPress={() => props.onChange(value)}
+          style={props.fill && styles.share}
         />
       ))}
     </View>
-  );
-  if (!scroll) return pills;
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.toTheEdges}>
-      {pills}
-    </ScrollView>
   );
 }
 
@@ -87,6 +86,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.lg,
+    paddingVertical: 6,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colours.line,
@@ -96,6 +96,5 @@ const styles = StyleSheet.create({
   dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 1, borderColor: colours.lineStrong },
   label: { flexShrink: 1, fontSize: 14 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  oneLine: { flexWrap: 'nowrap', paddingHorizontal: space.gutter },
-  toTheEdges: { flexGrow: 0, marginHorizontal: -space.gutter },
+  share: { flexGrow: 1, paddingHorizontal: space.sm },
 });

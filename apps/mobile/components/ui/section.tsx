@@ -16,16 +16,16 @@ interface SectionProps {
 export function Section({ title, hint, action, children }: SectionProps) {
   return (
     <View style={styles.section}>
-      <View style={styles.head}>
-        <View style={styles.words}>
+      <View style={styles.words}>
+        <View style={styles.head}>
           <Text variant="section" role="heading">
             {title}
           </Text>
-          {!!hint && <Text variant="small">{hint}</Text>}
+          {isValidElement(action)
+            ? action
+            : action && <Button kind="quiet" style={styles.action} {...action} />}
         </View>
-        {isValidElement(action)
-          ? action
-          : action && <Button kind="quiet" style={styles.action} {...action} />}
+        {!!hint && <Text variant="small">{hint}</Text>}
       </View>
       {children}
     </View>
@@ -34,7 +34,14 @@ export function Section({ title, hint, action, children }: SectionProps) {
 
 const styles = StyleSheet.create({
   section: { gap: space.md },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, gap: space.xs },
-  action: { maxWidth: '72%', marginVertical: -15, marginRight: -space.sm },
+  words: { gap: space.xs },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
+  // The button's empty rim is for the thumb, and takes no room.
+  action: { maxWidth: '100%', marginVertical: -13, marginHorizontal: -space.sm },
 });

@@ -10,7 +10,7 @@ import { colours, space } from '@/theme';
 
 import { Button, type Action } from './button';
 import { IconWell } from './icon-well';
-import { Text } from './text';
+import { SpokenText, Text } from './text';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -24,7 +24,7 @@ export function EmptyState({ icon, colour, title, message, action }: EmptyStateP
   return (
     <View style={styles.state}>
       <IconWell icon={icon} colour={colour} />
-      <Text variant="title" centred>
+      <Text variant="title" role="heading" centred>
         {title}
       </Text>
       {!!message && (
@@ -42,9 +42,9 @@ export function LoadingState({ label }: { label?: string }) {
     <View style={styles.state}>
       <ActivityIndicator size={32} accessibilityLabel="Loading" />
       {!!label && (
-        <Text variant="small" centred>
+        <SpokenText variant="small" centred>
           {label}
-        </Text>
+        </SpokenText>
       )}
     </View>
   );

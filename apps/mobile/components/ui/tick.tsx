@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
-import { colours, radii, space } from '@/theme';
+import { colours, radii, space, textScales } from '@/theme';
 
 import { Text } from './text';
 
@@ -12,7 +12,7 @@ export function Tick({ number }: { number?: number }) {
       {number === undefined ? (
         <Check size={14} strokeWidth={3} color={colours.onBright} />
       ) : (
-        <Text variant="label" colour="onBright">
+        <Text variant="label" colour="onBright" maxFontSizeMultiplier={textScales.fixed}>
           {number}
         </Text>
       )}

@@ -16,7 +16,7 @@ export function Toast({ overOverlay = false }: { overOverlay?: boolean }) {
   const isOnTop = overOverlay || overlays === 0;
 
   return (
-    <View aria-live="polite" style={[styles.place, { top: top + space.md }]}>
+    <View role="status" style={[styles.place, { top: top + space.md }]}>
       {message !== null && isOnTop && (
         <Animated.View key={message} entering={FadeIn} style={styles.toast}>
           <Text variant="strong" centred>

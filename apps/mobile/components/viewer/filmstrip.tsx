@@ -2,9 +2,9 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Asset } from '#contract';
-
 import { AssetImage } from '@/components/assets/asset-image';
 import { Touchable } from '@/components/ui/touchable';
+import { useSize } from '@/hooks/use-size';
 import { colours, space } from '@/theme';
 import { describeAsset } from '@/utils/assets';
 
@@ -19,17 +19,21 @@ const FRAME = 56;
 
 export function Filmstrip({ assets, index, onChoose, onEndReached }: FilmstripProps) {
   const list = useRef<FlatList<Asset>>(null);
+  // The strip cannot centre a frame until it knows its own width.
+  const [size, onLayout] = useSize();
   useEffect(() => {
-    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  }, [index]);
+    if (size && index >= 0)
+      list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }, [index, size]);
 
   return (
     <FlatList
       ref={list}
       horizontal
+      onLayout={onLayout}
       data={assets}
       extraData={index}
-      getItemLayout={(_, at) => ({ index: at, length: FRAME, offset: FRAME * at })}
+      getItemLayout={(_, at) => ({ index: at, length: FRAME, offset: space.lg + FRAME * at })}
       onEndReached={onEndReached}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}

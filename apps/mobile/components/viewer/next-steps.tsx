@@ -4,11 +4,11 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Asset, AssetKind } from '#contract';
-
 import { Pill } from '@/components/ui/pills';
+import { useRoom } from '@/hooks/use-room';
 import { space } from '@/theme';
 import { projectPath, type ProjectPage } from '@/utils/navigation';
 
@@ -28,28 +28,34 @@ const steps: Step[] = [
 
 /** The tools that can start from this picture. */
 export function NextSteps({ asset }: { asset: Asset }) {
+  const { narrow } = useRoom();
   return (
-    <View style={styles.pills}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.shelf}
+      contentContainerStyle={styles.pills}
+    >
       {steps
         .filter(({ from }) => from.includes(asset.kind))
         .map(({ label, icon, page }) => (
           <Pill
             key={label}
             label={label}
-            icon={icon}
+            icon={narrow ? undefined : icon}
             style={styles.pill}
             onPress={() => router.push(projectPath(asset.projectId, page, asset.id))}
           />
         ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  shelf: { flexGrow: 0 },
   pill: { paddingHorizontal: space.md },
   pills: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexGrow: 1,
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.gutter,

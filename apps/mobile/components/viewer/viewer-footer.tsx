@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Asset } from '#contract';
-
 import { Footer } from '@/components/layout/footer';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
@@ -13,6 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useDeleteAsset } from '@/hooks/use-assets';
 import { useFileExport } from '@/hooks/use-file-export';
 import { useOnline } from '@/hooks/use-online';
+import { useRoom } from '@/hooks/use-room';
 import { showToast } from '@/store/toast';
 import { radii, space } from '@/theme';
 import { assetKindNames, pictureKey } from '@/utils/assets';
@@ -22,6 +22,7 @@ export function ViewerFooter({ asset }: { asset: Asset }) {
   const cacheKey = asset.kind === 'video' ? undefined : pictureKey(asset.id, 'full');
   const file = useFileExport({ url: asset.mediaUrl, name: asset.fileName, cacheKey });
   const online = useOnline();
+  const { narrow } = useRoom();
   const [confirming, setConfirming] = useState(false);
   const remove = useDeleteAsset(asset, () => {
     setConfirming(false);
@@ -43,7 +44,13 @@ export function ViewerFooter({ asset }: { asset: Asset }) {
             onPress={() => setConfirming(true)}
           />
         )}
-        <Button kind="secondary" icon={Share2} label="Share" {...file.share} style={styles.wide} />
+        <Button
+          kind="secondary"
+          icon={narrow ? undefined : Share2}
+          label="Share"
+          {...file.share}
+          style={styles.wide}
+        />
         <Button icon={Download} label="Save" {...file.save} style={styles.wide} />
       </View>
       <Dialog

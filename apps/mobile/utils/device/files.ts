@@ -11,8 +11,6 @@ import { onSignOut } from '@/store/session';
 
 import { mimeTypeOf, type LocalFile, type RemoteFile } from './local-file';
 
-export type { LocalFile };
-
 const ANDROID_13 = 33;
 
 const outgoing = () => new Directory(Paths.cache, 'outgoing');

@@ -7,6 +7,7 @@ import { idSchema } from './common';
 export const adCardLimits = { headline: 60, badge: 12, cta: 24 };
 
 export const adLayoutSchema = z.object({
+  shape: z.enum(['card', 'banner', 'lettering']).optional().describe('A card when left out'),
   x: z.number().min(0).max(1).describe('0 puts the card at the left edge, 1 at the right'),
   y: z.number().min(0).max(1).describe('0 puts the card at the top, 1 at the bottom'),
   width: z.number().min(0.05).max(1).describe("As a fraction of the picture's short side"),

@@ -2,12 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 
-import { fakeServer, renderInApp, timedOut } from '@/testing/harness';
+import { fakeServer, renderRoutes, timedOut } from '@/testing/harness';
 import { aPhotoFile, heads, savedCopies } from '@/testing/photos';
 import { aProject, PROJECT_ID } from '@/testing/records';
 import { router } from '@/testing/router';
 
-import { CaptureScreen } from './capture-screen';
+import { CropStep } from './crop-step';
+import { NameStep } from './name-step';
+import { ShootStep } from './shoot-step';
 
 const photo = aPhotoFile(heads.jpeg, { width: 3000, height: 4000 });
 const mockCamera = { permission: null, takePictureAsync: async () => photo };
@@ -26,7 +28,7 @@ const button = (name) => screen.getByRole('button', { name });
 
 function open(status = 'granted') {
   mockCamera.permission = { status, granted: status === 'granted' };
-  renderInApp(<CaptureScreen />);
+  renderRoutes({ '/capture': ShootStep, '/capture/crop': CropStep, '/capture/name': NameStep });
 }
 
 test('takes, crops and names a photo; a retried upload keeps its key', async () => {
@@ -52,6 +54,20 @@ test('takes, crops and names a photo; a retried upload keeps its key', async () 
   expect(savedCopies.at(-1).crop).toEqual({ originX: 0, originY: 500, width: 3000, height: 3000 });
   expect(calls[1].body.get('name')).toBe('Linen tote');
   expect(calls[1].headers['Idempotency-Key']).toBe(calls[0].headers['Idempotency-Key']);
+});
+
+test('going back a step keeps the crop and the name', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ assets: [photo] });
+  open();
+  fireEvent.press(button('Choose from gallery'));
+  fireEvent.press(await screen.findByText('Square'));
+  fireEvent.press(button('Continue'));
+  fireEvent.changeText(screen.getByLabelText('Product name'), 'Linen tote');
+
+  fireEvent.press(button('Back'));
+  expect(screen.getByRole('radio', { name: 'Square' })).toBeChecked();
+  fireEvent.press(button('Continue'));
+  expect(screen.getByLabelText('Product name')).toHaveDisplayValue('Linen tote');
 });
 
 test('a denied camera leaves the gallery and a link to settings', async () => {

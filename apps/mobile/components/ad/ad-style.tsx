@@ -1,46 +1,27 @@
-import { adCardLimits, type AdLayout, type Brand } from '#contract';
+import { type AdLayout, type Brand } from '#contract';
 
 import { FontPicker } from '@/components/brand/font-picker';
-import { Field } from '@/components/ui/field';
-import { PillRow } from '@/components/ui/pills';
+import { PillGroup, PillRow } from '@/components/ui/pills';
 import { Section } from '@/components/ui/section';
 import { Slider } from '@/components/ui/slider';
 import { Swatch } from '@/components/ui/swatch';
 import { percent } from '@/utils/words';
 
-import { adTexts, cardWidths, colourChoices, type AdDesign } from './ad-design';
+import {
+  cardWidths,
+  colourChoices,
+  colourName,
+  shapeOf,
+  startingLayout,
+  type AdDesign,
+  type AdShape,
+  type Setting,
+} from './ad-design';
 
-interface ControlsProps {
-  design: AdDesign;
-  onChange: (design: AdDesign) => void;
-}
-
-const fields = {
-  headline: { label: 'Headline' },
-  badge: { label: 'Badge', placeholder: 'e.g. -30%' },
-  cta: { label: 'Call to action', placeholder: 'e.g. Shop now' },
-};
-
-export function AdWords({
-  design,
-  errors,
-  onChange,
-}: ControlsProps & { errors: Partial<Record<keyof AdDesign, string>> }) {
-  return adTexts.map((name) => (
-    <Field
-      key={name}
-      {...fields[name]}
-      value={design[name]}
-      limit={adCardLimits[name]}
-      error={errors[name]}
-      onChangeText={(text) => onChange({ ...design, [name]: text })}
-    />
-  ));
-}
-
-const palettes = [
-  { name: 'cardColour', title: 'Card colour' },
-  { name: 'accentColour', title: 'Badge and button colour' },
+const shapes = [
+  { value: 'banner', label: 'Banner' },
+  { value: 'card', label: 'Card' },
+  { value: 'lettering', label: 'Lettering' },
 ] as const;
 
 const sliders = [
@@ -49,13 +30,35 @@ const sliders = [
   { name: 'y', label: 'Down', min: 0, max: 1 },
 ] as const;
 
-export function AdStyle({ design, brand, onChange }: ControlsProps & { brand: Brand }) {
+interface AdStyleProps {
+  design: AdDesign;
+  brand: Brand;
+  setting: Setting;
+  onChange: (design: AdDesign) => void;
+}
+
+export function AdStyle({ design, brand, setting, onChange }: AdStyleProps) {
   const { layout } = design;
   const change = (changes: Partial<AdLayout>) =>
     onChange({ ...design, layout: { ...layout, ...changes } });
+  const shape = shapeOf(layout);
+  const reshape = (next: AdShape) => {
+    const { x, y, width, cardColour } = startingLayout(next, brand, setting);
+    // The colour that suits a panel is the opposite of the one that suits bare letters.
+    const recoloured = (next === 'lettering') !== (shape === 'lettering') && { cardColour };
+    change({ shape: next, x, y, width, ...recoloured });
+  };
+  const palettes = [
+    { name: 'cardColour', title: shape === 'lettering' ? 'Letter colour' : 'Card colour' },
+    {
+      name: 'accentColour',
+      title: shape === 'lettering' ? 'Badge colour' : 'Badge and button colour',
+    },
+  ] as const;
 
   return (
     <>
+      <PillGroup fill label="Shape" options={shapes} value={shape} onChange={reshape} />
       {palettes.map(({ name, title }) => (
         <Section key={name} title={title}>
           <PillRow>
@@ -63,7 +66,7 @@ export function AdStyle({ design, brand, onChange }: ControlsProps & { brand: Br
               <Swatch
                 key={colour}
                 colour={colour}
-                label={`${title} ${colour}`}
+                label={`${title}: ${colourName(colour)}`}
                 selected={colour === layout[name]}
                 onPress={() => change({ [name]: colour })}
               />

@@ -1,0 +1,1 @@
+export { SellerNavigator as default } from '@/components/layout/seller-navigator';

@@ -1,0 +1,1 @@
+export { CropStep as default } from '@/components/capture/crop-step';

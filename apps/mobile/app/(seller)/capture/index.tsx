@@ -1,0 +1,1 @@
+export { ShootStep as default } from '@/components/capture/shoot-step';

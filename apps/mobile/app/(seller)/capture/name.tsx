@@ -1,0 +1,1 @@
+export { NameStep as default } from '@/components/capture/name-step';

@@ -1,1 +1,0 @@
-export { ToolNavigator as default } from '@/components/layout/tool-navigator';

@@ -1,1 +1,0 @@
-export { CaptureScreen as default } from '@/components/capture/capture-screen';

@@ -19,8 +19,8 @@ export async function withReader(
   if (!largerModel) engine.reader.warmUp().catch(() => {});
   try {
     await work(async (bytes) => {
-      const { cutout } = await cutOut(await takeIn(bytes));
-      return { cutout, ...(await engine.reader.recognise(cutout, largerModel)) };
+      const { cutout, closeUp } = await cutOut(await takeIn(bytes));
+      return { cutout, ...(await engine.reader.recognise(cutout, closeUp, largerModel)) };
     });
   } finally {
     engine.close();

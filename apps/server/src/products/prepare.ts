@@ -37,8 +37,10 @@ async function conclude(
 
 async function findAndKeep(services: Services, photo: AssetRow): Promise<void> {
   const { engine, settings } = services;
-  const { cutout, files } = await engine.cutter.cutOutPhoto(await readPhoto(services, photo));
-  const { reading, stance } = await engine.reader.recognise(cutout, settings.largerModel);
+  const { cutout, closeUp, files } = await engine.cutter.cutOutPhoto(
+    await readPhoto(services, photo),
+  );
+  const { reading, stance } = await engine.reader.recognise(cutout, closeUp, settings.largerModel);
   const found = { shape: cutout.shape, reading, stance, labelRead: false, edits: [] };
   await storeFiles(services, [files], ([folder], claim) =>
     withAccount(services, photo.userId, async (tx) => {

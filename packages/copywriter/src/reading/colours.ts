@@ -21,6 +21,12 @@ const otherNames: Record<PlainColour, string> = {
   clear: 'transparent',
 };
 
+/** Every word that names a plain colour. */
+export const colourWords = plainColours.flatMap((colour) => [
+  colour,
+  ...otherNames[colour].split(' '),
+]);
+
 export function plainColourOf(word: string): PlainColour | undefined {
   return plainColours.find(
     (colour) => colour === word || otherNames[colour].split(' ').includes(word),
@@ -58,6 +64,10 @@ const metals: PlainColour[] = ['gold', 'silver'];
 
 /** What a colour is worth when the model did not name it, so that the pixels can overrule it. */
 const UNNAMED = 0.05;
+/** A colour with no more of the pixels than this is only a trim or a highlight. */
+const TRIM_SHARE = 0.1;
+/** The model calls almost anything pale white. */
+const TRUST_IN_WHITE = 0.5;
 /** Polished metal mirrors its surroundings, so the model calls a chain black, white or brown. */
 const METAL_IN_JEWELLERY = 0.5;
 /** A second colour goes into the text, so it must be plain to see. */
@@ -87,7 +97,9 @@ export function chooseColours(
     const belief = answers
       .filter(({ text }) => firstColourIn(text) === colour)
       .reduce((sum, { probability }) => sum + probability, prior);
-    return belief * supportFor(colour, likely) ** 2 + UNNAMED * (shares[colour] ?? 0) ** 2;
+    const support = Math.max(0, supportFor(colour, likely) - TRIM_SHARE);
+    const trust = colour === 'white' ? TRUST_IN_WHITE : 1;
+    return trust * belief * support + UNNAMED * (shares[colour] ?? 0);
   };
   const main = plainColours.reduce((best, colour) => (score(colour) > score(best) ? colour : best));
   if (score(main) === 0) return [];

@@ -5,8 +5,12 @@ import { findKind, kinds, readingSchema } from '#contract';
 
 import { nameProduct } from './name-product';
 
-const name = (answers: Record<string, number>) =>
-  nameProduct(Object.entries(answers).map(([text, probability]) => ({ text, probability })));
+const name = (...questions: Record<string, number>[]) =>
+  nameProduct(
+    questions.map((answers) =>
+      Object.entries(answers).map(([text, probability]) => ({ text, probability })),
+    ),
+  );
 
 describe('one answer', () => {
   it.each([
@@ -22,6 +26,9 @@ describe('one answer', () => {
     ['vintage wooden Yamaha metronome', 'metronome', 'other'],
     ['red fire extinguisher on a wall', 'fire extinguisher', 'other'],
     ["men's silk kimono", 'kimono', 'clothing'],
+    ['Tripod', 'tripod', 'other'],
+    ['green sleeping bag', 'sleeping bag', 'other'],
+    ['roll of washi tape', 'washi tape', 'other'],
     ['pair of ski goggles', 'ski goggles', 'glasses'],
   ])('"%s" is named %s', (answer, product, category) => {
     expect(name({ [answer]: 1 })).toMatchObject({ product, category });
@@ -41,6 +48,7 @@ describe('several answers', () => {
       product: 'sofa',
       category: 'other',
       alternatives: ['chair', 'stool'],
+      lead: expect.closeTo(0.1),
     });
   });
 
@@ -64,6 +72,19 @@ describe('several answers', () => {
     expect(name({ Fernleaf: 0.9, 'bottle of shampoo': 0.1 }).product).toBe('shampoo');
   });
 
+  it('count for less in the capitals of a label', () => {
+    expect(name({ HONEY: 0.6, 'bar of soap': 0.3 }).product).toBe('soap');
+  });
+
+  it('give each question the same say, however sure of its wording it is', () => {
+    expect(name({ vase: 0.05 }, { Jug: 0.6, Vase: 0.3 }).product).toBe('vase');
+  });
+
+  it('give the noun that is true either way when it has fair support', () => {
+    expect(name({ 'Teddy bear': 0.6, 'Soft toy': 0.3 }).product).toBe('soft toy');
+    expect(name({ 'Teddy bear': 0.9, 'Soft toy': 0.1 }).product).toBe('teddy bear');
+  });
+
   it('lend their category to a noun outside the kinds', () => {
     expect(name({ dirndl: 0.6, Clothes: 0.3, Dress: 0.1 })).toMatchObject({
       product: 'dirndl',
@@ -74,7 +95,11 @@ describe('several answers', () => {
 });
 
 it('makes a valid reading of any answers, or of none', () => {
-  expect(nameProduct([])).toEqual({ product: 'product', category: 'other', alternatives: [] });
+  expect(nameProduct([])).toMatchObject({
+    product: 'product',
+    category: 'other',
+    alternatives: [],
+  });
   const text = fc.oneof(
     fc.string(),
     fc.lorem({ maxCount: 8 }),
@@ -85,7 +110,7 @@ it('makes a valid reading of any answers, or of none', () => {
     fc.property(
       fc.array(fc.record({ text, probability: fc.float({ min: 0, max: 1, noNaN: true }) })),
       (answers) => {
-        readingSchema.parse({ ...nameProduct(answers), colours: [], labelText: [] });
+        readingSchema.parse({ ...nameProduct([answers]), colours: [], labelText: [] });
       },
     ),
     { seed: 4 },

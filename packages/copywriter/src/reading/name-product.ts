@@ -1,9 +1,12 @@
-import type { Category, Kind, Reading } from '#contract';
+import { kinds, type Category, type Kind, type Reading } from '#contract';
 import type { Answer } from '#models';
 
 import { plainNouns, type PlainNoun } from './plain-noun';
 
-export type Naming = Pick<Reading, 'product' | 'category' | 'alternatives'>;
+export interface Naming extends Pick<Reading, 'product' | 'category' | 'alternatives'> {
+  /** By how many votes the likeliest noun beat the next. Each question has one vote to share out. */
+  lead: number;
+}
 
 interface Vote extends PlainNoun {
   weight: number;
@@ -18,9 +21,11 @@ interface Candidate {
 
 const UNNAMED = 'product';
 const ALTERNATIVES = 4;
-/** A noun outside the kinds is more often a fragment or a misread label. */
+/** A noun that the writer does not know is more often a fragment or a misread label. */
 const UNLISTED_WEIGHT = 0.75;
-/** Below this, such a noun is not worth offering. */
+const CAPITALS_WEIGHT = 0.25;
+const TITLE_CASE_WEIGHT = 0.5;
+/** Below this, an unlisted noun is not worth offering. */
 const UNLISTED_ALTERNATIVE = 0.15;
 /** The model prefers the safer word, so a narrower one wins with this share of its votes. */
 const NARROWER_SHARE = 0.33;
@@ -47,10 +52,10 @@ const classWords = new Map<string, Category>([
 
 const unlistedCategories: [RegExp, Category][] = [
   [
-    /(suit|wear|shirt|coat|dress)$|^(kimono|poncho|sari|saree|kurta|shawl|cape|tights|overalls|dungarees|romper|jersey|uniform|costume|lingerie|briefs|panties|beret|nightgown|corset)$/,
+    /(suit|wear|shirt|coat|dress)$|^(kimono|poncho|sari|saree|kurta|shawl|cape|tights|overalls|dungarees|romper|jersey|uniform|costume|lingerie|briefs|panties|hat|beret|nightgown|corset)$/,
     'clothing',
   ],
-  [/^(cleats|skates|galoshes)$/, 'shoes'],
+  [/^(boots|cleats|skates|galoshes)$/, 'shoes'],
   [/^(tiara|charm|amulet|medallion|beads)$/, 'jewellery'],
   [/^(goggles|monocle)$/, 'glasses'],
 ];
@@ -64,12 +69,22 @@ function tally(votes: Vote[], keyOf: (vote: Vote) => string | undefined): Vote[]
   return groups.sort((a, b) => weightOf(b) - weightOf(a));
 }
 
+/** The model's habits: it says the first of each pair for both, so the second needs fewer votes. */
+const alsoSaidFor: Record<string, string[]> = {
+  cup: ['mug'],
+  sweater: ['hoodie', 'cardigan'],
+  trousers: ['jeans'],
+  // These two are wider, and so true either way.
+  'teddy bear': ['soft toy'],
+  cologne: ['perfume'],
+};
+
 /** An alarm clock is a clock, sunglasses are glasses, and what the model calls a cup may be a mug. */
-function isNarrower(kind: Kind | undefined, wider: Kind | undefined): boolean {
-  if (!kind || !wider || kind === wider) return false;
-  if (wider.id === 'cup') return kind.id === 'mug';
-  if (['bag', 'shoes'].includes(wider.id)) return kind.category === wider.category;
-  return [kind.id, ...kind.synonyms].some((name) => name.endsWith(wider.id));
+function isMeantBy(kind: Kind | undefined, said: Kind | undefined): boolean {
+  if (!kind || !said || kind === said) return false;
+  if (said.id in alsoSaidFor) return alsoSaidFor[said.id].includes(kind.id);
+  if (['bag', 'shoes'].includes(said.id)) return kind.category === said.category;
+  return [kind.id, ...kind.synonyms].some((name) => name.endsWith(said.id));
 }
 
 function nameOf({ kind, votes, weight }: Candidate): string {
@@ -88,7 +103,10 @@ function nameOf({ kind, votes, weight }: Candidate): string {
 
 function categoryOf(winner: Candidate | undefined, votes: Vote[]): Category {
   if (winner?.kind) return winner.kind.category;
-  const listed = unlistedCategories.find(([nouns]) => nouns.test(winner?.votes[0].head ?? ''));
+  const kin = kinds.filter(({ family }) => family === winner?.votes[0].family);
+  if (new Set(kin.map(({ category }) => category)).size === 1) return kin[0].category;
+  const lastWord = winner?.votes[0].head.split(' ').at(-1) ?? '';
+  const listed = unlistedCategories.find(([nouns]) => nouns.test(lastWord));
   if (listed) return listed[1];
   const voteFor = ({ kind, head }: Vote) => kind?.category ?? classWords.get(head);
   const [likeliest = []] = tally(votes.filter(voteFor), voteFor);
@@ -97,14 +115,29 @@ function categoryOf(winner: Candidate | undefined, votes: Vote[]): Category {
   return (convincing && voteFor(likeliest[0])) || 'other';
 }
 
-/** Lets a model's answers, to one question or several, vote on what the product is. */
-export function nameProduct(answers: Answer[]): Naming {
+/** The model keeps the capitals of words that it copies off a label, such as an ingredient's. */
+function trustIn(text: string): number {
+  if (/\p{Lu}{3}/u.test(text)) return CAPITALS_WEIGHT;
+  return / \p{Lu}\p{Ll}+$/u.test(text) ? TITLE_CASE_WEIGHT : 1;
+}
+
+function votesOf(answersByQuestion: Answer[][]): Vote[] {
+  const answers = answersByQuestion.flatMap((rivals) => {
+    const total = rivals.reduce((sum, { probability }) => sum + probability, Number.EPSILON);
+    return rivals.map(({ text, probability }) => ({ text, share: probability / total }));
+  });
   const nouns = plainNouns(answers.map(({ text }) => text));
-  const votes = answers.flatMap(({ text, probability }, at): Vote[] => {
+  return answers.flatMap(({ text, share }, at) => {
     const word = text.toLowerCase();
     const noun = classWords.has(word) ? { head: word } : nouns[at];
-    return noun ? [{ ...noun, weight: probability * (noun.kind ? 1 : UNLISTED_WEIGHT) }] : [];
+    if (!noun) return [];
+    return { ...noun, weight: share * trustIn(text) * (noun.family ? 1 : UNLISTED_WEIGHT) };
   });
+}
+
+/** Lets a model's answers, to one question or several, vote on what the product is. */
+export function nameProduct(answersByQuestion: Answer[][]): Naming {
+  const votes = votesOf(answersByQuestion);
   const candidates = tally(
     votes.filter(({ head }) => !classWords.has(head)),
     ({ kind, head }) => kind?.id ?? head.replace(/s$/, ''),
@@ -114,16 +147,18 @@ export function nameProduct(answers: Answer[]): Naming {
   const winner =
     first &&
     (candidates.find(
-      ({ kind, weight }) => isNarrower(kind, first.kind) && weight >= NARROWER_SHARE * first.weight,
+      ({ kind, weight }) => isMeantBy(kind, first.kind) && weight >= NARROWER_SHARE * first.weight,
     ) ??
       first);
   return {
     product: winner ? nameOf(winner) : UNNAMED,
+    lead: (first?.weight ?? 0) - (candidates.at(1)?.weight ?? 0),
     category: categoryOf(winner, votes),
     alternatives: candidates
       .filter(
         (candidate) =>
-          candidate !== winner && (candidate.kind || candidate.weight >= UNLISTED_ALTERNATIVE),
+          candidate !== winner &&
+          (candidate.votes[0].family || candidate.weight >= UNLISTED_ALTERNATIVE),
       )
       .slice(0, ALTERNATIVES)
       .map(nameOf),

@@ -1,11 +1,15 @@
 import { knownMaterials, matchKind, type Kind } from '#contract';
 
+import type { FamilyName } from '../grammar/pack';
+import { findRelative } from '../plan/relatives';
 import { plainColourOf } from './colours';
 
 /** A name for the product that claims nothing about it. */
 export interface PlainNoun {
   kind?: Kind;
-  /** A name of its kind, or else its last word. */
+  /** Known for a kind, and for the other nouns that the writer has sentences for. */
+  family?: FamilyName;
+  /** A listed name, or else its last word. */
   head: string;
   /** The word before that, as in "sleeping" bag. */
   qualifier?: string;
@@ -34,7 +38,7 @@ const unwanted = new Set([
 ]);
 
 const leadIn =
-  /^(an? |the )?((pair|set|type|kind|piece|collection|bunch|pack|bottle|jar|box|bag|can|tube) of )+/i;
+  /^(an? |the )?((pair|set|type|kind|piece|collection|bunch|pile|stack|variety|coil|roll|bar|slice|pack|bottle|jar|box|bag|can|tube) of )+/i;
 const tail =
   / (with|in|for|on|of|that|which|from|by|called|named|made|filled|designed|used)( .*|$)/i;
 
@@ -63,14 +67,22 @@ export function plainNouns(answers: string[]): (PlainNoun | undefined)[] {
     const phrase = nounPhrase(answer).toLowerCase();
     const match = matchKind(phrase);
     const words = phrase.replace(/ set$/, '').split(/\s+/);
-    if (match) {
-      const before = match.modifiers.at(-1);
-      // The last part of "short-sleeve" is no qualifier on its own.
-      const qualifier = isPlain(before) && words.includes(before ?? '') ? before : undefined;
-      return { kind: match.kind, head: listedSpelling(match.kind, match.name), qualifier };
+    // The last part of "short-sleeve" is no qualifier on its own.
+    const qualifierOf = (before = '') =>
+      isPlain(before) && words.includes(before) ? before : undefined;
+    const relative = findRelative(phrase);
+    // The longer name wins: a sleeping bag is no bag.
+    if (relative?.name && relative.modifiers.length < (match?.modifiers.length ?? Infinity)) {
+      const { family, name, modifiers } = relative;
+      return { family, head: name, qualifier: qualifierOf(modifiers.at(-1)) };
     }
-    const [head, before] = words.reverse();
-    return isPlain(head) ? { head, qualifier: isPlain(before) ? before : undefined } : undefined;
+    if (match) {
+      const { kind, name, modifiers } = match;
+      const qualifier = qualifierOf(modifiers.at(-1));
+      return { kind, family: kind.family, head: listedSpelling(kind, name), qualifier };
+    }
+    const head = words[words.length - 1];
+    return isPlain(head) ? { head, qualifier: qualifierOf(words.at(-2)) } : undefined;
   });
 }
 

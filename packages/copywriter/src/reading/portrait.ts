@@ -5,6 +5,12 @@ import { LOOK_SIDE, type Picture } from '#models';
 const MARGIN = 0.05;
 const GROUND = '#ffffff';
 
+/** A colour JPEG, stretched to the model's square as it was in training. */
+export async function squareOf(bytes: Buffer): Promise<Picture> {
+  const data = await sharp(bytes).resize(LOOK_SIDE, LOOK_SIDE, { fit: 'fill' }).raw().toBuffer();
+  return { data, width: LOOK_SIDE, height: LOOK_SIDE };
+}
+
 /** The product alone on a white square, as in the shop pictures that models learn from. */
 export async function portraitOf(
   cutoutPng: Buffer,

@@ -49,7 +49,7 @@ export async function readLabel(cutoutPng: Buffer): Promise<string[]> {
   const answers: Answer[] = [];
   // Stretching gives the lettering of a tall bottle several times the pixels.
   for (const fit of ['fill', 'contain'] as const) {
-    const ask = await lookAt(await portraitOf(cutoutPng, fit));
+    const { ask } = await lookAt(await portraitOf(cutoutPng, fit), 'lettering');
     const [verdicts] = await ask([anyText]);
     if (totalOf(verdicts, 'yes') < SURE_OF_TEXT) break;
     answers.push(...(await ask(wordQuestions)).flat());

@@ -3,9 +3,10 @@ import { describe, expect, it, vi } from 'vitest';
 import { answers, fails, misbehaviours, mockModel } from '../larger-model/testing/mock-model';
 import { readLabel, surePhrases } from './read-label';
 import { readProduct } from './read-product';
-import { drawn, drawnMug } from './testing/drawn';
+import { closeUpOn, drawn, drawnMug } from './testing/drawn';
 
 const cutoutPng = await drawnMug('#c81e1e');
+const closeUp = await closeUpOn('#cfe0f5', cutoutPng);
 const redMug = {
   product: expect.stringMatching(/mug|cup/),
   category: 'other',
@@ -13,8 +14,8 @@ const redMug = {
   labelText: [],
 };
 
-it('reads a product with the built-in model', async () => {
-  expect(await readProduct({ cutoutPng })).toMatchObject(redMug);
+it('reads the product, and not its ground, with the built-in model', async () => {
+  expect(await readProduct({ closeUp, cutoutPng })).toMatchObject(redMug);
 });
 
 describe('with a larger model', () => {
@@ -27,7 +28,7 @@ describe('with a larger model', () => {
 
   it("strips its nouns, takes the kind's category and checks its colour", async () => {
     const { server, requests } = await mockModel(misbehaviours.breaksItsJson, answers(reply));
-    expect(await readProduct({ cutoutPng, largerModel: server })).toEqual({
+    expect(await readProduct({ closeUp, cutoutPng, largerModel: server })).toEqual({
       ...redMug,
       product: 'mug',
       alternatives: ['beaker'],
@@ -38,7 +39,7 @@ describe('with a larger model', () => {
   it('falls back to the built-in model, and says why', async () => {
     const warn = vi.spyOn(console, 'warn').mockImplementation(() => {});
     const { server } = await mockModel(fails(400));
-    expect(await readProduct({ cutoutPng, largerModel: server })).toMatchObject(redMug);
+    expect(await readProduct({ closeUp, cutoutPng, largerModel: server })).toMatchObject(redMug);
     expect(warn).toHaveBeenCalledWith(expect.stringContaining('status 400'));
     warn.mockRestore();
   });

@@ -2,6 +2,7 @@ import { takeIn } from '../intake/take-in';
 import { fitWithin } from '../pixels/plane';
 import { openRaster } from '../pixels/raster';
 import type { Cutout, Raster, StoredPhoto } from '../types';
+import { closeUpOf } from './close-up';
 import { packState, type EditState } from './editing/state';
 import { CUTOUT_SIDE, finish } from './finish';
 import { lift } from './matting/lift';
@@ -34,11 +35,16 @@ async function separate(photo: StoredPhoto, longSide: number): Promise<Separated
   return { frame, pixels, alpha, embedding, doubtful: located.doubtful || isMesh };
 }
 
-/** The product alone, and what tap-to-fix needs later. Refuses a photo that shows no product. */
-export async function cutOut(photo: StoredPhoto): Promise<{ cutout: Cutout; editState: Buffer }> {
+/** The product alone, and what the reader and tap-to-fix need. Refuses a photo that shows no product. */
+export async function cutOut(
+  photo: StoredPhoto,
+): Promise<{ cutout: Cutout; closeUp: Buffer; editState: Buffer }> {
   const separated = await separate(photo, CUTOUT_SIDE);
-  const cutout = await finish(separated, photo, separated.doubtful);
-  return { cutout, editState: packState(separated) };
+  const [closeUp, cutout] = await Promise.all([
+    closeUpOf(photo, separated.frame),
+    finish(separated, photo, separated.doubtful),
+  ]);
+  return { cutout, closeUp, editState: packState(separated) };
 }
 
 /** An RGBA PNG of the whole upright photo, at its own size. */

@@ -10,14 +10,17 @@ import { modelFile } from '../store/fetch-models';
 import { manifest } from '../store/manifest';
 import { compactWeights } from './compact-weights';
 import { decoderGraph, decoderShape } from './decoder';
-import { searchTogether } from './search';
+import { searchTogether, type SearchLimits } from './search';
 import { TokenTree } from './token-tree';
 import { PICTURE_TOKENS, visionGraph } from './vision';
 
-export interface Question {
+interface Prompt {
   text: string;
   /** Words that the answer is made to begin with. They are not given back. */
   start?: string;
+}
+
+export interface Question extends Prompt {
   /** How many of the likeliest answers to look for. */
   beams: number;
   maxTokens: number;
@@ -32,8 +35,12 @@ export interface Answer {
   probability: number;
 }
 
-/** Answers several questions at once, each with its likeliest answer first. */
-export type Ask = (questions: Question[]) => Promise<Answer[][]>;
+export interface Look {
+  /** Answers several questions at once, each with its likeliest answer first. */
+  ask: (questions: Question[]) => Promise<Answer[][]>;
+  /** How likely each of `words` is to come next, going by its first token. It takes one run. */
+  weigh: (prompt: Prompt, words: string[]) => Promise<Answer[]>;
+}
 
 /** How many of the picture's 1,024 patches are kept apart. The time goes by it. */
 const GROUPS = { shape: 512, lettering: 768 };
@@ -68,9 +75,10 @@ export async function loadReader(): Promise<void> {
 export async function lookAt(
   picture: Picture,
   detail: keyof typeof GROUPS = 'shape',
-): Promise<Ask> {
+): Promise<Look> {
   const { tokenizer, shape, vision, decoder } = await smolVlm();
   const encode = (text: string) => tokenizer.encode(text, { add_special_tokens: false }).ids;
+  const encodeWord = (word: string) => encode(` ${word}`);
   const decode = (ids: number[]) =>
     ids.length > 0
       ? tokenizer.decode(ids, { skip_special_tokens: true, clean_up_tokenization_spaces: false })
@@ -84,27 +92,28 @@ export async function lookAt(
   const tree = new TokenTree(decoder, shape, tokens);
   const opening = tree.grow(encode(OPENING));
 
-  return async (questions) => {
-    const starts = questions.map(({ text, start, beams, maxTokens, stop, avoid = [] }) => ({
-      node: tree.grow(
-        encode(`${text}${END_OF_TURN}\nAssistant:${start ? ` ${start}` : ''}`),
-        opening,
-      ),
-      limits: {
-        beams,
-        maxTokens,
-        avoided: new Set(
-          avoid
-            .map((word) => encode(` ${word}`))
-            .filter((ids) => ids.length === 1)
-            .flat(),
-        ),
-        ends: (id: number) => id === endOfTurn || !!stop?.test(decode([id])),
-      },
-    }));
-    const found = await searchTogether(tree, starts);
-    return found.map((paths) =>
-      paths.map(({ ids, probability }) => ({ text: decode(ids).trim(), probability })),
-    );
+  const pose = ({ text, start }: Prompt) =>
+    tree.grow(encode(`${text}${END_OF_TURN}\nAssistant:${start ? ` ${start}` : ''}`), opening);
+  const limitsOf = ({ beams, maxTokens, stop, avoid = [] }: Question): SearchLimits => ({
+    beams,
+    maxTokens,
+    avoided: new Set(avoid.map(encodeWord).flatMap((ids) => (ids.length === 1 ? ids : []))),
+    ends: (id) => id === endOfTurn || !!stop?.test(decode([id])),
+  });
+
+  return {
+    async ask(questions) {
+      const starts = questions.map((question) => ({
+        node: pose(question),
+        limits: limitsOf(question),
+      }));
+      return (await searchTogether(tree, starts)).map((paths) =>
+        paths.map(({ ids, probability }) => ({ text: decode(ids).trim(), probability })),
+      );
+    },
+    async weigh(prompt, words) {
+      const [next] = await tree.predict([pose(prompt)]);
+      return words.map((text) => ({ text, probability: Math.exp(next[encodeWord(text)[0]]) }));
+    },
   };
 }

@@ -26,8 +26,8 @@ async function filesOf({ png }: Cutout, editState: Buffer): Promise<Files> {
 }
 
 export async function cutOutPhoto(photo: StoredPhoto) {
-  const { cutout, editState } = await cutOut(photo);
-  return { cutout, files: await filesOf(cutout, editState) };
+  const { cutout, closeUp, editState } = await cutOut(photo);
+  return { cutout, closeUp, files: await filesOf(cutout, editState) };
 }
 
 export async function previewCutout(

@@ -5,7 +5,7 @@ export { readLabel } from '#copywriter';
 export { loadReader as warmUp } from '#models';
 
 /** What the product is, and so how it stands. */
-export async function recognise(cutout: Cutout, largerModel?: LargerModel) {
-  const reading = await readProduct({ cutoutPng: cutout.png, largerModel });
+export async function recognise(cutout: Cutout, closeUp: Buffer, largerModel?: LargerModel) {
+  const reading = await readProduct({ closeUp, cutoutPng: cutout.png, largerModel });
   return { reading, stance: await chooseStance(cutout, reading.product) };
 }

@@ -17,3 +17,12 @@ export function drawnMug(colour: string): Promise<Buffer> {
     <ellipse cx="240" cy="130" rx="160" ry="42" fill="${colour}"/>
     <ellipse cx="240" cy="130" rx="146" ry="32" fill-opacity=".4"/>`);
 }
+
+export function closeUpOn(background: string, cutoutPng: Buffer): Promise<Buffer> {
+  const margins = { top: 80, right: 80, bottom: 80, left: 80 };
+  return sharp(cutoutPng)
+    .flatten({ background })
+    .extend({ ...margins, background })
+    .jpeg()
+    .toBuffer();
+}

@@ -58,13 +58,14 @@ describe('label text', () => {
     expect(await readLabel(cutoutPng)).toEqual([]);
   });
 
-  it('keeps each sure phrase once, and no refusal', () => {
+  it('keeps the surest reading of each line, and no refusal', () => {
     const said = {
-      'Fernleaf.': 0.3,
+      'Fernleaf.': 0.25,
       'FERNLEAF.': 0.2,
-      'Fernloaf.': 0.2,
-      'Hand.': 0.7,
-      '"Hand Wash".': 0.5,
+      'Fernloaf.': 0.35,
+      'Hand.': 0.5,
+      '"Hand Wash".': 0.7,
+      'Lavender.': 0.1,
       'No brand.': 0.9,
       '12.': 0.9,
     };

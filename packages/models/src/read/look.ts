@@ -43,7 +43,7 @@ export interface Look {
 }
 
 /** How many of the picture's 1,024 patches are kept apart. The time goes by it. */
-const GROUPS = { shape: 512, lettering: 768 };
+const GROUPS = { shape: 512, lettering: 640 };
 
 const END_OF_TURN = '<end_of_utterance>';
 const PICTURE_EDGE = '<fake_token_around_image>';

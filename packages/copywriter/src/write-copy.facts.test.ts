@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { listingParts, splitTags } from '#contract';
+import { copyLanguages, listingParts, splitTags } from '#contract';
 
+import { lexiconOf } from './grammar/lexicon';
 import { cardsFor, everyCard, posts } from './testing/requests';
 
 describe("the seller's facts", () => {
@@ -148,6 +149,14 @@ describe("the seller's facts", () => {
     });
     expect(listingParts(marketplace).bullets).toEqual(
       expect.arrayContaining(['Care: Wash at 30 degrees C', 'Condition: Mark of about 2 mm']),
+    );
+  });
+
+  it.each(copyLanguages)('give an Amazon listing for a plated metal in $name', ({ code }) => {
+    const facts = { material: 'gold-plated brass' };
+    const { marketplace } = cardsFor('ring', { language: code, marketplace: 'amazon', facts });
+    expect(marketplace.toLowerCase()).toContain(
+      lexiconOf(code).wording.materials['gold-plated brass'].toLowerCase(),
     );
   });
 

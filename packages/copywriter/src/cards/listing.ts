@@ -176,10 +176,15 @@ export function* listing(narrator: Narrator, marketplace: Marketplace): Generato
     withUse: marketplace !== 'ebay',
     mostEndings: termsInTitle[marketplace],
   });
-  yield listingText({
+  const parts = {
     // A title that began with a dash would be read back as a bullet.
     title: title.replace(/^[-*•–· ]+/, ''),
     bullets: bulletsFor(narrator, rules, title),
     tags: tagsFor(narrator, rules),
-  });
+  };
+  yield listingText(parts);
+  // Split into Amazon's single words, a plating can read as a claim of the metal itself.
+  const material = wordsIn(narrator.subject.material.whole ?? '');
+  const tags = parts.tags.split(rules.tagSeparator).filter((tag) => !material.includes(tag));
+  yield listingText({ ...parts, tags: tags.join(rules.tagSeparator) });
 }

@@ -66,7 +66,8 @@ const blemishes: [RegExp, string][] = [
 const SELLERS_WORDS = '\u2063';
 
 /** Only the writer's own words are judged: the seller's stay as typed, whatever they look like. */
-function ownWords(text: string, { facts, shop, untranslated, noun, kind }: Subject): string {
+function ownWords(text: string, subject: Subject): string {
+  const { facts, shop, untranslated, noun, kind } = subject;
   const typedNoun = kind.names.includes(noun.text) ? undefined : noun.text;
   const { name, brand, material, size, condition, care, flawNotes, labelledNotes, proseNotes } =
     facts;
@@ -74,6 +75,8 @@ function ownWords(text: string, { facts, shop, untranslated, noun, kind }: Subje
     name,
     brand,
     material,
+    // Its translation is the seller's word too.
+    subject.material.whole,
     size,
     condition,
     care,
@@ -105,7 +108,7 @@ function wordingProblems(own: string, request: CopyRequest, subject: Subject): s
   const typed = present([
     ...Object.values(request.facts),
     // As printed, which is without any green claim.
-    ...[facts.condition, facts.care, ...facts.flawNotes],
+    ...[facts.material, facts.size, facts.condition, facts.care, ...facts.flawNotes],
     request.brand.name,
     noun.text,
     subject.untranslated,

@@ -9,6 +9,9 @@ import type { Deck } from './deck';
 import { firstMention, typed } from './mention';
 import type { Subject } from './subject';
 
+/** A sentence that names one use takes it from the first few of the row. */
+const MAIN_USES = 3;
+
 export interface Draft {
   /** This card's own choices. */
   chance: Chance;
@@ -43,7 +46,9 @@ export class Narrator {
     const { grammar } = subject.lexicon;
     const informal = tone === 'luxurious' ? [] : (grammar.informal ?? []);
     this.grammar = { ...grammar, polish: [...grammar.polish, ...informal] };
-    this.shuffledUses = chance.shuffle(subject.kind.uses);
+    const { uses } = subject.kind;
+    const main = chance.shuffle(uses.slice(0, MAIN_USES)).slice(0, 1);
+    this.shuffledUses = [...main, ...chance.shuffle(uses.filter((use) => use !== main[0]))];
   }
 
   get brief(): boolean {

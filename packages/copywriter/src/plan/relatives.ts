@@ -28,20 +28,20 @@ const relatives: Partial<Record<FamilyName, string>> = {
   table:
     'napkin, napkin ring, placemat, table runner, cake stand, butter dish, egg cup, gravy boat, decanter, champagne flute, shot glass, beer glass, cocktail glass, chopsticks, fork, spoon, salt shaker, trivet',
   kitchen:
-    'whisk, spatula, ladle, grater, colander, sieve, rolling pin, wok, baking tray, baking dish, cake tin, measuring cup, kitchen scale, oven mitt, oven glove, mortar and pestle, corkscrew, bottle opener, can opener, peeler, tongs, stand mixer, mixer, air fryer, microwave, juicer, bread bin, spice rack',
+    'whisk, spatula, ladle, grater, colander, sieve, rolling pin, wok, baking tray, baking dish, cake tin, measuring cup, kitchen scale, oven mitt, oven glove, mortar and pestle, corkscrew, bottle opener, can opener, peeler, tongs, stand mixer, mixer, air fryer, microwave, juicer, bread bin, spice rack, microwave oven',
   decor:
     'bookends, garland, incense holder, snow globe, globe, hourglass, music box, piggy bank, terrarium, doormat, soap dispenser, soap dish, fridge magnet, magnet',
   wall: 'wall shelf, dreamcatcher, map, sign',
   textiles:
     'curtains, bedspread, duvet, comforter, pillowcase, bed sheet, bath mat, shower curtain',
   furniture:
-    'bed, bed frame, bench, ottoman, pouf, pouffe, footstool, cabinet, sideboard, wardrobe, shelf, tv stand, coat rack, bean bag, console table, dressing table',
+    'bed, bed frame, bench, ottoman, pouf, pouffe, footstool, cabinet, sideboard, wardrobe, shelf, tv stand, coat rack, bean bag, console table, dressing table, closet, armoire, cupboard',
   lighting:
     'lampshade, lamp shade, wall light, wall lamp, sconce, night light, string lights, fairy lights, light bulb',
   plants:
-    'orchid, bonsai, fern, monstera, flower, rose, tulip, seeds, plant stand, trowel, garden shears',
+    'orchid, bonsai, fern, monstera, flower, rose, tulip, seeds, plant stand, trowel, garden shears, hose, garden hose, wheelbarrow',
   stationery:
-    'pencil, marker, crayons, eraser, ruler, stapler, scissors, washi tape, sticky notes, calendar, folder, binder, clipboard, pen holder, desk organiser, calculator',
+    'pencil, marker, crayons, eraser, ruler, stapler, scissors, washi tape, sticky notes, calendar, folder, binder, clipboard, pen holder, desk organiser, calculator, typewriter',
   paper: 'postcard, magazine, comic, invitation',
   tech: 'cable, monitor, television, tv, router, webcam, printer, projector, hard drive, usb drive, e reader, console, remote control, computer, drone, radio, vr headset, mouse pad, mouse mat, phone stand, laptop stand',
   photo: 'tripod, camera strap, camera flash, camcorder, action camera',
@@ -56,8 +56,9 @@ const relatives: Partial<Record<FamilyName, string>> = {
     'pasta, rice, flour, granola, cereal, nuts, salt, vinegar, syrup, peanut butter, butter, olives, pickles, crisps, crackers, eggs, pizza, sandwich, vegetables, tomatoes, apple, banana, lemon, pear, peach, pineapple, avocado, strawberries, blueberries, cherries',
   drinks: 'water, milk, smoothie, kombucha, cider, champagne, cocktail, energy drink, drink',
   craft:
-    'wrench, spanner, pliers, saw, chisel, tape measure, toolbox, sander, paintbrush, paint brush, paint, glue gun, sewing machine, knitting needles, crochet hook, thread, fabric, beads, ribbon',
-  general: 'iron, vacuum cleaner, fan, heater, cd, dvd, coin, stamp, gift box, hamper',
+    'wrench, spanner, pliers, saw, chisel, tape measure, toolbox, sander, paintbrush, paint brush, paint, glue gun, sewing machine, knitting needles, crochet hook, thread, fabric, beads, ribbon, measuring tape, handsaw',
+  general:
+    'iron, vacuum cleaner, fan, heater, cd, dvd, coin, stamp, gift box, hamper, hard hat, gnome, garden gnome, light fixture, cookware, goggles',
 };
 
 const familyByName = new Map(

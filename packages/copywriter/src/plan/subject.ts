@@ -132,16 +132,15 @@ export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject
   const worn = ['clothing', 'shoes'].includes(identity.kind?.category ?? request.reading.category);
   const childSized = circumstances.forChildren && worn && identity.family !== 'baby';
   const otherRow = circumstances.broken ? 'any broken' : childSized && 'any child';
+  const isOld = circumstances.quality === 'vintage' || circumstances.quality === 'secondHand';
+  const isNew = !(isOld || facts.flawed || circumstances.broken);
   return {
     ...naming,
     ...circumstances,
     ...(otherRow ? recast(kind, family, otherRow, lexicon) : { kind, family }),
     lexicon,
     traits: otherRow ? { ...traits, setting: undefined } : traits,
-    giftable:
-      !facts.flawed &&
-      !circumstances.broken &&
-      (circumstances.quality ?? 'handmade') === 'handmade',
+    giftable: isNew && traits.gift !== false,
     colours: coloursToName(request, traits, facts),
     ownColour: ownColourOf(facts, lexicon),
     facts,

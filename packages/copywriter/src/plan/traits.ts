@@ -8,7 +8,7 @@ export interface Traits {
   colourless?: boolean;
   /** A volume is what it holds, not how much of it there is. */
   vessel?: boolean;
-  /** People search for it as a present. */
+  /** People search for it as a present; `false` where nobody would give one. */
   gift?: boolean;
 }
 

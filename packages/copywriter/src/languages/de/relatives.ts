@@ -398,4 +398,16 @@ gift box: Geschenkbox f
 hamper: Geschenkkorb m
 coin: Münze f
 stamp: Briefmarke f
+microwave oven: Mikrowelle f
+closet: Kleiderschrank m
+armoire: Kleiderschrank m
+cupboard: Schrank m
+hose, garden hose: Gartenschlauch m
+wheelbarrow: Schubkarre f
+measuring tape: Maßband n
+handsaw: Handsäge f
+typewriter: Schreibmaschine f
+hard hat: Schutzhelm m
+gnome, garden gnome: Gartenzwerg m
+light fixture: Leuchte f
 `;

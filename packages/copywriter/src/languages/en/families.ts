@@ -348,7 +348,7 @@ baby: Small people get through a surprising amount of kit.
   | baby gift, baby shower gift, new baby
   | newbaby, babyshower, babygift, babyessentials
   | In a house with a baby, {it} will soon be part of the routine.
-    // Years from now, you may come across {this} and remember all of it.
+    // {it} {is} a useful thing to have ready for a little one.
 
 fragrance: Scent is the last thing you put on and the first thing remembered.
     // A scent is a small part of the day that lasts.
@@ -581,7 +581,7 @@ plants: A bit of greenery changes any room.
   | plant lover gift, botanical, greenery
   | plantlover, plantsofinstagram, greenery, botanical
   | {it} {is} for anyone who is happier with something growing nearby.
-    // A windowsill is garden enough to enjoy {this}.
+    // {it} {is} a good reason to spend more time among plants.
 
 stationery: A desk works better with a few things you like using.
     // Writing things down still works.
@@ -769,7 +769,7 @@ pantry: Simple meals depend on what is in the kitchen.
   | groceries, food lover gift, foodie
   | foodie, goodfood, onthetable, foodlover
   | With {this} in the kitchen, the next meal is a little closer.
-    // Simple food suits {this} best.
+    // {it} {is} good to have in for simple, everyday meals.
 
 drinks: It helps to have something good to pour.
     // It is good to have something in for visitors.

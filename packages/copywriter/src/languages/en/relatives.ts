@@ -549,7 +549,7 @@ corkscrew, bottle opener: | parties, picnics, the home bar
   | Friends are on their way, and {this} {is} ready.
   | Be the person at the picnic who remembered {this}.
 
-air fryer, microwave, wok: | weeknight dinners, quick lunches, a first kitchen
+air fryer, microwave, microwave oven, wok: | weeknight dinners, quick lunches, a first kitchen
   | {it} {is} for getting a meal ready without much fuss.
     // On the nights when time is short, {it} help[s|] to get dinner on the table.
   | Check that you have room for it before you order.
@@ -679,7 +679,7 @@ bench, ottoman, pouf, pouffe, footstool, bean bag: | the living room, the bedroo
   | That empty spot has found its purpose in {this}.
   | One more guest? Fetch {this}.
 
-cabinet, sideboard, wardrobe, tv stand: | storage, everyday use, a new home
+cabinet, sideboard, wardrobe, closet, armoire, cupboard, tv stand: | storage, everyday use, a new home
   | {it} add[s|] storage, and a good deal of the room's character with it.
     // {it} give[s|] a home to the things that have been living in piles.
   | Fix tall or heavy furniture to the wall.
@@ -739,13 +739,13 @@ flower, rose, tulip: | birthdays, thank-yous, the kitchen table
   | No occasion, just {this}.
   | Someone you know would love {this} today.
 
-trowel, garden shears: | the garden, the allotment, balcony pots
+trowel, garden shears, hose, garden hose, wheelbarrow: | the garden, the allotment, weekend jobs
   | {it} {is} for the small, regular jobs that keep a garden going.
-    // With {this} by the back door, ten spare minutes turn into gardening.
-  | Wipe {object} clean and dry before putting {object} away.
+    // With {this} to hand, ten spare minutes turn into gardening.
+  | Put {object} away clean and dry.
   | garden tool, gardening gift
   | Most small jobs in a garden start with something like {this}.
-    // Even a few pots on a balcony will find work for {them}.
+    // Every season will find some work for {them}.
   | An hour in the garden starts with {this}.
   | The garden will not do itself. Take {this}.
 
@@ -1009,7 +1009,7 @@ apple, banana, pear, peach, pineapple: | breakfast, snacking, desserts
   | Today's snack is {this}.
   | Dessert, with no cooking required: {this}.
 
-wrench, spanner, pliers, saw, chisel, tape measure, sander: | home repairs, the workshop, weekend projects
+wrench, spanner, pliers, saw, chisel, tape measure, measuring tape, handsaw, sander: | home repairs, the workshop, weekend projects
   | {it} earn[s|] a place in any toolbox.
     // With {this} to hand, a small job gets done the day you notice it.
   | Wipe tools down, and store them somewhere dry.

@@ -14,7 +14,7 @@ export const voices: LanguagePack['voices'] = {
       '{it} {is} ideal for {use} and {use2}.',
       '{it} {is} well suited to {use}, {use2} and {use3}.',
       '{it} {is} right for {use}, {use2} and {use3}.',
-      '{it} work[s|] well for {use} and {use2}.',
+      '{it} {is} good for {use} and {use2}.',
       'We recommend {them} for {use} and {use2}.',
     ],
     captions: [

@@ -398,4 +398,16 @@ gift box: caja de regalo f
 hamper: cesta de regalo f
 coin: moneda f
 stamp: sello m
+microwave oven: microondas m
+closet: armario m
+armoire: armario m
+cupboard: armario m
+hose, garden hose: manguera f
+wheelbarrow: carretilla f
+measuring tape: cinta métrica f
+handsaw: serrucho m
+typewriter: máquina de escribir f
+hard hat: casco de obra m
+gnome, garden gnome: gnomo de jardín m
+light fixture: lámpara f
 `;

@@ -398,4 +398,16 @@ gift box: coffret cadeau m
 hamper: panier garni m
 coin: pièce de monnaie f
 stamp: timbre m
+microwave oven: micro-ondes m
+closet: armoire f
+armoire: armoire f
+cupboard: placard m
+hose, garden hose: tuyau d'arrosage m
+wheelbarrow: brouette f
+measuring tape: mètre ruban m
+handsaw: scie à main f
+typewriter: machine à écrire f
+hard hat: casque de chantier m
+gnome, garden gnome: nain de jardin m
+light fixture: luminaire m
 `;

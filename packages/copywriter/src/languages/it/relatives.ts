@@ -398,4 +398,16 @@ gift box: confezione regalo f
 hamper: cesto regalo m
 coin: moneta f
 stamp: francobollo m
+microwave oven: microonde m
+closet: armadio m
+armoire: armadio m
+cupboard: credenza f
+hose, garden hose: tubo da giardino m
+wheelbarrow: carriola f
+measuring tape: metro a nastro m
+handsaw: sega a mano f
+typewriter: macchina da scrivere f
+hard hat: casco da cantiere m
+gnome, garden gnome: nano da giardino m
+light fixture: lampada f
 `;

@@ -398,4 +398,16 @@ gift box: caixa de presente f
 hamper: cesta de presente f
 coin: moeda f
 stamp: selo m
+microwave oven: micro-ondas m
+closet: guarda-roupa m
+armoire: armário m
+cupboard: armário m
+hose, garden hose: mangueira f
+wheelbarrow: carrinho de mão m
+measuring tape: trena f
+handsaw: serrote m
+typewriter: máquina de escrever f
+hard hat: capacete de segurança m
+gnome, garden gnome: anão de jardim m
+light fixture: luminária f
 `;

@@ -92,7 +92,7 @@ sunscreen: sunscreen/sun cream/sunblock s* | beach days, holidays, days outdoors
   | Kept by the front door, {it} is harder to forget on a bright morning.
     // Pack {them} before you travel and there is no hunt for a chemist on the first morning.
     // For a picnic or an afternoon in the garden, {it} belongs next to the hat.
-  | Towel, hat and {this}. Now we can go.
+  | No beach bag is packed until {this} is in it.
   | The forecast says sun. Pack {this}.
 
 body lotion: body lotion/lotion/body cream s | daily use, travel, mornings, bedtime, bath nights
@@ -257,7 +257,7 @@ lipstick: lipstick s | everyday makeup, evenings out, date nights, parties, wedd
   | Kept in your bag, {it} takes you from the working day to the evening in one swipe.
     // With {them} on, a plain outfit needs no other colour.
     // {it} is the smallest thing in your bag that can change your whole look.
-  | Bare face, {this} and nothing else.
+  | Some days, {this} is all the makeup you need.
   | Instant outfit, no changing required: {this}.
 
 lip gloss: lip gloss s | everyday makeup, nights out, touch-ups, holidays, parties

@@ -233,7 +233,7 @@ card holder: card holder s | nights out, commuting, travelling light, travel, ev
   | With only what you really use inside, {it} leaves your pockets lighter.
     // At the ticket gate or the till, {it} has the right card close to hand.
     // On a night out, {it} lets the big wallet stay at home.
-  | Bank card, travel pass, {this} and out.
+  | Travel light today, with only {this} in your pocket.
   | Carry the cards, lose the clutter. Switch to {this}.
 
 coin purse: coin purse s | loose change, market days, holiday money, parking money, small keepsakes
@@ -402,7 +402,7 @@ bracelet: bracelet s | everyday wear, special occasions, evenings out, work, hol
   | fashion bracelet, stacking bracelet, everyday bracelet, bracelet gift
   | With short sleeves, {it} is the one detail you need.
     // At the keyboard or across a dinner table, {it} is always in view.
-    // Stack {them} with others, or let it have the wrist to itself.
+    // {it} goes with a jumper as readily as with something for the evening.
     // Even the plainest outfit looks finished with {them}.
     // Given for a birthday or a milestone, {it} is a reminder that can be worn every day.
   | Sleeves pushed up to make room for {this}.

@@ -24,7 +24,7 @@ pie: pie/tart s | Sunday lunch, family gatherings, weekend treats, dinner with f
   | Use a sharp knife, and wipe it between slices.
   | bakery pie, pie to share
   | For a full table or just for two, {it} is the part of the meal people remember.
-    // With {them} on the table, one course is already taken care of.
+    // Order {them}, and one course is already taken care of.
     // Take {them} to a friend's and you will be asked again.
     // If any of {them} is left, tomorrow is off to a good start.
   | Get the forks ready for {this}.

@@ -258,7 +258,7 @@ pepper mill: pepper mill/pepper grinder s | pasta, salads, the dinner table, eve
   | Grind at the last moment, when the aroma is strongest.
   | pepper grinder, table pepper mill, kitchen pepper mill
   | Kept within reach of the plate, {it} puts the seasoning in your hands.
-    // Pepper is at its best just ground, and {it} lets you have it that way.
+    // With {them}, every dish gets its pepper just ground.
     // Between the hob and the table, {it} rarely stays in one place.
   | One last twist of {this} and it is ready.
   | Say when. {it} can keep going.

@@ -269,7 +269,7 @@ smartwatch: smartwatch s | workdays, workouts, travel, everyday wear, walks
   | Check that it works with your phone before you order.
   | smart watch, wearable tech, everyday smartwatch
   | Through meetings, walks and workouts, {it} keeps the time and more in view.
-    // Even with your hands full, {it} is still in view.
+    // With your hands full, {it} needs only a turn of the wrist.
     // Worn from morning to night, {it} is as much an accessory as a gadget.
   | A quick glance at {this}, and on with the day.
   | Leave the phone in your pocket. Check {this}.

@@ -383,7 +383,7 @@ dress: dress/sundress s | days out, special occasions, parties, holidays, dinner
   | day dress, occasion dress, everyday dress
   | With a jacket and boots, {it} carries on into the cooler months.
     // Pack {them} for a weekend away and one outfit is already settled.
-    // The next invitation is easier to say yes to with {them} in the wardrobe.
+    // Keep {them} in the wardrobe, and you are ready for the next invitation.
   | All you need now is somewhere to wear {this}.
     // One hanger, one decision: {this}.
     // Today's outfit took one decision, and it was {this}.

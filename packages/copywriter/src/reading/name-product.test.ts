@@ -59,6 +59,7 @@ describe('several answers', () => {
     });
     expect(name({ Clock: 0.9, 'alarm clock': 0.05 }).product).toBe('clock');
     expect(name({ Shoes: 0.6, Loafers: 0.3 }).product).toBe('loafers');
+    expect(name({ tape: 0.6, 'washi tape': 0.3 }).product).toBe('washi tape');
   });
 
   it('keep a qualifier only when most agree on it', () => {

@@ -80,8 +80,9 @@ const alsoSaidFor: Record<string, string[]> = {
 };
 
 /** An alarm clock is a clock, sunglasses are glasses, and what the model calls a cup may be a mug. */
-function isMeantBy(kind: Kind | undefined, said: Kind | undefined): boolean {
-  if (!kind || !said || kind === said) return false;
+function isMeantBy({ kind, votes: [noun] }: Candidate, { kind: said, votes }: Candidate): boolean {
+  if (!said) return !!noun.family && noun.head.endsWith(` ${votes[0].head}`);
+  if (!kind || kind === said) return false;
   if (said.id in alsoSaidFor) return alsoSaidFor[said.id].includes(kind.id);
   if (['bag', 'shoes'].includes(said.id)) return kind.category === said.category;
   return [kind.id, ...kind.synonyms].some((name) => name.endsWith(said.id));
@@ -147,7 +148,7 @@ export function nameProduct(answersByQuestion: Answer[][]): Naming {
   const winner =
     first &&
     (candidates.find(
-      ({ kind, weight }) => isMeantBy(kind, first.kind) && weight >= NARROWER_SHARE * first.weight,
+      (other) => isMeantBy(other, first) && other.weight >= NARROWER_SHARE * first.weight,
     ) ??
       first);
   return {

@@ -8,6 +8,7 @@ import { test } from './support/fixtures';
 
 test('1. a fresh install signs in to an empty Home with 10 credits', async ({ seller }) => {
   await seller.sees('Photograph your first product');
+  expect(new URL(seller.page.url()).pathname).toBe('/');
   await seller.control(/\b10 credits/).waitFor();
   expect(await seller.balance()).toBe(10);
 });
@@ -22,7 +23,7 @@ test('2. a photo is taken, cropped and named, and becomes a project', async ({ s
   await seller.control('Source photo').locator('img').waitFor();
   expect(asset.kind).toBe('source');
   expect(asset.width).toBe(asset.height);
-  await seller.tap('Back');
+  await seller.page.goBack();
   await seller.control(/^Linen tote,/).waitFor();
 });
 

@@ -1,5 +1,4 @@
 import { assetPageSchema, assetSchema, uploadReplySchema, type AssetQuery } from '#contract';
-
 import type { LocalFile } from '@/utils/device/local-file';
 
 import { http, request, retryHeader } from './client';

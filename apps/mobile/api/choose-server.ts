@@ -1,7 +1,6 @@
 import axios from 'axios';
 
 import { Refusal, serverInfoSchema } from '#contract';
-
 import { useServerSetting } from '@/store/server-setting';
 import { serverAddressSchema } from '@/validation/server-address';
 

@@ -1,5 +1,4 @@
 import type { JobState, JobTool } from '#contract';
-
 import type { Tone } from '@/theme';
 
 export const toolNames: Record<JobTool, string> = {

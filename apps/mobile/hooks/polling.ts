@@ -1,5 +1,4 @@
 import { HOLD_SECONDS } from '#contract';
-
 import { hasStatus } from '@/api/errors';
 
 /** The server itself holds each poll for 3 s, so the next one follows at once. */

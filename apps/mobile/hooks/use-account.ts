@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { accountSchema, recoveryCodeSchema } from '#contract';
-
 import { http, request } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 

@@ -1,7 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { Asset, ProjectDetail } from '#contract';
-
 import { deleteAsset, getAsset, getAssets } from '@/api/assets';
 import { queryClient } from '@/api/query-client';
 import { forgetAssetPictures } from '@/utils/asset-pictures';

@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { brandSchema, type Brand } from '#contract';
-
 import { request } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 

@@ -1,7 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { campaignPreviewSchema, type CampaignPreviewRequest, type ReadyProduct } from '#contract';
-
 import { request } from '@/api/client';
 import { passing } from '@/api/query-client';
 

@@ -1,7 +1,6 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import { cataloguePageSchema, catalogueSchema, type CatalogueRequest } from '#contract';
-
 import { getAssets } from '@/api/assets';
 import { http, request } from '@/api/client';
 import { queryClient } from '@/api/query-client';

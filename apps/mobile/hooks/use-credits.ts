@@ -1,7 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { creditsPageSchema } from '#contract';
-
 import { request } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 

@@ -1,7 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { CutoutEdit } from '#contract';
-
 import { getCutoutEdits, previewCutoutEdits, saveCutoutEdits } from '@/api/cutouts';
 import { passing } from '@/api/query-client';
 

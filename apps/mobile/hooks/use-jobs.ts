@@ -2,7 +2,6 @@ import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { isSettled as isSettledState, type Job, type JobDetail, type JobRequest } from '#contract';
-
 import { hasStatus } from '@/api/errors';
 import { createJob, getJob } from '@/api/jobs';
 import { passing, queryClient } from '@/api/query-client';

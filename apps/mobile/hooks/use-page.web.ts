@@ -10,7 +10,7 @@ export const usePageTitle: typeof Phone.usePageTitle = (title, heading) => {
   const inFront = useIsFocused();
   useEffect(() => {
     if (!inFront || !title) return;
-    document.title = `${title} · ${APP_NAME}`;
+    document.title = title === APP_NAME ? title : `${title} · ${APP_NAME}`;
 
     const element = heading.current as HTMLElement | null;
     const focusIsOnScreen = element?.closest('main')?.contains(document.activeElement);

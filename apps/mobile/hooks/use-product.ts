@@ -1,7 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { ProductState, ReadyProduct } from '#contract';
-
 import { getProduct } from '@/api/cutouts';
 import { queryClient } from '@/api/query-client';
 import { cutoutKey } from '@/utils/assets';

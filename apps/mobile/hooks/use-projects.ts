@@ -7,7 +7,6 @@ import {
   type ProjectDetail,
   type ProjectPage,
 } from '#contract';
-
 import { deleteProject, getProject, getProjects, renameProject } from '@/api/projects';
 import { queryClient } from '@/api/query-client';
 import { forgetAssetPictures } from '@/utils/asset-pictures';

@@ -2,7 +2,6 @@ import { skipToken, useIsMutating, useMutation, useQuery } from '@tanstack/react
 import { useMemo } from 'react';
 
 import { Refusal } from '#contract';
-
 import { messageOf } from '@/api/errors';
 import { queryClient } from '@/api/query-client';
 import type { Billing } from '@/purchases/billing';

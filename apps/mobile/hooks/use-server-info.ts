@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { serverInfoSchema } from '#contract';
-
 import { request } from '@/api/client';
 
 export function useServerInfo() {

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { Mood, ReadyProduct, StudioParams } from '#contract';
-
 import { passing } from '@/api/query-client';
 import { previewStudio } from '@/api/studio';
 

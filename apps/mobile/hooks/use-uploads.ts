@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Asset, Box } from '#contract';
-
 import { addReferenceLink, uploadAsset } from '@/api/assets';
 import type { LocalFile } from '@/utils/device/local-file';
 import { copyForUpload, openPhoto, type Photo } from '@/utils/photo/intake';

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import { fitInto, type Point, type Size } from '#contract';
-
 import { inPicture, noZoom, panned, zoomed } from '@/utils/zoom';
 
 import { useSize } from './use-size';

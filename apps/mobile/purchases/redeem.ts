@@ -1,5 +1,4 @@
 import { balanceSchema } from '#contract';
-
 import { request } from '@/api/client';
 
 import type { Billing, Receipt } from './billing';

@@ -1,5 +1,4 @@
 import type { AdCardDraft } from '#contract';
-
 import type { LocalFile } from '@/utils/device/local-file';
 import { dropFromOutbox, emptyOutbox, keepInOutbox } from '@/utils/device/outbox-files';
 import { randomHex } from '@/utils/random';

@@ -2,7 +2,6 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Session, User } from '#contract';
-
 import { secrets } from '@/utils/device/secrets';
 import { randomHex } from '@/utils/random';
 

@@ -2,7 +2,6 @@ import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { clamp, fitInto, type AdLayout, type Asset, type Placement, type Size } from '#contract';
-
 import { AssetImage } from '@/components/assets/asset-image';
 import { PlacementSurface } from '@/components/studio/placement-surface';
 import { useSize } from '@/hooks/use-size';

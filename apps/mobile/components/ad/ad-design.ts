@@ -10,7 +10,6 @@ import {
   type Brand,
   type Size,
 } from '#contract';
-
 import { fieldErrors } from '@/utils/field-errors';
 
 export type AdDesign = Omit<AdCardDraft, 'assetId'>;

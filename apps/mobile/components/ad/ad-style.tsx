@@ -1,5 +1,4 @@
-import { type AdLayout, type Brand } from '#contract';
-
+import type { AdLayout, Brand } from '#contract';
 import { FontPicker } from '@/components/brand/font-picker';
 import { PillGroup, PillRow } from '@/components/ui/pills';
 import { Section } from '@/components/ui/section';

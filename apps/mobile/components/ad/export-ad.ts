@@ -1,7 +1,6 @@
 import type { View } from 'react-native';
 
 import type { AdCardDraft, Asset } from '#contract';
-
 import { queueAdCard } from '@/store/ad-outbox';
 import { saveToDevice } from '@/utils/device/files';
 import { flatten } from '@/utils/device/flatten';

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import type { ProjectDetail } from '#contract';
-
 import { AssetImage } from '@/components/assets/asset-image';
 import { likeliestPicture } from '@/components/assets/project-pictures';
 import { useBrand } from '@/hooks/use-brand';

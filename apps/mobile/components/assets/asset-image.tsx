@@ -1,7 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Asset } from '#contract';
-
 import { pictureKey, type PictureSize } from '@/utils/assets';
 
 import { CachedImage } from './cached-image';

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import type { Asset } from '#contract';
-
 import { Columns } from '@/components/ui/columns';
 import { Tick } from '@/components/ui/tick';
 import { Touchable } from '@/components/ui/touchable';

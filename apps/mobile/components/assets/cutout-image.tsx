@@ -1,5 +1,4 @@
 import type { ReadyProduct } from '#contract';
-
 import { cutoutKey } from '@/utils/assets';
 
 import { CachedImage, type CachedImageProps } from './cached-image';

@@ -1,7 +1,6 @@
 import type { ComponentProps } from 'react';
 
 import type { Asset, ProjectDetail } from '#contract';
-
 import { MoreButton } from '@/components/ui/more-button';
 import { useAsset, useProjectAssets } from '@/hooks/use-assets';
 import { stillsOf } from '@/utils/assets';

@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { brandLimits } from '#contract';
-
 import { IconButton } from '@/components/ui/icon-button';
 import { PillRow } from '@/components/ui/pills';
 import { Swatch } from '@/components/ui/swatch';

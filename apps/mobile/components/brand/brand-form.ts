@@ -6,7 +6,6 @@ import {
   suggestScene,
   type Brand,
 } from '#contract';
-
 import { listed } from '@/utils/words';
 
 /** The brand as it is typed: the tone words are one line. */

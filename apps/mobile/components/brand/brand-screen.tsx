@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { brandLimits, nearestTone, tones } from '#contract';
-
 import { Footer } from '@/components/layout/footer';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';

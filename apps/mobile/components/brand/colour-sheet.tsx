@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import ColorPicker, { HueSlider, Panel1, type ColorPickerRef } from 'reanimated-color-picker';
 
 import { hexColourSchema } from '#contract';
-
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { brandFonts, type BrandFont } from '#contract';
-
 import { Columns } from '@/components/ui/columns';
 import { OptionCard } from '@/components/ui/option-card';
 import { Text } from '@/components/ui/text';

@@ -14,7 +14,6 @@ import {
   type CampaignParams,
   type ReadyProduct,
 } from '#contract';
-
 import { WithCutout } from '@/components/cutout/with-cutout';
 import { useNoFilms } from '@/components/film/use-no-films';
 import { CostFooter } from '@/components/layout/cost-footer';

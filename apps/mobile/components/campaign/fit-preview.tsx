@@ -11,7 +11,6 @@ import {
   type Placement,
   type ReadyProduct,
 } from '#contract';
-
 import { CachedImage } from '@/components/assets/cached-image';
 import { PlacementSurface } from '@/components/studio/placement-surface';
 import { ErrorNotice } from '@/components/ui/notice';

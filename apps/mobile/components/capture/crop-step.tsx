@@ -1,7 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { type Box } from '#contract';
+import type { Box } from '#contract';
 import { Footer } from '@/components/layout/footer';
 import { Button } from '@/components/ui/button';
 import { PillGroup } from '@/components/ui/pills';

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { fitInto, type Box, type Point, type Size } from '#contract';
-
 import { useSize } from '@/hooks/use-size';
 import { colours, space } from '@/theme';
 import { dragCorner, moveCrop, wholeOf, type Corner } from '@/utils/photo/crop';

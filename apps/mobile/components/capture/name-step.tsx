@@ -1,4 +1,5 @@
-import { Redirect, router } from 'expo-router';
+import { CommonActions, type NavigationState } from '@react-navigation/native';
+import { Redirect, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
@@ -12,14 +13,22 @@ import { useOnline } from '@/hooks/use-online';
 import { useCreateProject } from '@/hooks/use-uploads';
 import { useNewProduct } from '@/store/new-product';
 import { colours, radii } from '@/theme';
-import { projectPath } from '@/utils/navigation';
 
 import { CroppedPhoto } from './cropped-photo';
 import { StepFrame } from './step-frame';
 
 const PREVIEW_ROOM = { width: 280, height: 240 };
 
+/** Back from a new project leads to where Capture was opened, not through its steps. */
+const replaceCaptureWith = (projectId: string) => (stack: NavigationState) => {
+  const earlier = stack.routes.filter(({ name }) => !name.startsWith('capture/'));
+  const routes = [...earlier, { name: 'product/[projectId]/index', params: { projectId } }];
+  // The stack keeps its key, so that a browser drops the steps from its history too.
+  return CommonActions.reset({ ...stack, index: earlier.length, routes } as NavigationState);
+};
+
 export function NameStep() {
+  const navigation = useNavigation();
   const { photo, crop, name } = useNewProduct();
   const create = useCreateProject();
   const online = useOnline();
@@ -35,10 +44,8 @@ export function NameStep() {
       { photo, crop, name: valid.data },
       {
         onSuccess: (project) => {
-          router.dismissTo('/capture');
-          router.replace(projectPath(project.id));
+          navigation.dispatch(replaceCaptureWith(project.id));
           useNewProduct.setState({ name: '' });
-          setTried(false);
         },
       },
     );

@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { plainColours, type PlainColour } from '#contract';
-
 import { Pill, PillRow } from '@/components/ui/pills';
 import { toggled } from '@/utils/lists';
 import { capitalised } from '@/utils/words';

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ProjectDetail, ReadyProduct } from '#contract';
-
 import { AssetImage } from '@/components/assets/asset-image';
 import { Card } from '@/components/ui/card';
 import { ErrorNotice } from '@/components/ui/notice';

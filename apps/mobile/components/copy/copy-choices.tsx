@@ -7,7 +7,6 @@ import {
   type CopyOutput,
   type Facts,
 } from '#contract';
-
 import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import { Pill, PillGroup, PillRow } from '@/components/ui/pills';

@@ -71,6 +71,18 @@ describe('the details', () => {
     });
   });
 
+  test("the project's name becomes a fact only by a tap, and the footer repeats the order", async () => {
+    const sent = open();
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Linen tote', checked: false }));
+    await waitFor(() => expect(sent('facts')).toHaveLength(1));
+    expect(sent('facts')[0].body.name).toBe('Linen tote');
+
+    expect(screen.getByText('8 cards · English · Etsy')).toBeOnTheScreen();
+    fireEvent.press(screen.getByText('Marketplace listing'));
+    fireEvent.press(screen.getByText('Deutsch'));
+    expect(screen.getByText('7 cards · Deutsch')).toBeOnTheScreen();
+  });
+
   test('a fact over its limit is named, and nothing is charged', async () => {
     const sent = open();
     fireEvent.changeText(await screen.findByLabelText('What size is it?'), 'x'.repeat(121));

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { costs, type ProjectDetail, type ReadyProduct } from '#contract';
-
 import { WithCutout } from '@/components/cutout/with-cutout';
 import { CostFooter } from '@/components/layout/cost-footer';
 import { Screen } from '@/components/layout/screen';
@@ -38,9 +37,12 @@ function CopyTool({ project, product }: { project: ProjectDetail; product: Ready
   const written = project.jobs.some(({ tool, state }) => tool === 'copy' && state !== 'refunded');
   const [tab, setTab] = useState<Tab>(written ? 'cards' : 'details');
   const results = useCopyResults(project.id);
-  const desk = useCopyDesk();
-  const { otherLanguage, ...choices } = desk.choices;
-  const stacks = stackCards(results.data ?? [], desk.shown);
+  const { otherLanguage, ...choices } = useCopyDesk((desk) => desk.choices);
+  const shownIds = useCopyDesk((desk) => desk.shown);
+  const stacks = stackCards(results.data ?? [], shownIds);
+  const editing = useCopyDesk(({ edits }) =>
+    stacks.some(({ shown }) => edits[shown.id] !== undefined),
+  );
   const writing = useCopyJob({ project, assetId, onStarted: () => setTab('cards') });
 
   const tabs = (
@@ -77,7 +79,7 @@ function CopyTool({ project, product }: { project: ProjectDetail; product: Ready
 
   const arriving = writing.working || (stacks.length === 0 && writing.job?.state === 'succeeded');
   // An open editor needs the room, and its own Save is the main action.
-  const editing = stacks.some(({ shown }) => desk.edits[shown.id] !== undefined);
+
   const footer = stacks.length > 0 && !editing && (
     <CostFooter
       cost={costs.copy}

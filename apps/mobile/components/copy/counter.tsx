@@ -1,5 +1,4 @@
 import type { Count } from '#contract';
-
 import { Text } from '@/components/ui/text';
 
 interface CounterProps extends Omit<Count, 'unit'> {

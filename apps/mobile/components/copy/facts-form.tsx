@@ -13,7 +13,6 @@ import {
   type ProjectDetail,
   type ReadyProduct,
 } from '#contract';
-
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readingSchema, type Reading, type ReadingCorrection } from '#contract';
-
 import { Dialog } from '@/components/ui/dialog';
 import { Field } from '@/components/ui/field';
 import { Pill, PillRow } from '@/components/ui/pills';

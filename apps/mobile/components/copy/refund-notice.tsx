@@ -1,5 +1,4 @@
 import type { Job } from '#contract';
-
 import { hasFailed, refundSentence } from '@/components/jobs/outcome';
 import { Notice } from '@/components/ui/notice';
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { costs } from '#contract';
-
 import { Screen } from '@/components/layout/screen';
 import { Card } from '@/components/ui/card';
 import { MoreButton } from '@/components/ui/more-button';

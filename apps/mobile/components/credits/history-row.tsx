@@ -1,5 +1,4 @@
 import type { CreditReason, CreditTransaction } from '#contract';
-
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { toolNames } from '@/constants/jobs';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import type { ReadyProduct } from '#contract';
-
 import { Notice } from '@/components/ui/notice';
 import { projectPath } from '@/utils/navigation';
 

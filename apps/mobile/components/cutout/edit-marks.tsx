@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 
 import type { CutoutEdit, Size } from '#contract';
-
 import { colours } from '@/theme';
 
 interface EditMarksProps {

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Asset, CutoutEdit } from '#contract';
-
 import { AssetImage } from '@/components/assets/asset-image';
 import { CachedImage } from '@/components/assets/cached-image';
 import { Chequer } from '@/components/ui/chequer';

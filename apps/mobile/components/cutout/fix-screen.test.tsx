@@ -3,7 +3,6 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { cutoutEditSchema } from '#contract';
-
 import { fakeServer, layOut, renderInApp } from '@/testing/harness';
 import { aProduct, aProject, PROJECT_ID } from '@/testing/records';
 import { route, router } from '@/testing/router';

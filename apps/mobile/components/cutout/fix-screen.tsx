@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_CUTOUT_EDITS, type Asset, type CutoutEdit } from '#contract';
-
 import { CostFooter } from '@/components/layout/cost-footer';
 import { Screen } from '@/components/layout/screen';
 import { IconButton } from '@/components/ui/icon-button';

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { costs, FILM_SECONDS, GRID_FRAMES } from '#contract';
-
 import { ProjectPictures, useProjectPictures } from '@/components/assets/project-pictures';
 import { CostFooter } from '@/components/layout/cost-footer';
 import { ProjectGate, type ToolProps } from '@/components/layout/project-gate';

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 
 import type { Project } from '#contract';
-
 import { CachedImage } from '@/components/assets/cached-image';
 import { Footer } from '@/components/layout/footer';
 import { Screen } from '@/components/layout/screen';

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { JobDetail } from '#contract';
-
 import { hasStatus } from '@/api/errors';
 import { isSettled, useJob } from '@/hooks/use-jobs';
 import { stopAwaitingJob, useAwaitedJobs } from '@/store/awaited-jobs';

@@ -5,7 +5,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect } from 'react';
 
 import { campaignCost, jobRequestSchema, type JobDetail } from '#contract';
-
 import { CostFooter } from '@/components/layout/cost-footer';
 import { Footer } from '@/components/layout/footer';
 import { Screen } from '@/components/layout/screen';

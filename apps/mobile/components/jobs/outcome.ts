@@ -1,5 +1,4 @@
-import { type Job, type JobDetail } from '#contract';
-
+import type { Job, JobDetail } from '#contract';
 import { toolNames } from '@/constants/jobs';
 import { creditsText } from '@/utils/format';
 import { assetPath, jobPath, projectPath } from '@/utils/navigation';

@@ -65,9 +65,7 @@ function SignInGate() {
         <Stack.Protected guard={signedIn}>
           <Stack.Screen name="(seller)" />
         </Stack.Protected>
-        <Stack.Protected guard={!signedIn}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
+        <Stack.Screen name="sign-in" />
       </Stack>
       {signedIn && <JobAnnouncer />}
       {signedIn && <SignedInExtras />}

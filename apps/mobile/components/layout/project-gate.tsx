@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { ProjectDetail } from '#contract';
-
 import { QueryState } from '@/components/ui/states';
 import { useProject } from '@/hooks/use-projects';
 

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { isSettled, type Asset, type Job } from '#contract';
-
 import { AssetImage } from '@/components/assets/asset-image';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';

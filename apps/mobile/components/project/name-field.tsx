@@ -1,5 +1,4 @@
 import { PROJECT_NAME_LIMIT, projectNameSchema } from '#contract';
-
 import { Field } from '@/components/ui/field';
 
 interface NameFieldProps {

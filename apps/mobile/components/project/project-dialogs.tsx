@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { projectNameSchema, type ProjectDetail } from '#contract';
-
 import { Dialog } from '@/components/ui/dialog';
 import { useDeleteProject, useRenameProject } from '@/hooks/use-projects';
 import { showToast } from '@/store/toast';

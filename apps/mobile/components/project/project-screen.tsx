@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ProjectDetail } from '#contract';
-
 import { OfflineSpare } from '@/components/ad/offline-spare';
 import { Screen } from '@/components/layout/screen';
 import { ScreenList } from '@/components/layout/screen-list';

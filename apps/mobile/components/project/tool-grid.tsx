@@ -9,7 +9,6 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { costs, type ProjectDetail } from '#contract';
-
 import { Columns } from '@/components/ui/columns';
 import { IconWell } from '@/components/ui/icon-well';
 import { Text } from '@/components/ui/text';

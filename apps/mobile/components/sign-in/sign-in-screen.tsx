@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SIGNUP_GRANT } from '#contract';
-
 import { Haze } from '@/components/layout/haze';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';

@@ -1,7 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { findBackdrop } from '#contract';
-
 import { plateUrl, type Plate } from '@/api/studio';
 import { CachedImage } from '@/components/assets/cached-image';
 

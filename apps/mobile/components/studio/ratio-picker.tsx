@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { aspectRatios, fitInto, stillSizes, type AspectRatio } from '#contract';
-
 import { slate } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';

@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { neutralBrand, neutralMood } from '#contract';
-
 import { useBuySheet } from '@/store/buy-sheet';
 import { fakeServer, goOffline, layOut, refusal, renderInApp, timedOut } from '@/testing/harness';
 import {

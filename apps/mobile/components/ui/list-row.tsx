@@ -22,7 +22,7 @@ export function ListRow({ title, subtitle, leading, trailing, onPress, disabled 
     <>
       {leading}
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
         {!!subtitle && <Text variant="small">{subtitle}</Text>}

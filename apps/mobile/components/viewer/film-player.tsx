@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Asset } from '#contract';
-
 import { serverUrl } from '@/api/server-address';
 import { AssetImage } from '@/components/assets/asset-image';
 import { Notice } from '@/components/ui/notice';

@@ -3,7 +3,6 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { StyleSheet, View } from 'react-native';
 
 import { isSettled, type Asset } from '#contract';
-
 import { Screen } from '@/components/layout/screen';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Asset } from '#contract';
-
 import { AssetImage } from '@/components/assets/asset-image';
 import { useZoom } from '@/hooks/use-zoom';
 import { describeAsset } from '@/utils/assets';

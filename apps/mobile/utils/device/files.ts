@@ -5,7 +5,6 @@ import * as Sharing from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import { Refusal } from '#contract';
-
 import { serverUrl } from '@/api/server-address';
 import { onSignOut } from '@/store/session';
 

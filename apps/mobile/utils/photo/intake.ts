@@ -1,5 +1,4 @@
 import { photoLimits, Refusal, type Box, type Size } from '#contract';
-
 import type { LocalFile } from '@/utils/device/local-file';
 import { MAX_DRAWN_PIXELS, measure, peek, redraw } from '@/utils/device/photos';
 

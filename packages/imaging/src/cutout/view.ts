@@ -8,7 +8,7 @@ import { openRaster, readRaster } from '../pixels/raster';
 import type { Raster } from '../types';
 
 /** The outliner's input, in tiles along the picture's long and short sides. */
-const DETAIL = { fine: [4, 3], quick: [3, 2] };
+const DETAIL = { fine: [4, 3], quick: [3, 2], glance: [2, 2] };
 
 /** One part of a stored picture, shrunk if need be. */
 export async function readPart(

@@ -1,5 +1,5 @@
 import { Graph, type Value } from '../onnx/graph';
-import { convolution, layerNorm, linearInt8 } from '../onnx/layers';
+import { convolution, layerNorm, linearInt8, resizePositions, sizeAlong } from '../onnx/layers';
 import { imageNetInput, pictureTensor, type Picture } from '../onnx/picture';
 import { openWeights } from '../onnx/safetensors';
 import { createSession, loadOnce } from '../onnx/session';
@@ -54,15 +54,14 @@ function embed(graph: Graph): Value {
     PATCH_SIDE,
   );
   const positions = graph.weight('embeddings.position_embeddings');
-  const trained = graph.reshape(graph.slice(positions, 1, 1), [1, TRAINED_GRID, -1, WIDTH]);
-  const resized = graph.op(
-    'Resize',
-    [graph.transpose(trained, [0, 3, 1, 2]), '', '', graph.op('Shape', [patches])],
-    { mode: 'cubic' },
-  );
-  const tokens = graph.reshape(graph.add(patches, resized), [1, WIDTH, -1]);
+  const trained = graph.reshape(graph.slice(positions, 1, 1), [TRAINED_GRID, -1, WIDTH]);
+  const size = [2, 3].map((axis) => sizeAlong(graph, patches, axis));
+  const [tokens, places] = [
+    graph.transpose(patches, [0, 2, 3, 1]),
+    resizePositions(graph, trained, TRAINED_GRID, size),
+  ].map((grid) => graph.reshape(grid, [1, -1, WIDTH]));
   const summary = graph.add(graph.weight('embeddings.cls_token'), graph.slice(positions, 1, 0, 1));
-  return graph.concat([summary, graph.transpose(tokens, [0, 2, 1])], 1);
+  return graph.concat([summary, graph.add(tokens, places)], 1);
 }
 
 /** Gives `[heads, 1, patches]`. */

@@ -51,3 +51,19 @@ export function convolution(graph: Graph, x: Value, name: string, stride = 1, pa
 export function attention(graph: Graph, [query, key, value]: Value[], heads: number): Value {
   return graph.op('com.microsoft:MultiHeadAttention', [query, key, value], { num_heads: heads });
 }
+
+export const sizeAlong = (graph: Graph, x: Value, axis: number) =>
+  graph.op('Shape', [x], { start: axis, end: axis + 1 });
+
+/**
+ * Resizes a `[side, side, channels]` table of positions to `[rows, columns * channels]`. Two
+ * products with a cubic resizing's weights are far quicker than resizing every channel.
+ */
+export function resizePositions(graph: Graph, table: Value, side: number, size: Value[]): Value {
+  const identity = graph.op('EyeLike', [graph.op('ConstantOfShape', [graph.ints([side, side])])]);
+  const [down, across] = size.map((length) => {
+    const sizes = graph.concat([length, graph.ints([side])], 0);
+    return graph.op('Resize', [identity, '', '', sizes], { mode: 'cubic' });
+  });
+  return graph.matMul(down, graph.reshape(graph.matMul(across, table), [side, -1]));
+}

@@ -1,5 +1,14 @@
 import type { Graph, Value } from '../onnx/graph';
-import { attention, convolution, layerNorm, linear, linearInt8, type Layer } from '../onnx/layers';
+import {
+  attention,
+  convolution,
+  layerNorm,
+  linear,
+  linearInt8,
+  resizePositions,
+  sizeAlong,
+  type Layer,
+} from '../onnx/layers';
 import { imageNetInput } from '../onnx/picture';
 import { mlpBranch } from '../onnx/transformer';
 
@@ -23,19 +32,6 @@ interface Block {
   dense: Layer;
 }
 
-const sizeAlong = (graph: Graph, x: Value, axis: number) =>
-  graph.op('Shape', [x], { start: axis, end: axis + 1 });
-
-/** Cubic resizing as a `[size, 7]` matrix, which is far quicker than resizing every channel. */
-function cubicWeights(graph: Graph, size: Value): Value {
-  const identity = Array.from({ length: POSITION_GRID ** 2 }, (_, at) =>
-    Number(at % (POSITION_GRID + 1) === 0),
-  );
-  const square = graph.reshape(graph.floats(identity), [POSITION_GRID, -1]);
-  const sizes = graph.concat([size, graph.ints([POSITION_GRID])], 0);
-  return graph.op('Resize', [square, '', '', sizes], { mode: 'cubic' });
-}
-
 function embed(graph: Graph): Value {
   const picture = imageNetInput(graph, 'height', 'width');
   const patches = convolution(graph, picture, `${BACKBONE}patch_embed.projection`, 4, 3);
@@ -44,9 +40,9 @@ function embed(graph: Graph): Value {
   const tokens = channelsLast(patches);
   const shape = graph.op('Shape', [tokens]);
 
-  const [down, across] = [0, 1].map((axis) => cubicWeights(graph, sizeAlong(graph, tokens, axis)));
-  const widened = graph.matMul(across, channelsLast(graph.weight(`${BACKBONE}pos_embed`)));
-  const spread = graph.matMul(down, graph.reshape(widened, [POSITION_GRID, -1]));
+  const table = channelsLast(graph.weight(`${BACKBONE}pos_embed`));
+  const size = [0, 1].map((axis) => sizeAlong(graph, tokens, axis));
+  const spread = resizePositions(graph, table, POSITION_GRID, size);
 
   const tile = channelsLast(graph.weight(`${BACKBONE}pos_embed_window`));
   const tiled = graph.op('Tile', [tile, graph.op('Div', [shape, graph.op('Shape', [tile])])]);

@@ -24,27 +24,16 @@ export const manifest = {
       },
     },
   },
-  outline: process.env.SM
-    ? {
-        repo: 'facebook/sam2.1-hiera-small',
-        revision: 'ee5bba1d82bb8749febdf90f45e84b687142ba03',
-        files: {
-          [WEIGHTS_FILE]: {
-            bytes: 184_305_280,
-            sha256: '0a4067b11ce1e23d5229203f11c718a823060d15a4b23fa2372a7d4b77cbbc60',
-          },
-        },
-      }
-    : {
-        repo: 'facebook/sam2.1-hiera-tiny',
-        revision: 'de431c4043854a71d8101e17995dfe596bf101a5',
-        files: {
-          [WEIGHTS_FILE]: {
-            bytes: 155_908_064,
-            sha256: '48c14467e5cf9e51870511feb72c89688e82dd74523142c0538b663e193ac2a7',
-          },
-        },
+  outline: {
+    repo: 'facebook/sam2.1-hiera-tiny',
+    revision: 'de431c4043854a71d8101e17995dfe596bf101a5',
+    files: {
+      [WEIGHTS_FILE]: {
+        bytes: 155_908_064,
+        sha256: '48c14467e5cf9e51870511feb72c89688e82dd74523142c0538b663e193ac2a7',
       },
+    },
+  },
   read: {
     repo: 'HuggingFaceTB/SmolVLM-500M-Instruct',
     revision: '753c1752602b5e739af7a7fa6947a635051897a3',

@@ -8,7 +8,7 @@ import type { Raster, StoredPhoto } from '../../types';
 import { embed, gridOf, readPart } from '../view';
 import { Canvas, type Change } from './canvas';
 import { unpackState, type EditState } from './state';
-import { tappedPart, withLeftovers } from './tap';
+import { tappedPart } from './tap';
 
 const PREVIEW_SIDE = 1024;
 
@@ -73,8 +73,8 @@ export class Editor {
     const canvas = new Canvas(frame, gridOf(embedding), this.state);
     for (const change of earlier) canvas.apply(change);
     const kept = maskAbove(canvas.alpha, 0.5);
-    const part = await tappedPart(embedding, { x, y }, keep, kept);
-    return part && { keep, frame, part: keep ? part : withLeftovers(part, kept) };
+    const part = await tappedPart(embedding, { place: { x, y }, keep, kept });
+    return part && { keep, frame, part };
   }
 
   /** Whether a tapped part goes on beyond the frame that the stored embedding covers. */

@@ -7,7 +7,9 @@ import { takeIn } from '../../intake/take-in';
 import { readRaster } from '../../pixels/raster';
 import type { Cutout, StoredPhoto } from '../../types';
 import { cutOut } from '../cut-out';
+import { alphaOf } from '../shape';
 import { drawProduct } from '../testing/drawn-products';
+import { compareAlpha } from '../testing/pairs';
 import { applyEdits, previewEdits } from './edits';
 
 const LEFT_BOTTLE = { x: 0.28, y: 0.4 };
@@ -85,4 +87,17 @@ describe.each(['on a ground', 'with its own transparency'])('two bottles %s', (k
     const { shape } = await applyEdits(photo, editState, [brush(true, 0.02, CORNER)]);
     expect(shape.width - cutout.shape.width).toBeGreaterThan(110);
   });
+});
+
+it('takes away a prop that touches the product, and none of the product', async () => {
+  const bottle = await drawProduct('label', 1, '#e8d9a8');
+  const stone = `<svg xmlns="http://www.w3.org/2000/svg" width="1000" height="1000">
+    <ellipse cx="760" cy="830" rx="190" ry="130" fill="#8d8778" stroke="#6f6a5e" stroke-width="6"/></svg>`;
+  const both = sharp(Buffer.from(stone)).composite([{ input: bottle }]);
+  const photo = await takeIn(await both.png().toBuffer());
+  const { editState } = await cutOut(photo);
+
+  const preview = await previewEdits(photo, editState, [tap(false, { x: 0.82, y: 0.83 })]);
+  const [left, alone] = await Promise.all([preview, bottle].map((png) => readRaster(sharp(png))));
+  expect(compareAlpha(alphaOf(left).data, alphaOf(alone).data).overlap).toBeGreaterThan(0.97);
 });

@@ -1,9 +1,22 @@
-import type { Embedding, Outline } from '#models';
+import type { Embedding, Outline, PromptPoint } from '#models';
 
-import { maskAbove, maskOf, planeOf, sumOf, type Mask, type Plane } from '../../pixels/plane';
-import { distanceTo, paint, regionsOf } from '../../pixels/regions';
-import { readingsOf, SURE } from '../tracing/logits';
+import {
+  maskAbove,
+  maskOf,
+  planeOf,
+  quantile,
+  sumOf,
+  type Mask,
+  type Plane,
+} from '../../pixels/plane';
+import { distanceTo, meanOver, paint, regionsOf } from '../../pixels/regions';
+import { readingsOf, stabilityOf, SURE } from '../tracing/logits';
+import { spreadPrompt } from '../tracing/prompts';
 
+/** This share of the product, which the tap's widest reading wants least, is taken as not meant. */
+const UNRELATED_SHARE = 0.2;
+/** A separate piece goes whole when a tap takes this much of it, so that no rim or lid is left. */
+const MOST_OF_A_PIECE = 0.8;
 /** The first reading is for prompts of several points. */
 const FIRST_OF_ONE_POINT = 1;
 /** A reading may be this much worse than the best and still win by taking in more. */
@@ -22,6 +35,13 @@ interface Place {
   y: number;
 }
 
+interface Tap {
+  place: Place;
+  keep: boolean;
+  /** The cells that are kept so far. */
+  kept: Mask;
+}
+
 /** The part of a reading that the finger is on. One tap never changes places far from it. */
 function partAt(reading: Outline, { x, y }: Place): Mask {
   const mask = maskAbove(reading, 0);
@@ -38,10 +58,9 @@ function partAt(reading: Outline, { x, y }: Place): Mask {
   return part;
 }
 
-/** The outline of the part that a tap means, given which cells are kept so far. */
-export async function tappedPart(embedding: Embedding, place: Place, keep: boolean, kept: Mask) {
-  const readings = await readingsOf(embedding, [{ ...place, role: 'inside' }]);
-  const options = readings.slice(FIRST_OF_ONE_POINT).map((reading) => {
+/** The largest part under the finger that scores nearly as well as any, and changes no more than it may. */
+function choose(readings: Outline[], { place, keep, kept }: Tap): Plane | undefined {
+  const options = readings.map((reading) => {
     const near = partAt(reading, place).data;
     const part = planeOf(reading, (at) =>
       near[at] ? reading.data[at] : Math.min(reading.data[at], -SURE / 2),
@@ -54,12 +73,52 @@ export async function tappedPart(embedding: Embedding, place: Place, keep: boole
   const bySize = options.filter(({ changed }) => changed > 0).sort((a, b) => b.changed - a.changed);
   const plausible = bySize.filter(({ changed }) => changed <= limit);
   const best = Math.max(...plausible.map(({ quality }) => quality));
-  const chosen = plausible.find(({ quality }) => quality >= best - QUALITY_SLACK) ?? bySize.at(-1);
-  return chosen?.part ?? null;
+  return (plausible.find(({ quality }) => quality >= best - QUALITY_SLACK) ?? bySize.at(-1))?.part;
+}
+
+/** Points on what the tap's widest reading wants least of the product. They say what is not meant. */
+function elsewhere({ data }: Plane, kept: Mask): PromptPoint[] {
+  const level = quantile(
+    data.filter((_, at) => kept.data[at]),
+    UNRELATED_SHARE,
+  );
+  return spreadPrompt(
+    maskOf(kept, (at) => kept.data[at] > 0 && data[at] <= level),
+    2,
+    'outside',
+  );
+}
+
+/** The outline of the part that a tap means. */
+export async function tappedPart(embedding: Embedding, tap: Tap): Promise<Plane | null> {
+  const { place, keep, kept } = tap;
+  const point: PromptPoint = { ...place, role: 'inside' };
+  const alone = (await readingsOf(embedding, [point])).slice(FIRST_OF_ONE_POINT);
+  const first = choose(alone, tap);
+  if (!first || keep) return first ?? null;
+
+  const taken = maskAbove(first, 0);
+  const piece = regionsOf(kept).find(
+    (region) =>
+      region.pixels.length > CRUMB_SHARE * sumOf(taken) &&
+      meanOver(taken, region) > MOST_OF_A_PIECE,
+  );
+  if (piece) {
+    paint(first, piece, SURE / 2);
+    return withLeftovers(first, kept);
+  }
+
+  // What touches the product is parted from it best by a reading that is firm where it crosses it.
+  const apart = await readingsOf(embedding, [point, ...elsewhere(alone[0], kept)]);
+  const weighed = [...alone, ...apart].map((reading) => ({
+    ...reading,
+    quality: reading.quality * stabilityOf(reading, kept),
+  }));
+  return withLeftovers(choose(weighed, tap) ?? first, kept);
 }
 
 /** Grows a part that is being removed over the slivers and crumbs that it would leave. */
-export function withLeftovers(part: Plane, kept: Mask): Plane {
+function withLeftovers(part: Plane, kept: Mask): Plane {
   const fromPart = distanceTo(maskAbove(part, 0), 1).data;
   const sound = maskOf(kept, (at) => kept.data[at] > 0 && fromPart[at] > SLIVER_CELLS);
   const crumbs = maskOf(kept, () => false);

@@ -9,15 +9,20 @@ const COARSE_RADIUS = 4;
 /** Keeps the noise on a blank wall from passing for sharp detail. */
 const COARSE_FLOOR = 0.3;
 
-/** The mean size, in each patch, of the detail that a blur of this radius would remove. */
-function detailOf(grey: Plane, radius: number, grid: Size): Plane {
+export function greyOf({ data, ...size }: Raster): Plane {
+  return planeOf(size, (at) => (data[at * 3] + data[at * 3 + 1] + data[at * 3 + 2]) / 3);
+}
+
+/** The mean size, in each patch, of the detail that a blur of this radius would remove, to a power. */
+export function detailOf(grey: Plane, radius: number, grid: Size, power = 1): Plane {
   const blurred = boxBlur(grey, radius).data;
   const side = grey.width / grid.width;
   const detail = emptyPlane(grid);
   for (let y = 0, at = 0; y < grey.height; y++) {
     const row = Math.floor(y / side) * grid.width;
     for (let x = 0; x < grey.width; x++, at++) {
-      detail.data[row + Math.floor(x / side)] += Math.abs(grey.data[at] - blurred[at]) / side ** 2;
+      const size = Math.abs(grey.data[at] - blurred[at]);
+      detail.data[row + Math.floor(x / side)] += (power === 1 ? size : size ** power) / side ** 2;
     }
   }
   return detail;
@@ -25,8 +30,7 @@ function detailOf(grey: Plane, radius: number, grid: Size): Plane {
 
 /** Fine detail as a share of coarse detail, which is high where the lens was focused. */
 export function focusOf(picture: Raster, grid: Size, pool: (values: Plane) => Plane): Plane {
-  const { data } = picture;
-  const grey = planeOf(picture, (at) => (data[at * 3] + data[at * 3 + 1] + data[at * 3 + 2]) / 3);
+  const grey = greyOf(picture);
   const fine = pool(detailOf(grey, FINE_RADIUS, grid)).data;
   const coarse = pool(detailOf(grey, COARSE_RADIUS, grid)).data;
   const share = planeOf(grid, (at) => fine[at] / (coarse[at] + COARSE_FLOOR));

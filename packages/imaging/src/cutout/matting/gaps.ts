@@ -15,6 +15,8 @@ const GROUND_ODDS = 0.35;
 const BUSY = { from: 5, to: 8 };
 /** Ground between strands is usual in a necklace, so a slender product needs less proof of it. */
 const LOOP = { likeness: 0.3, minCells: 6, slenderCells: 16, slenderLikeness: 0.18 };
+/** The white side of a box is somewhat like a white ground too, but the outliner is firm on it. */
+const SURFACE = { likeness: 0.45, firmness: 0.5 };
 /** A mesh is many small holes that take much of a product, which is framed all round. */
 const MESH = {
   holes: 30,
@@ -82,7 +84,8 @@ export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): G
 
   const cellArea = (terrain.cell / 2) ** 2;
   const holes = regionsOf(alike).filter(({ pixels }) => pixels.length > cellArea);
-  const isMesh = isMeshOf(holes, alike, depth, resample(terrain.firmness, half));
+  const firmness = resample(terrain.firmness, half);
+  const isMesh = isMeshOf(holes, alike, depth, firmness);
 
   const groundLikeness = resample(terrain.groundLikeness, half);
   const isSlender = terrain.thickness.data.every((cells) => cells < LOOP.slenderCells);
@@ -90,7 +93,10 @@ export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): G
   const loops = emptyPlane(furry);
   for (const hole of regionsOf(maskOf(half, (at) => alike.data[at] > 0 && depth.data[at] > 1))) {
     if (hole.pixels.length < LOOP.minCells * cellArea) break;
-    if (meanOver(groundLikeness, hole) < minLikeness || !isEnclosed(hole, alike, depth)) continue;
+    const likeness = meanOver(groundLikeness, hole);
+    const isSurface =
+      !isSlender && likeness < SURFACE.likeness && meanOver(firmness, hole) > SURFACE.firmness;
+    if (likeness < minLikeness || isSurface || !isEnclosed(hole, alike, depth)) continue;
     paint(loops, { pixels: hole.pixels.map((at) => cellAt[pixelOf(at)]) }, 1);
   }
 

@@ -26,9 +26,11 @@ const BULKY = { from: 0.15, to: 0.3 };
 /** Radii, in cells, of the neighbourhoods over which these are measured. */
 const REACH = { edge: 14, bulk: 12, firmness: 9, busy: 5 };
 /** Fur or leaves along less of the outline than this are taken for a buckle or a doubt. */
-const COMMON = { from: 0.06, to: 0.2 };
+const COMMON = { from: 0.12, to: 0.3 };
 export const FRINGE_STANDING = 0.8;
-const TEXTURED = { from: 1, to: 2.5 };
+/** The outliner wavers on plastic and glass too, but hair has fine detail wherever it does. */
+const TEXTURED = { from: 4.5, to: 7 };
+const AMPLE_STEP = 10;
 const STRONG_STEP = 20;
 /** Far from any edge, the whole outline's mean stands in, with this weight. */
 const MEAN_WEIGHT = 0.4;
@@ -83,10 +85,10 @@ function busyness({ values, width }: Tones, cellAt: Int32Array, grid: Size): Pla
     const step = Math.abs(own - values[(at - 1) * 3]) + Math.abs(own - values[(at - width) * 3]);
     steps.data[cellAt[at]] += Math.min(step, STRONG_STEP) * perPixel;
   }
-  return boxBlur(steps, REACH.busy);
+  return steps;
 }
 
-function edgeKinds(mask: Mask, firmness: Plane, busy: Plane): Pick<Terrain, 'furry' | 'leafy'> {
+function edgeKinds(mask: Mask, firmness: Plane, steps: Plane): Pick<Terrain, 'furry' | 'leafy'> {
   const depth = signedDepth(mask);
   const smoothed = boxBlur(boxBlur(mask, 2), 2).data;
   const moved = maskOf(mask, (at) => smoothed[at] > 0.5 !== mask.data[at] > 0);
@@ -99,6 +101,10 @@ function edgeKinds(mask: Mask, firmness: Plane, busy: Plane): Pick<Terrain, 'fur
     planeOf(mask, (at) => ring.data[at] * Math.min(firmness.data[at], 1)),
     ring,
   );
+  const ringSteps = localMean(
+    planeOf(mask, (at) => ring.data[at] * Math.min(steps.data[at], AMPLE_STEP)),
+    ring,
+  );
   const bulk = boxBlur(mask, REACH.bulk).data;
   const whereCommon = (valueAt: (at: number) => number) => {
     const { data } = planeOf(mask, (at) => valueAt(at) * ramp(bulk[at], BULKY));
@@ -109,7 +115,7 @@ function edgeKinds(mask: Mask, firmness: Plane, busy: Plane): Pick<Terrain, 'fur
     return planeOf(mask, (at) => data[at] * common);
   };
   return {
-    furry: whereCommon((at) => ramp(ringFirmness[at], FURRY) * ramp(busy.data[at], TEXTURED)),
+    furry: whereCommon((at) => ramp(ringFirmness[at], FURRY) * ramp(ringSteps[at], TEXTURED)),
     leafy: whereCommon((at) => ramp(roughness[at], LEAFY)),
   };
 }
@@ -169,12 +175,12 @@ export function terrainOf(tones: Tones, { logits, ground }: Outlines): Terrain {
   );
   const cellAt = cellsOf(size, logits);
   const depth = signedDepth(maskAbove(resample(logits, size), 0), cell);
-  const busy = busyness(tones, cellAt, logits);
+  const steps = busyness(tones, cellAt, logits);
   const span = Math.max(MIN_GROUND_SPAN, onGround - onProduct);
   return {
     ...size,
-    ...edgeKinds(mask, firmness, busy),
-    busy,
+    ...edgeKinds(mask, firmness, steps),
+    busy: boxBlur(steps, REACH.busy),
     cell,
     cellAt,
     depth,

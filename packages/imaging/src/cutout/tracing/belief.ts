@@ -7,6 +7,7 @@ import {
   quantile,
   sigmoid,
   type Box,
+  type Mask,
   type Plane,
 } from '../../pixels/plane';
 import { distanceTo } from '../../pixels/regions';
@@ -39,6 +40,13 @@ function closed(chance: Plane): Plane {
   return planeOf(chance, (at) => Math.max(chance.data[at], clamp(3 * around[at] - 1.4)));
 }
 
+/** What the outliner takes for the same thing as the `clear` cells. */
+export async function groundReading(embedding: Embedding, clear: Mask): Promise<Plane> {
+  const points = spreadPrompt(clear, GROUND_POINTS, 'inside');
+  if (points.length === 0) return planeOf(clear, () => -SURE);
+  return (await outline(embedding, points))[WIDEST_READING];
+}
+
 /**
  * The finder's patches are coarse and spill over the ground, most of all inside loops. Asking the
  * outliner for the ground itself takes that back. `view` is the embedded part of the finder's grid.
@@ -59,11 +67,7 @@ export async function weighEvidence(
   const prominence = planeOf(grid, (at) => raw[at] / top);
 
   const clear = maskAbove(distanceTo(maskAbove(chance, 0.3), 1), 1);
-  const points = spreadPrompt(clear, GROUND_POINTS, 'inside');
-  const seen =
-    points.length > 0
-      ? (await outline(embedding, points))[WIDEST_READING]
-      : planeOf(grid, () => -SURE);
+  const seen = await groundReading(embedding, clear);
   // With white on white, the model may call everything ground, so the product sets the level.
   const onProduct = quantile(
     seen.data.filter((_, at) => prominence.data[at] > 0.7),

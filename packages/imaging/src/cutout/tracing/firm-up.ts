@@ -1,11 +1,11 @@
 import type { Embedding, Outline } from '#models';
 
-import { maskAbove, planeOf, quantile, sumOf, type Plane } from '../../pixels/plane';
+import { maskAbove, planeOf, sumOf, type Plane } from '../../pixels/plane';
 import { regionsOf } from '../../pixels/regions';
 import { assemble } from './assemble';
 import type { Evidence } from './belief';
 import { withFaintParts } from './faint-parts';
-import { readingsOf } from './logits';
+import { medianOver, readingsOf } from './logits';
 import { boxPrompt } from './prompts';
 
 /** An outline whose usual logit is below this came from a prompt that did not fit it well. */
@@ -22,15 +22,9 @@ export async function firmUp(
   logits: Plane,
   evidence: Evidence,
 ): Promise<Plane> {
-  if (
-    quantile(
-      logits.data.filter((logit) => logit > 0),
-      0.5,
-    ) > FIRM_LOGIT
-  )
-    return logits;
-
   const mask = maskAbove(logits, 0);
+  if (medianOver(logits, mask) > FIRM_LOGIT) return logits;
+
   const area = sumOf(mask);
   const pool: Outline[] = [{ ...logits, quality: OWN_QUALITY }];
   const parts = regionsOf(mask).filter(({ pixels }) => pixels.length > MIN_PART_SHARE * area);

@@ -1,24 +1,30 @@
 import type { Embedding } from '#models';
 
-import { maskAbove, scaleBox, wholeOf, type Box } from '../../pixels/plane';
+import { maskAbove, planeOf, scaleBox, wholeOf, type Box, type Plane } from '../../pixels/plane';
 import { withoutSpecks } from '../../pixels/regions';
 import { resample } from '../../pixels/resample';
 import type { Raster, StoredPhoto } from '../../types';
 import { findProduct } from '../finding/find';
 import { CUTOUT_SIDE, noProduct } from '../finish';
-import { boundsInPhoto, frameAround, viewOf } from '../frames';
-import { embed, readPart } from '../view';
+import { boundsInPhoto, enclosing, frameAround, viewOf } from '../frames';
+import { embed, gridOf, readPart } from '../view';
 import { firmUp } from './firm-up';
 import { withoutHanger } from './hanger';
-import type { Outlines } from './logits';
+import { carried, joined, SURE, type Outlines } from './logits';
+import { withoutBlurredPieces } from './out-of-focus';
+import { mayBeAPart } from './part';
 import { withoutProps } from './props';
 import { betterFrame, retrace } from './retrace';
+import { withStrands } from './strands';
 import { trace } from './trace';
 import { judge } from './verdict';
+import { wholeObject } from './whole';
 
 const OVERVIEW_SIDE = 1024;
 const POSSIBLE = 0.4;
 const SPECK_SHARE = 0.06;
+/** A frame that would grow by less than this loses only some of its margin by staying. */
+const SAME_FRAME = 1.05;
 
 /** A part of the photo, at the cut-out's size and as the outliner sees it. */
 interface Look {
@@ -36,10 +42,30 @@ async function lookAt(photo: StoredPhoto, frame: Box): Promise<Look> {
   return { frame, sharper, embedding: await embed(sharper) };
 }
 
+/** Traces the object that an outline is only a part of, if there is one. */
+async function traceWhole(photo: StoredPhoto, overview: Raster, first: Look, part: Plane) {
+  const whole = wholeOf(photo);
+  const glance = await embed(overview, 'glance');
+  const inPhoto = carried(part, gridOf(glance), viewOf(whole, first.frame, part));
+  const object = await wholeObject(glance, maskAbove(inPhoto, 0));
+  const bounds = object && boundsInPhoto(object, whole);
+  if (!bounds) return null;
+
+  const frame = enclosing([first.frame, frameAround(bounds, photo)]);
+  const growth = (frame.width * frame.height) / (first.frame.width * first.frame.height);
+  const look = growth < SAME_FRAME ? first : await lookAt(photo, frame);
+  const traced = await retrace(look.embedding, object, scaleBox(look.frame, photo, object));
+  const earlier = carried(part, traced, viewOf(look.frame, first.frame, part));
+  const logits = await withoutHanger(look.embedding, joined(traced, earlier), look.frame);
+  // The ground was asked for with points that lay on the rest of this object.
+  return { ...look, logits, ground: planeOf(logits, () => -SURE), doubtful: true };
+}
+
 /** Finds the product and traces its coarse outline, or refuses a photo that has none. */
 export async function locate(photo: StoredPhoto): Promise<Located> {
   const whole = wholeOf(photo);
-  const finding = await findProduct(await readPart(photo.jpeg, photo, whole, OVERVIEW_SIDE));
+  const overview = await readPart(photo.jpeg, photo, whole, OVERVIEW_SIDE);
+  const finding = await findProduct(overview);
   const rough = boundsInPhoto(
     withoutSpecks(maskAbove(finding.chance, POSSIBLE), SPECK_SHARE),
     whole,
@@ -52,9 +78,16 @@ export async function locate(photo: StoredPhoto): Promise<Located> {
   if (!tracing) throw noProduct();
 
   const subject = await withoutProps(first.embedding, tracing, { finding, view });
-  const alone = await firmUp(first.embedding, subject, tracing);
+  const firm = withStrands(await firmUp(first.embedding, subject, tracing), tracing.ground);
+  const alone = await withoutBlurredPieces(first.embedding, first.sharper, firm);
   const verdict = await judge(first.sharper, tracing, alone, finding);
   if (verdict === 'nothing') throw noProduct();
+  if (await mayBeAPart(first.embedding, maskAbove(alone, 0), { finding, view })) {
+    const object = await traceWhole(photo, overview, first, alone);
+    if (object) return object;
+  }
+
+  if (verdict === 'disputed') throw noProduct();
   const doubtful = verdict === 'doubtful';
   const logits = await withoutHanger(first.embedding, alone, first.frame);
 

@@ -1,7 +1,8 @@
+import type { Size } from '#contract';
 import { outline, type Embedding, type Outline, type PromptPoint } from '#models';
 
-import { clamp, planeOf, type Plane } from '../../pixels/plane';
-import { boxBlur } from '../../pixels/resample';
+import { clamp, planeOf, quantile, type Box, type Mask, type Plane } from '../../pixels/plane';
+import { boxBlur, resample } from '../../pixels/resample';
 
 /** Logits nearer to zero than this mean that the model is unsure. */
 export const UNSURE = 1.5;
@@ -46,10 +47,48 @@ export const joined = (a: Plane, b: Plane) => planeOf(a, (at) => Math.max(a.data
 
 export const less = (a: Plane, b: Plane) => planeOf(a, (at) => Math.min(a.data[at], -b.data[at]));
 
+/** A plane on another grid, which covers `view` of its own. Where it has no value, it is `beyond`. */
+export function carried(plane: Plane, grid: Size, view: Box, beyond = -SURE): Plane {
+  const { data } = resample(plane, grid, view);
+  return planeOf(grid, (at) => {
+    const x = view.left + (((at % grid.width) + 0.5) / grid.width) * view.width;
+    const y = view.top + ((Math.floor(at / grid.width) + 0.5) / grid.height) * view.height;
+    return x < 0 || y < 0 || x > plane.width || y > plane.height ? beyond : data[at];
+  });
+}
+
 /** Two planes of logits on the outliner's grid. */
 export interface Outlines {
   /** Positive on the product. */
   logits: Plane;
   /** Positive where the model sees the same thing as around the product. */
   ground: Plane;
+}
+
+export function medianOver({ data }: Plane, where: Mask): number {
+  return quantile(
+    data.filter((_, at) => where.data[at] > 0),
+    0.5,
+  );
+}
+
+/** How much of a mask another one covers. */
+export function shareOf({ data }: Mask, cover: Mask): number {
+  let [covered, all] = [0, Number.EPSILON];
+  for (let at = 0; at < data.length; at++) {
+    all += data[at];
+    covered += data[at] * cover.data[at];
+  }
+  return covered / all;
+}
+
+/** How little of an outline would come or go if its logits were a little higher or lower. */
+export function stabilityOf({ data }: Plane, within?: Mask): number {
+  let [firm, possible] = [0, Number.EPSILON];
+  for (let at = 0; at < data.length; at++) {
+    if (data[at] <= -1 || within?.data[at] === 0) continue;
+    possible++;
+    if (data[at] > 1) firm++;
+  }
+  return firm / possible;
 }

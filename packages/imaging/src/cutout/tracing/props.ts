@@ -6,7 +6,6 @@ import {
   maskOf,
   planeOf,
   sumOf,
-  type Box,
   type Mask,
   type Plane,
 } from '../../pixels/plane';
@@ -20,10 +19,11 @@ import {
   type Region,
 } from '../../pixels/regions';
 import { boxBlur } from '../../pixels/resample';
-import type { Finding } from '../finding/find';
 import { assemble } from './assemble';
 import { readingsOf, SURE } from './logits';
+import { affinityTo } from './part';
 import { boxPrompt, spreadPrompt } from './prompts';
+import { cellsOf, likenessOf, patchesUnder, type Scene } from './scene';
 import type { Tracing } from './trace';
 
 /** The outliner is asked for the main object only when this share of the outline is dull. */
@@ -44,32 +44,10 @@ const TWIN = 0.85;
 /** Shares of the main object: a petal beside it, and a crumb. */
 const SMALL_SHARE = 0.2;
 const TINY_SHARE = 0.06;
+const OWN_PART_LOGIT = -2;
 const SPECK_CELLS = 6;
 /** Straps, cords and chains are nowhere thicker than this many cells, and are never props. */
 const THIN_CELLS = 3.5;
-
-interface Scene {
-  finding: Finding;
-  /** The part of the finder's grid that the outline's grid covers. */
-  view: Box;
-}
-
-function patchesUnder({ pixels }: Pick<Region, 'pixels'>, cells: Mask, { finding, view }: Scene) {
-  const patches = new Set<number>();
-  for (const at of pixels) {
-    const x = view.left + (((at % cells.width) + 0.5) / cells.width) * view.width;
-    const y = view.top + ((Math.floor(at / cells.width) + 0.5) / cells.height) * view.height;
-    patches.add(Math.floor(y) * finding.chance.width + Math.floor(x));
-  }
-  return [...patches];
-}
-
-/** How closely, on average, each of some patches is matched by one of the others. */
-function likenessOf(patches: number[], others: number[], { likeness, chance }: Finding): number {
-  const nearest = (patch: number) =>
-    Math.max(...others.map((other) => likeness[patch * chance.data.length + other]));
-  return patches.reduce((sum, patch) => sum + nearest(patch), 0) / patches.length;
-}
 
 /** The most prominent object alone, or null if the outline has no duller part to tell it from. */
 async function mainObject(embedding: Embedding, traced: Mask, prominence: Plane) {
@@ -107,7 +85,7 @@ export async function withoutProps(
 
   const away = distanceTo(main, 1).data;
   const thickness = distanceTo(traced, 0).data;
-  const own = { pixels: Int32Array.from(away.keys()).filter((at) => main.data[at]) };
+  const own = cellsOf(main);
   const ownPatches = patchesUnder(own, main, scene);
   const columns = scene.finding.chance.width;
 
@@ -131,11 +109,17 @@ export async function withoutProps(
     return standing < (likeness > ALIKE ? LIMITS.copyBehind : LIMITS.apart);
   };
 
+  const rest = maskOf(traced, (at) => traced.data[at] > 0 && away[at] > EDGE_CELLS);
+  const suspects = regionsOf(rest).filter(isProp);
+  if (suspects.length === 0) return logits;
+
+  // A plain base or headband is as dull as a prop, but the outliner knows that it belongs.
+  const touches = ({ pixels }: Region) => pixels.some((at) => away[at] < EDGE_CELLS + 1);
+  const affinity = suspects.some(touches) && (await affinityTo(embedding, main))[0];
   const props = maskOf(traced, () => false);
-  for (const part of regionsOf(
-    maskOf(traced, (at) => traced.data[at] > 0 && away[at] > EDGE_CELLS),
-  )) {
-    if (isProp(part)) paint(props, part, 1);
+  for (const part of suspects) {
+    const belongs = affinity && touches(part) && meanOver(affinity, part) > OWN_PART_LOGIT;
+    if (!belongs) paint(props, part, 1);
   }
   const nearProp = distanceTo(props, 1).data;
   const isLeftOut = (at: number) =>

@@ -6,7 +6,7 @@ import { resample } from '../../pixels/resample';
 import { boundsInPhoto, frameAround } from '../frames';
 import { gridOf } from '../view';
 import { assemble } from './assemble';
-import { readingsOf, SURE } from './logits';
+import { carried, readingsOf, SURE } from './logits';
 import { boxPrompt, spreadPrompt } from './prompts';
 
 /** An outline runs off a side of its frame when it covers this share of that side. */
@@ -52,27 +52,21 @@ export function betterFrame(logits: Plane, frame: Box, photo: Size): Box | null 
 /** Traces the same product in another frame. `view` is that frame on the earlier outline's grid. */
 export async function retrace(embedding: Embedding, earlier: Plane, view: Box): Promise<Plane> {
   const grid = gridOf(embedding);
-  const carried = resample(earlier, grid, view);
-  const isBeyond = (at: number) => {
-    const x = view.left + (((at % grid.width) + 0.5) / grid.width) * view.width;
-    const y = view.top + ((Math.floor(at / grid.width) + 0.5) / grid.height) * view.height;
-    return x < 0 || y < 0 || x > earlier.width || y > earlier.height;
-  };
+  const before = carried(earlier, grid, view, NaN);
+  const isBeyond = (at: number) => Number.isNaN(before.data[at]);
+  const logits = planeOf(grid, (at) => (isBeyond(at) ? -SURE : before.data[at]));
   const belief = planeOf(grid, (at) =>
-    isBeyond(at) ? OPEN_BELIEF : carried.data[at] > 0 ? 1 : REJECTED_BELIEF,
+    isBeyond(at) ? OPEN_BELIEF : logits.data[at] > 0 ? 1 : REJECTED_BELIEF,
   );
   const known = maskAbove(belief, OPEN_BELIEF + 0.1);
-  const reach = boundsOf(carried);
-  if (!reach) return carried;
+  const reach = boundsOf(resample(earlier, grid, view));
+  if (!reach) return logits;
 
   const points = spreadPrompt(known, 6, 'inside');
   const pool = [
     ...(await readingsOf(embedding, points)),
     ...(await readingsOf(embedding, [...boxPrompt(reach, grid), ...points])),
-    {
-      ...planeOf(grid, (at) => (isBeyond(at) ? -SURE : carried.data[at])),
-      quality: CARRIED_QUALITY,
-    },
+    { ...logits, quality: CARRIED_QUALITY },
   ];
   return assemble(pool, belief, sumOf(known));
 }

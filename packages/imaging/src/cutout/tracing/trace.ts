@@ -16,6 +16,7 @@ import { weighEvidence, type Evidence } from './belief';
 import { withFaintParts } from './faint-parts';
 import { readingsOf, UNSURE } from './logits';
 import { boxPrompt, spreadPrompt } from './prompts';
+import { isThin } from './strands';
 
 const LIKELY = 0.45;
 const SURELY_PRODUCT = 0.6;
@@ -67,6 +68,8 @@ export async function trace(
   const hollow = maskOf(belief, (at) => chance.data[at] > 0.5 && ground.data[at] > 0.5);
   await ask(box);
   await ask(box, spreadPrompt(likely, 4, 'inside'), spreadPrompt(hollow, 2, 'outside'));
+  // With no box to fill, the model follows limbs beyond it, but would also fill a cord's loops.
+  if (!isThin(likely)) await ask(spreadPrompt(likely, 5, 'inside'));
   let logits = assemble(pool, belief, area);
 
   const asked = maskOf(belief, () => false);

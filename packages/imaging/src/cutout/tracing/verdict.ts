@@ -18,14 +18,15 @@ const STEP = { none: 7, faint: 14 };
 /** Unsure cells for each step of the outline's length. A crisp outline has under one. */
 const UNSURE_WIDTH = { doubtful: 2.5, inFeaturelessPhoto: 2 };
 /** Likely cells that the outline left out, as a share of its area. */
-const MISSED = { doubtful: 0.12, nothing: 1 };
+const MISSED = { doubtful: 0.12, disputed: 1 };
 const LIKELY = 0.6;
 /** Thin things leave this much of their frame empty, and always seem broken or incomplete. */
 const THIN_SHARE = 0.12;
 const PROPS_SHARE = 0.1;
 const PIECE = { minShare: 0.015, pairShare: 0.6 };
 
-export type Verdict = 'sound' | 'doubtful' | 'nothing';
+/** A `disputed` outline is far smaller than what the finder saw: a mere part, or no product. */
+export type Verdict = 'sound' | 'doubtful' | 'disputed' | 'nothing';
 
 /** One piece is a product and two of a size are a pair. Anything else may hold a prop. */
 function hasOddPieces(mask: Mask): boolean {
@@ -71,8 +72,8 @@ export async function judge(
   const left = maskOf(mask, (at) => tracing.belief.data[at] > LIKELY && !traced.data[at]);
   const missed = sumOf(left) / sumOf(traced);
   const isVague = unsureWidth > UNSURE_WIDTH.inFeaturelessPhoto;
-  if (missed > MISSED.nothing * (isVague ? 1 : 3) || (isVague && step < STEP.faint))
-    return 'nothing';
+  if (isVague && step < STEP.faint) return 'nothing';
+  if (missed > MISSED.disputed * (isVague ? 1 : 3)) return 'disputed';
 
   const isDoubtful =
     finding.isWeak ||

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { SaveDeniedNotice } from '@/components/assets/save-denied-notice';
+import { ErrorNotice } from '@/components/ui/notice';
 import { showToast } from '@/store/toast';
 import { localCopy, saveToDevice, shareFile } from '@/utils/device/files';
 import type { RemoteFile } from '@/utils/device/local-file';
@@ -23,11 +24,7 @@ export function useFileExport(file: RemoteFile | undefined) {
 
   const notice =
     sending.data === 'denied' ? (
-      <Notice
-        tone="warning"
-        message="Saving to your library is not allowed."
-        action={{ label: 'Share instead', ...button('share') }}
-      />
+      <SaveDeniedNotice {...button('share')} />
     ) : (
       <ErrorNotice error={sending.error} />
     );

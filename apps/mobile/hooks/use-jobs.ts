@@ -48,7 +48,7 @@ export function useJob(id: string | undefined) {
 }
 
 /** `cost` is only for the buy sheet to say what is missing; the server sets the charge. */
-export type JobOrder = JobRequest & { cost?: number };
+type JobOrder = JobRequest & { cost?: number };
 
 interface StartOptions {
   onStarted?: (job: JobDetail) => void;

@@ -53,7 +53,7 @@ test('a refused library is spoken, and sharing is offered', async () => {
 
   await screen.findByText('Share instead');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    "Saving to your photos isn't allowed.",
+    'Saving to your library is not allowed.',
   );
 });
 

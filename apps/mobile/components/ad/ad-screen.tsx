@@ -9,6 +9,7 @@ import {
   ProjectPictures,
   useProjectPictures,
 } from '@/components/assets/project-pictures';
+import { SaveDeniedNotice } from '@/components/assets/save-denied-notice';
 import { CostFooter } from '@/components/layout/cost-footer';
 import { ProjectGate, type ToolProps } from '@/components/layout/project-gate';
 import { Screen } from '@/components/layout/screen';
@@ -128,13 +129,7 @@ function AdEditor({ project, pictureId, earlier }: AdEditorProps) {
         />
       }
     >
-      {unsaved && (
-        <Notice
-          tone="warning"
-          message="Saving to your photos isn't allowed."
-          action={{ label: 'Share instead', onPress: () => shareFile(unsaved.file, unsaved.name) }}
-        />
-      )}
+      {unsaved && <SaveDeniedNotice onPress={() => shareFile(unsaved.file, unsaved.name)} />}
       {!online && <WaitingCards projectId={project.id} />}
       {earlier?.assetId === null && (
         <Notice message="This card's picture was deleted, so another is shown." />

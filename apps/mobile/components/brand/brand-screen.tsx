@@ -12,6 +12,7 @@ import { QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useBrand, useSaveBrand } from '@/hooks/use-brand';
 import { useOnline } from '@/hooks/use-online';
+import { useUnloadWarning } from '@/hooks/use-page';
 import { showToast } from '@/store/toast';
 import { fieldErrors } from '@/utils/field-errors';
 import { toggled } from '@/utils/lists';
@@ -27,6 +28,7 @@ export function BrandScreen() {
   const online = useOnline();
   // The drawer keeps this screen mounted, so unsaved changes are still here on coming back.
   const [draft, setDraft] = useState<BrandForm>();
+  useUnloadWarning(draft !== undefined);
   const changed = draft && readBrand(draft).data;
 
   const save = () =>

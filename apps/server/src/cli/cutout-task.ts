@@ -1,1 +1,2 @@
-export { cutOutFile } from '#imaging';
+// The whole of #imaging would take twice as long to load, in each process.
+export { cutOutFile } from '#imaging/cutout';

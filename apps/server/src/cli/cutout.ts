@@ -20,6 +20,9 @@ export async function cutout(photos: string[], { out }: { out: string }): Promis
   const tasks = new URL('./cutout-task.ts', import.meta.url);
   // With more threads than cores, a model's threads spend their time waiting for each other.
   process.env.PRODUCT_PHOTO_THREADS ??= String(Math.floor(availableParallelism() / count));
+  // These processes are short-lived, so glibc may keep freed pages for the next photo's tensors.
+  process.env.MALLOC_MMAP_MAX_ ??= '0';
+  process.env.MALLOC_TRIM_THRESHOLD_ ??= String(2 ** 30);
   const plan = { tasks, concurrency: 1 };
   const processes = Array.from({ length: count }, () => new TaskProcess(plan));
   const idle = [...processes];

@@ -27,6 +27,7 @@ BUILDERS: dict[str, Callable[[View], Stage]] = {
     "garden": garden.build,
     "coast": coast.build,
     "loft": loft.build,
+    "loft-floor": loft.build_floor,
 }
 
 
@@ -40,6 +41,8 @@ def main() -> None:
     for plate in arguments.plates:
         name, _, angle = plate.partition(":")
         for view in (view for view in VIEWS if angle in ("", view.name)):
+            if view.flat and name.endswith("-floor"):
+                continue  # Lying flat, large things share the set's own plate.
             start = time.process_time()
             new_scene(arguments.threads)
             place_camera(view)

@@ -15,6 +15,10 @@ export interface Backdrop {
   cues: string[];
   /** How wide the plate looks, in a set with things whose size everyone knows. */
   spanCm?: Partial<Record<CameraAngle, number>>;
+  /** The edge of the plate at which a prop or some other feature stands. */
+  dressedSide?: Partial<Record<CameraAngle, 'left' | 'right'>>;
+  /** Things too large for its table stand on the plates in `<id>-floor`. */
+  hasFloor?: boolean;
 }
 
 function colour(id: string, name: string, swatch: string): Backdrop {
@@ -24,6 +28,8 @@ function colour(id: string, name: string, swatch: string): Backdrop {
 function set(group: BackdropGroup, id: string, name: string, swatch: string, cues: string) {
   return { id, name, group, swatch, cues: [id, ...cues.split(' ')] };
 }
+
+const onTheLeft = { eyeLevel: 'left', above: 'left' } as const;
 
 /** The marketplace backdrop: pure white at the borders, whatever the mood. */
 export const WHITE_BACKDROP = 'white';
@@ -43,20 +49,34 @@ export const backdrops: readonly Backdrop[] = [
   colour('lilac', 'Lilac', '#cfc3e3'),
   colour('grey', 'Soft grey', '#d9d9da'),
   colour('charcoal', 'Charcoal', '#38393c'),
-  set('concept', 'marble', 'Marble', '#e6e0d8', 'luxury luxurious elegant classic spa'),
-  set('concept', 'wood', 'Oak', '#c4a27a', 'oak wooden rustic handmade scandinavian nordic'),
+  {
+    ...set('concept', 'marble', 'Marble', '#e6e0d8', 'luxury luxurious elegant classic spa'),
+    // At eye level the frame stays on the middle of the plinth.
+    dressedSide: { above: 'left' },
+  },
+  {
+    ...set('concept', 'wood', 'Oak', '#c4a27a', 'oak wooden rustic handmade scandinavian nordic'),
+    dressedSide: onTheLeft,
+  },
   set('concept', 'linen', 'Linen', '#ddd2c0', 'fabric soft natural cosy cozy boho'),
-  set('concept', 'concrete', 'Concrete', '#b0aeaa', 'industrial brutalist modern streetwear'),
+  {
+    ...set('concept', 'concrete', 'Concrete', '#b0aeaa', 'industrial brutalist modern streetwear'),
+    dressedSide: onTheLeft,
+  },
   set('concept', 'slate', 'Slate', '#2e3134', 'dark moody black dramatic noir'),
   {
     ...set('location', 'cafe', 'Café', '#8a6a4c', 'coffee bistro parisian vintage'),
     spanCm: { eyeLevel: 52, above: 52, flatLay: 52 },
+    dressedSide: { ...onTheLeft, flatLay: 'right' },
   },
   set('location', 'garden', 'Garden', '#7f9a54', 'botanical plants organic outdoor nature'),
-  set('location', 'coast', 'Coast', '#8fc0cf', 'beach sea ocean coastal summer mediterranean'),
+  {
+    ...set('location', 'coast', 'Coast', '#8fc0cf', 'beach sea ocean coastal summer mediterranean'),
+    dressedSide: { flatLay: 'left' },
+  },
   {
     ...set('location', 'loft', 'Loft', '#d8cdbd', 'home interior apartment homely lifestyle'),
-    spanCm: { above: 70 },
+    hasFloor: true,
   },
 ];
 

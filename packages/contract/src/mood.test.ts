@@ -51,6 +51,10 @@ describe('moodFor', () => {
     expect(moodFor({ stance: { sizeCm } }).props).toBe(props);
   });
 
+  it('dims the set a little round a dull photo', () => {
+    expect(moodFor({ stance: { sizeCm: 25, dimness: 1 } }).brightness).toBe(-0.35);
+  });
+
   it('survives a query string', () => {
     const mood = moodFor({ brand: noting('cool, vivid', ['#112233']) });
     const query = Object.fromEntries(

@@ -17,6 +17,7 @@ export const moodSchema = z.object({
     .optional()
     .describe("A brand's tint colours only walls; a reference's colours the whole backdrop"),
   props: z.enum(['shown', 'hidden']).default('shown'),
+  ground: z.literal('floor').optional().describe("In place of the set's table, where it has one"),
 });
 export type Mood = z.infer<typeof moodSchema>;
 
@@ -41,9 +42,12 @@ const gradeCues: Record<Grade, { more: string[]; less: string[] }> = {
 const bareCues = ['minimal', 'minimalist', 'minimalistic', 'uncluttered'];
 const CUE_WEIGHT = 0.5;
 const PRODUCT_LIGHT_WEIGHT = 0.5;
+/** In a set brighter than its own photo, a white shirt looks grey. */
+const PRODUCT_DIMNESS_WEIGHT = 0.35;
 
 /** Beside a cup or a vase, a product outside this range would look like a toy or a monument. */
 const PROP_SCALE_CM = { min: 7, max: 45 };
+const TOO_LARGE_FOR_A_TABLE_CM = 55;
 
 /** "No marble" and "not too dark" ask for the opposite, so the rest of that clause is dropped. */
 const refusedClause =
@@ -63,7 +67,7 @@ export interface MoodSources {
   /** What `referenceMood` read from the seller's reference image. It wins over the brand. */
   reference?: Mood | null;
   shape?: Pick<CutoutShape, 'warmth'> | null;
-  stance?: Pick<Stance, 'sizeCm'> | null;
+  stance?: Pick<Stance, 'sizeCm' | 'dimness'> | null;
 }
 
 export function moodFor({ brand, reference, shape, stance }: MoodSources): Mood {
@@ -79,10 +83,11 @@ export function moodFor({ brand, reference, shape, stance }: MoodSources): Mood 
 
   return {
     warmth: tidyAmount(asked('warmth') + PRODUCT_LIGHT_WEIGHT * (shape?.warmth ?? 0)),
-    brightness: tidyAmount(asked('brightness')),
+    brightness: tidyAmount(asked('brightness') - PRODUCT_DIMNESS_WEIGHT * (stance?.dimness ?? 0)),
     vividness: tidyAmount(asked('vividness')),
     ...(tint && { tint, tintFrom: reference ? 'reference' : 'brand' }),
     props: outOfScale || wishesFor(bareCues) ? 'hidden' : 'shown',
+    ...(stance && stance.sizeCm >= TOO_LARGE_FOR_A_TABLE_CM && { ground: 'floor' }),
   };
 }
 

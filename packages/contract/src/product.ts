@@ -14,6 +14,15 @@ export type CameraAngle = z.infer<typeof cameraAngleSchema>;
 export const stanceSchema = z.object({
   angle: cameraAngleSchema,
   sizeCm: z.number().positive().describe('Longest side'),
+  dimness: z.number().min(0).max(1).optional().describe('How dull its whites are'),
+  thin: z.boolean().optional().describe('Made to lie flat, like cloth or paper'),
+  hangs: z.boolean().optional().describe('From cords that leave the top of the photo'),
+  looseEnds: z
+    .number()
+    .min(0)
+    .max(0.5)
+    .optional()
+    .describe('The share of its height, from the top, in which a chain breaks off'),
 });
 export type Stance = z.infer<typeof stanceSchema>;
 

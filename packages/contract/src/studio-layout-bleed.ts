@@ -5,14 +5,22 @@ import type { Box } from './studio-layout';
 /** A cut side goes this far out of the frame, so that its soft edge goes with it. */
 const BLEED = 0.012;
 const CLOSE_CROP_FILL = 0.87;
+/** Hung from the top, a product leaves the frame empty below it unless it is as large as can be. */
+const FILL_FROM_THE_TOP = 0.94;
 /** At eye level the ground starts about this far down the frame. */
 const GROUND_FROM = 0.7;
 
 /** A wide product that hangs from the top of the frame can only stand where the ground is high. */
-export function angleThatGrounds(shape: CutoutShape, { angle }: Stance, frame: Size): CameraAngle {
-  const hangs = shape.cutEdges.includes('top') && !shape.cutEdges.includes('bottom');
-  const reach = (CLOSE_CROP_FILL * frame.width * shape.height) / shape.width;
-  return angle === 'eyeLevel' && hangs && reach < GROUND_FROM * frame.height ? 'above' : angle;
+export function angleThatGrounds(shape: CutoutShape, stance: Stance, frame: Size): CameraAngle {
+  const fromTop = shape.cutEdges.includes('top') && !shape.cutEdges.includes('bottom');
+  const reach =
+    (widestShare(shape) * Math.min(frame.width, frame.height) * shape.height) / shape.width;
+  const fallsShort = fromTop && !stance.hangs && reach < GROUND_FROM * frame.height;
+  return stance.angle === 'eyeLevel' && fallsShort ? 'above' : stance.angle;
+}
+
+function widestShare({ cutEdges }: Pick<CutoutShape, 'cutEdges'>): number {
+  return cutEdges.includes('top') ? FILL_FROM_THE_TOP : CLOSE_CROP_FILL;
 }
 
 /**
@@ -33,7 +41,7 @@ export function closeCropScales(
   const standsOn = cutEdges.includes('bottom') ? undefined : ground;
   const headroom = cutEdges.includes('top') ? 1 + 2 * BLEED : CLOSE_CROP_FILL;
   const tallest = standsOn ? standsOn * headroom : frame.height * CLOSE_CROP_FILL;
-  const filling = Math.min((CLOSE_CROP_FILL * frame.width) / width, tallest / height);
+  const filling = Math.min((widestShare({ cutEdges }) * frame.width) / width, tallest / height);
   return { least: (1 + 2 * BLEED) * spanning, filling };
 }
 

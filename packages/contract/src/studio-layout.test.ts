@@ -3,8 +3,9 @@ import { describe, expect, it } from 'vitest';
 
 import { backdrops } from './backdrops';
 import { aspectRatios } from './frames';
-import { cameraAngles, type CutoutShape } from './product';
-import { layoutStudio, studioLookSchema } from './studio-layout';
+import { neutralMood } from './mood';
+import { cameraAngles, type CutoutShape, type Stance } from './product';
+import { layoutStudio, moodInFrame, studioLookSchema } from './studio-layout';
 
 const shapeOf = (width: number, height: number, more: Partial<CutoutShape> = {}): CutoutShape => ({
   width,
@@ -15,17 +16,17 @@ const shapeOf = (width: number, height: number, more: Partial<CutoutShape> = {})
   doubtful: false,
   ...more,
 });
-const lay = (shape: CutoutShape, look: object = {}, sizeCm = 25) =>
+const lay = (shape: CutoutShape, look: object = {}, sizeCm = 25, more: Partial<Stance> = {}) =>
   layoutStudio(
     shape,
-    { angle: 'eyeLevel', sizeCm },
+    { angle: 'eyeLevel', sizeCm, ...more },
     studioLookSchema.parse({ backdrop: 'marble', ...look }),
   );
 
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 const sides = fc.integer({ min: 20, max: 2560 });
 const looks = fc.record({
-  backdrop: fc.constantFrom('white', 'marble'),
+  backdrop: fc.constantFrom(...backdrops.map(({ id }) => id)),
   aspectRatio: fc.constantFrom(...aspectRatios),
   angle: fc.constantFrom(...cameraAngles),
 });
@@ -52,7 +53,8 @@ describe('layoutStudio', () => {
       expect(Math.min(product.x, product.y, crop.x, crop.y)).toBeGreaterThanOrEqual(0);
       expect(product.x + product.width).toBeLessThan(frame.width);
       expect(product.y + product.height).toBeLessThan(frame.height);
-      expect(crop.y + crop.height).toBeLessThanOrEqual(1);
+      expect(Math.max(crop.x + crop.width, crop.y + crop.height)).toBeLessThanOrEqual(1);
+      expect(crop.width / crop.height).toBeCloseTo(frame.width / frame.height);
     });
     fc.assert(property, { seed: 1 });
   });
@@ -94,6 +96,27 @@ describe('layoutStudio', () => {
     expect(lay(shapeOf(500, 1000, { cutEdges: ['top'] })).angle).toBe('eyeLevel');
   });
 
+  it('hangs a product on cords above the horizon', () => {
+    const shape = shapeOf(1000, 700, { cutEdges: ['top'] });
+    const { angle, product, frame } = lay(shape, {}, 40, { hangs: true });
+    expect(angle).toBe('eyeLevel');
+    expect((product.y + product.height) / frame.height).toBeCloseTo(0.64, 1);
+  });
+
+  it("keeps a chain's loose ends out of the frame, however it is placed", () => {
+    const look = { angle: 'flatLay', placement: { y: 0.4, scale: 0.5, rotation: 90 } };
+    const { product, canTurn } = lay(shapeOf(600, 1000), look, 24, { looseEnds: 0.2 });
+    expect(product.y + 0.2 * product.height).toBeLessThan(0);
+    expect(product.y + 0.25 * product.height).toBeGreaterThan(0);
+    expect(product.width / product.height).toBeCloseTo(0.6);
+    expect(canTurn).toBe(false);
+  });
+
+  it('gives a long, low product more of the width', () => {
+    const [squat, long] = [800, 400].map((height) => lay(shapeOf(1100, height), {}, 40).product);
+    expect(long.width / squat.width).toBeCloseTo(1.15);
+  });
+
   it('stands a range on one baseline at one height, whatever the photos measure', () => {
     const [first, second] = [shapeOf(400, 1000), shapeOf(1100, 2400)].map(
       (shape) => lay(shape).product,
@@ -122,5 +145,41 @@ describe('layoutStudio', () => {
     expect(lay(shapeOf(300, 400)).tooFewPixels).toBe(true);
     expect(lay(shapeOf(900, 1200)).tooFewPixels).toBe(false);
     expect(lay(shapeOf(900, 1200), { placement: { scale: 2 } }).tooFewPixels).toBe(true);
+  });
+});
+
+describe('the crop of the plate', () => {
+  const box = shapeOf(600, 900);
+
+  it('slides towards the props at 4:5, and leaves them out where it would slice them', () => {
+    const onOak = (aspectRatio: string) => lay(box, { backdrop: 'wood', aspectRatio });
+    expect(onOak('4:5')).toMatchObject({ crop: { x: expect.closeTo(0) }, holdsProps: true });
+    expect(onOak('9:16').crop.x).toBeGreaterThan(0.3);
+    expect(moodInFrame(neutralMood, onOak('9:16')).props).toBe('hidden');
+    expect(moodInFrame(neutralMood, onOak('1:1')).props).toBe('shown');
+    expect(lay(box, { angle: 'flatLay', aspectRatio: '16:9' }).holdsProps).toBe(false);
+  });
+
+  it('stays on the middle of the plinth', () => {
+    const { crop, holdsProps } = lay(box, { aspectRatio: '4:5' });
+    expect(crop.x + crop.width / 2).toBeCloseTo(0.5);
+    expect(holdsProps).toBe(false);
+  });
+
+  it('shows only ground round a plate seen from above, and the wall behind a jar', () => {
+    const footing = Array.from(
+      { length: 32 },
+      (_, column) => 0.5 + Math.sqrt(1 - (column / 15.5 - 1) ** 2) / 2,
+    );
+    const topRow = (more: Partial<CutoutShape>) =>
+      lay(shapeOf(1000, 800, more), { angle: 'above' }).crop.y;
+    expect(topRow({ footing })).toBe(0.4);
+    expect(topRow({ cutEdges: ['top'] })).toBe(0.4);
+    expect(topRow({})).toBe(0);
+  });
+
+  it('comes closer to a ring laid flat', () => {
+    const cropFor = (sizeCm: number) => lay(box, { angle: 'flatLay' }, sizeCm).crop.width;
+    expect([2, 30].map(cropFor)).toEqual([0.6, 1]);
   });
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { backdropIdSchema, findBackdrop, WHITE_BACKDROP } from './backdrops';
+import { backdropIdSchema, findBackdrop, WHITE_BACKDROP, type Backdrop } from './backdrops';
 import { hexColourSchema } from './brand';
 import {
   aspectRatioSchema,
@@ -9,8 +9,12 @@ import {
   untouchedPlacement,
   type Size,
 } from './frames';
+import type { Mood } from './mood';
+import { clamp } from './numbers';
 import { cameraAngleSchema, type CameraAngle, type CutoutShape, type Stance } from './product';
 import { angleThatGrounds, bleedOff, closeCropScales } from './studio-layout-bleed';
+import { frameGround, frameSet, GROUND_FROM_ABOVE, type Framing } from './studio-layout-crop';
+import { depthOfBase, dropBelowCentre, isLow, turnedSize } from './studio-layout-footing';
 
 export const studioLookSchema = z.object({
   backdrop: backdropIdSchema.default(WHITE_BACKDROP),
@@ -26,15 +30,15 @@ export interface Box extends Size {
   y: number;
 }
 
-export interface StudioLayout {
+export interface StudioLayout extends Framing {
   frame: Size;
   angle: CameraAngle;
-  /** The part of the square plate that fills the frame, in fractions of the plate. */
-  crop: Box;
   /** The cut-out before it is turned, in pixels of the frame. It may reach outside. */
   product: Box;
   /** Degrees clockwise about the centre of `product`. */
   rotation: number;
+  /** Turning a product that runs off the frame would swing its cut into view. */
+  canTurn: boolean;
   /** The cut-out is enlarged so far that it will look soft. */
   tooFewPixels: boolean;
 }
@@ -47,8 +51,13 @@ const LARGER_THAN_LIFE = { most: 2, leastShare: 0.34 };
 const SHARP_ENLARGEMENT = 2;
 /** In plate heights: a deep base comes forward, but not off the front of a plinth. */
 const MOST_FORWARD = 0.05;
-/** Columns whose lowest point is within this share of the long side are part of the base. */
-const BASE_BAND = 0.2;
+/** Down the plate: a hanging product ends above every set's horizon. */
+const HANGS_TO = 0.64;
+/** Anything smaller, laid flat, is seen from nearer, or the planks round it would look tiny. */
+const CLOSE_UP_UNDER_CM = 10;
+/** Long, slim things get more room, so that they carry as much weight in the frame. */
+const SLIM = { from: 1.5, to: 2.7, bonus: 0.15 };
+const MOST_ROOM = 0.88;
 
 /** The most of a square frame that a product takes. */
 const rooms: Record<CameraAngle, Size> = {
@@ -58,9 +67,7 @@ const rooms: Record<CameraAngle, Size> = {
 };
 
 /** Seen from above there is ground everywhere, so the frame places the product, not the plate. */
-const FROM_ABOVE = { middle: 0.56, lowest: 0.86 };
-/** The share of a plate's spare height that a wide frame leaves above it. */
-const HEADROOM: Record<CameraAngle, number> = { eyeLevel: 0.657, above: 0.38, flatLay: 0.5 };
+const FROM_ABOVE = { middle: 0.59, lowest: 0.86 };
 
 /** The one layout behind both the app's live preview and the finished picture. */
 export function layoutStudio(
@@ -69,20 +76,35 @@ export function layoutStudio(
   look: StudioLook,
   frame: Size = stillSizes[look.aspectRatio],
 ): StudioLayout {
+  const { looseEnds } = stance;
+  if (!looseEnds) return layOut(shape, stance, look, frame);
+  // Laid out as if the photo had cut it off below its loose ends, which then stay out of sight.
+  const cutEdges = [...new Set([...shape.cutEdges, 'top' as const])];
+  const shown = { ...shape, cutEdges, height: shape.height * (1 - looseEnds) };
+  const { product, ...layout } = layOut(shown, stance, look, frame);
+  const height = product.height / (1 - looseEnds);
+  return { ...layout, product: { ...product, y: product.y - height * looseEnds, height } };
+}
+
+/** The mood in which the set is drawn for this layout. */
+export function moodInFrame(mood: Mood, { holdsProps }: Framing): Mood {
+  return holdsProps ? mood : { ...mood, props: 'hidden' };
+}
+
+function layOut(shape: CutoutShape, stance: Stance, look: StudioLook, frame: Size): StudioLayout {
   const angle = look.angle ?? angleThatGrounds(shape, stance, frame);
   const placement = look.placement ?? untouchedPlacement;
   const backdrop = findBackdrop(look);
   const onWhite = backdrop.id === WHITE_BACKDROP;
-  const crop = cropOfPlate(frame, angle);
+  const { crop, holdsProps } = chooseFraming(shape, stance, backdrop, angle, frame);
   const plateSide = frame.height / crop.height;
-  const isCutOff = shape.cutEdges.length > 0;
-  // Turning a product that the photo cut off would swing the cut into view.
-  const rotation = isCutOff ? 0 : placement.rotation;
+  const canTurn = shape.cutEdges.length === 0;
+  const rotation = canTurn ? placement.rotation : 0;
   const turned = turnedSize(shape, rotation);
 
   const room = onWhite
     ? { width: MARKETPLACE_FILL, height: MARKETPLACE_FILL }
-    : roomInSet(angle, crop, stance);
+    : roomInSet(turned, stance, angle, frame);
   const fit = Math.min(
     (room.width * frame.width) / turned.width,
     (room.height * frame.height) / turned.height,
@@ -90,11 +112,11 @@ export function layoutStudio(
       Math.max(shape.width, shape.height),
   );
   const stands = !onWhite && angle !== 'flatLay';
+  const plateRow = stance.hangs ? HANGS_TO : PLATE_BASELINE;
   const baseline =
-    frame.height *
-    (angle === 'above' ? FROM_ABOVE.lowest : (PLATE_BASELINE - crop.y) / crop.height);
+    angle === 'above' ? FROM_ABOVE.lowest * frame.height : (plateRow - crop.y) * plateSide;
   const { least, filling } = closeCropScales(shape, frame, stands ? baseline : undefined);
-  const scale = Math.max((isCutOff ? filling : fit) * placement.scale, least);
+  const scale = Math.max((canTurn ? fit : filling) * placement.scale, least);
   const width = shape.width * scale;
   const height = shape.height * scale;
 
@@ -112,24 +134,54 @@ export function layoutStudio(
     height,
   };
   const product = bleedOff(wanted, shape, frame);
-  return { frame, angle, crop, product, rotation, tooFewPixels: scale > SHARP_ENLARGEMENT };
+  const tooFewPixels = scale > SHARP_ENLARGEMENT;
+  return { frame, angle, crop, holdsProps, product, rotation, canTurn, tooFewPixels };
 }
 
-function cropOfPlate(frame: Size, angle: CameraAngle): Box {
-  const longSide = Math.max(frame.width, frame.height);
-  const width = frame.width / longSide;
-  const height = frame.height / longSide;
-  return { x: (1 - width) / 2, y: (1 - height) * HEADROOM[angle], width, height };
+/** The seller's placement plays no part, so the set holds still while they move the product. */
+function chooseFraming(
+  shape: CutoutShape,
+  stance: Stance,
+  backdrop: Backdrop,
+  angle: CameraAngle,
+  frame: Size,
+): Framing {
+  const whole = frameSet(frame, angle, backdrop);
+  if (backdrop.group === 'colour') return whole;
+  const isCutOff = shape.cutEdges.length > 0;
+  const seesOnlyGround = {
+    eyeLevel: false,
+    above:
+      shape.cutEdges.includes('top') ||
+      (isLow(shape) && (isCutOff || reachesWall(shape, stance, frame, whole.crop))),
+    flatLay: stance.sizeCm < CLOSE_UP_UNDER_CM && !backdrop.spanCm?.flatLay,
+  }[angle];
+  if (seesOnlyGround) return frameGround(frame, angle);
+  // A close crop is far larger than life, and may lie where a prop does.
+  return isCutOff && !stance.hangs ? { ...whole, holdsProps: false } : whole;
+}
+
+function reachesWall(shape: Size, stance: Stance, frame: Size, crop: Box): boolean {
+  const room = roomInSet(shape, stance, 'above', frame);
+  const byWidth = (room.width * frame.width * shape.height) / (shape.width * frame.height);
+  const top = FROM_ABOVE.middle - Math.min(room.height, byWidth) / 2;
+  return crop.y + top * crop.height < GROUND_FROM_ABOVE;
 }
 
 /** Small things take less of the frame, yet even a ring stays the subject. */
-function roomInSet(angle: CameraAngle, crop: Box, { sizeCm }: Stance): Size {
-  const presence = Math.min(1, Math.max(0.7, 0.7 + 0.13 * Math.log(sizeCm / 3)));
-  // The short side of a narrow frame has little to spare, so the product takes more of it.
-  const share = (room: number, cropped: number) => presence * (room + 0.25 * (1 - cropped));
+function roomInSet(product: Size, { sizeCm }: Stance, angle: CameraAngle, frame: Size): Size {
+  const presence = clamp(0.7 + 0.13 * Math.log(sizeCm / 3), 0.7, 1);
+  const share = (side: keyof Size, slimness: number) => {
+    // The short side of a narrow frame has little to spare, so the product takes more of it.
+    const narrowness = 1 - frame[side] / Math.max(frame.width, frame.height);
+    const bonus = SLIM.bonus * clamp((slimness - SLIM.from) / (SLIM.to - SLIM.from));
+    return Math.min(MOST_ROOM, presence * (rooms[angle][side] + 0.25 * narrowness) * (1 + bonus));
+  };
+  const wideness = product.width / product.height;
   return {
-    width: share(rooms[angle].width, crop.width),
-    height: share(rooms[angle].height, crop.height),
+    width: share('width', wideness),
+    // Standing things keep one height, so that a range lines up.
+    height: share('height', angle === 'flatLay' ? 1 / wideness : 1),
   };
 }
 
@@ -137,32 +189,4 @@ function roomInSet(angle: CameraAngle, crop: Box, { sizeCm }: Stance): Size {
 function believableShare(spanCm: number | undefined, { sizeCm }: Stance): number {
   if (!spanCm) return Infinity;
   return Math.max(LARGER_THAN_LIFE.leastShare, (LARGER_THAN_LIFE.most * sizeCm) / spanCm);
-}
-
-/** The upright box around a turned one. */
-export function turnedSize({ width, height }: Size, degrees: number): Size {
-  const cos = Math.abs(Math.cos((degrees * Math.PI) / 180));
-  const sin = Math.abs(Math.sin((degrees * Math.PI) / 180));
-  return { width: width * cos + height * sin, height: width * sin + height * cos };
-}
-
-/** How far the middle of the product's base lies above its front edge, in pixels of the cut-out. */
-function depthOfBase({ footing, width, height }: CutoutShape): number {
-  const rises = footing
-    .map((lowest) => (1 - lowest) * height)
-    .filter((rise) => rise < Math.min(height, BASE_BAND * Math.max(width, height)))
-    .sort((a, b) => a - b);
-  return rises.at(Math.floor(0.7 * rises.length)) ?? 0;
-}
-
-/** How far the turned product reaches below its centre, in pixels of the cut-out. */
-function dropBelowCentre(shape: CutoutShape, degrees: number): number {
-  const footingIsLowest = degrees !== 0 && Math.abs(degrees) <= 45 && shape.footing.some(Boolean);
-  if (!footingIsLowest) return turnedSize(shape, degrees).height / 2;
-  const turn = (degrees * Math.PI) / 180;
-  const drops = shape.footing.map((lowest, column) => {
-    const x = ((column + 0.5) / shape.footing.length - 0.5) * shape.width;
-    return x * Math.sin(turn) + (lowest - 0.5) * shape.height * Math.cos(turn);
-  });
-  return Math.max(...drops);
 }

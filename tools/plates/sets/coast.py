@@ -1,48 +1,20 @@
-"""Sand at the water's edge."""
-
-import math
-from dataclasses import replace
+"""A dune above the sea."""
 
 import numpy as np
 
-from kit.fields import coordinates, noise, paint, ramp, shade
+from kit.fields import coordinates, noise, paint, ramp
 from kit.light import PALM, Sun, sky
-from kit.materials import Texture, textured
-from kit.shapes import mesh, sheet
-from sets import stone, vista
-from sets.dressing import floor
+from kit.materials import textured
+from kit.shapes import sheet
+from sets import shore, stone, vista
 from sets.stage import Stage, View, open_lens
 
-DEEP_WATER = "#63a5b0"
 
-
-def _surf(start: float) -> Texture:
-    """The sand's own tile, with a spent wave painted on it from y = `start` onwards."""
-    sand, size = stone.sand(), stone.SIZE
-    assert sand.relief is not None
-    _, row = coordinates(size)
-    out = ((row - 0.5 - start / sand.metres) % 1) * sand.metres
-    scallops = np.abs(noise(size, 61, (2, 7), 1, stretch=0.8))
-    past_edge = out - 0.125 + 0.03 * scallops + 0.0022 * noise(size, 62, (15, 200), 1.3)
-    wet = ramp(past_edge, -0.035, -0.02) * ramp(out, 0, 0.02)
-    water = ramp(past_edge, 0, 0.002)
-
-    # Foam gathers where two noises cross zero, in a net that thins away from the wave's lip.
-    net = np.minimum(*(np.abs(noise(size, seed, (14, 170), 1.9, 1.5)) for seed in (63, 64)))
-    lip = np.exp(-np.maximum(past_edge, 0) / 0.03)
-    second_wave = np.exp(-(((past_edge - 0.38 + 0.04 * scallops) / 0.06) ** 2))
-    body = 1.3 * lip + 0.65 * second_wave + 0.2 * np.exp(-out / 0.3)
-    bubbles = noise(size, 65, (120, 700), 0.4)
-    foam = water * ramp(body * (1 + 0.3 * bubbles) - net, -0.1, 0.75) * ramp(out, 1.1, 0.7)
-    swell = noise(size, 66, (10, 60), 1.4, stretch=2)
-
-    colour = shade(sand.colour, -0.13 * wet)
-    colour = paint(colour, "#a5d0c6", water * (0.15 + 0.8 * ramp(past_edge, -0.03, 0.2)))
-    colour = paint(colour, DEEP_WATER, ramp(past_edge + 0.03 * swell, 0.08, 0.75))
-    relief = sand.relief * (1 - wet) + water * (0.0007 * swell + 0.00025 * foam)
-    return replace(
-        sand, colour=paint(colour, "#fdfdfb", foam), relief=relief, roughness=0.9 - 0.6 * wet
-    )
+def _sea(view: View, horizon_row: float, blur: float) -> None:
+    sea = vista.panorama("sunset", 172, 52, horizon_row)
+    below_horizon = ramp(coordinates(vista.SIDE)[1], 1 - horizon_row, 0.9 - horizon_row)
+    grade = paint(np.array([0.5, 0.61, 0.66]), np.array([0.58, 0.88, 1]), below_horizon)
+    vista.hang(view, sea * grade, blur)
 
 
 def _dune() -> None:
@@ -52,29 +24,45 @@ def _dune() -> None:
     sheet(x, y, hummocks - 0.1 * ramp(y, 0.65, 1.3), textured(stone.sand()))
 
 
+def _at_eye_level(view: View) -> Stage:
+    _sea(view, view.axis_row, 0.011)
+    _dune()
+    sun = Sun(62, 33, 3, colour="#fff6ea")
+    sun.leaves((-0.5, -0.3, 0), (1, -0.25, 0), 0.36, PALM)
+    return Stage(sun, 1)
+
+
+def _from_above(view: View) -> Stage:
+    _sea(view, 0.1, 0.011)
+    open_lens(5)
+    x, y = coordinates(shore.GROUND_SIDE)
+    x, y = 1.5 * x - 0.75, 1.5 * y - 0.45
+    crest = y + 0.1 * x + 0.03 * np.sin(6 * x + 1)
+    hummocks = 0.006 * noise(shore.GROUND_SIDE, 67, (3, 9), 1.5) * ramp(y, 0.2, 0.55)
+    fall = 2.2 * np.maximum(crest - 0.5, 0) ** 2
+    sheet(x, y, shore.ripples(x, y, 0.95) + hummocks - fall, textured(shore.grains()))
+    shore.marram([(-0.5, 0.62, -0.02), (-0.42, 0.72, -0.09), (0.54, 0.56, -0.03)])
+    sun = Sun(66, 33, 3.1, colour="#fff6ea")
+    sun.leaves((-0.5, -0.2, 0), (1, -0.5, 0), 0.3, PALM)
+    return Stage(sun, 1)
+
+
+def _flat() -> Stage:
+    x, y = (1.1 * axis - 0.55 for axis in coordinates(shore.GROUND_SIDE))
+    sheet(x, y, shore.ripples(x, y, -0.95), textured(shore.grains()))
+    sun = Sun(130, 34, 3.1, colour="#fff8ef")
+    sun.leaves((0.52, -0.47, 0), (-1, 0.5, 0), 0.36, PALM)
+    finds = [
+        shore.cockle((-0.305, 0.275, 0.003), 0.056, -0.7, "#c08a68"),
+        shore.cockle((-0.205, 0.325, 0.003), 0.032, 2.7, "#b9a08c"),
+        shore.pebble((-0.315, 0.225, 0.002), 0.03, 0.9, "#a9a39b"),
+        shore.pebble((-0.278, 0.222, 0.002), 0.017, 2.4, "#e9e3d9"),
+    ]
+    return Stage(sun, 1, props=finds)
+
+
 def build(view: View) -> Stage:
     sky(0.6, "#eef5ff")
-    if view.eye_level:
-        sea = vista.panorama("sunset", 172, 52, view.axis_row)
-        below_horizon = ramp(coordinates(vista.SIDE)[1], 1 - view.axis_row, 0.9 - view.axis_row)
-        grade = paint(np.array([0.5, 0.61, 0.66]), np.array([0.58, 0.88, 1]), below_horizon)
-        vista.hang(view, sea * grade, 0.011)
-        _dune()
-        sun = Sun(62, 33, 3, colour="#fff6ea")
-        sun.leaves((-0.5, -0.3, 0), (1, -0.25, 0), 0.36, PALM)
-        return Stage(sun, 1)
-
-    start, turn = (0.22, 38) if view.flat else (0.7, 0)
-    floor(textured(stone.sand(), turn=-turn))
-    corners = [(-2, start), (2, start), (2, start + 1.19), (-2, start + 1.19)]
-    surf = textured(_surf(start), turn=-turn)
-    water = mesh([(x, y, 0.0001) for x, y in corners], [range(4)], surf)
-    water.rotation_euler[2], water.visible_shadow = math.radians(turn), False
-    water.visible_diffuse = False
-    sun = Sun(128, 40, 2.6, colour="#fff8ef") if view.flat else Sun(58, 38, 2.8, colour="#fff8ef")
     if view.flat:
-        sun.leaves((0.52, -0.47, 0), (-1, 0.5, 0), 0.36, PALM)
-    else:
-        open_lens(2.6)
-        sun.leaves((-0.5, -0.2, 0), (1, -0.5, 0), 0.3, PALM)
-    return Stage(sun, 1)
+        return _flat()
+    return _at_eye_level(view) if view.eye_level else _from_above(view)

@@ -2,20 +2,23 @@
 
 import math
 import random
+from dataclasses import replace
 
 import numpy as np
 
 from kit.fields import coordinates
 from kit.light import Sun, sky
-from kit.materials import foliage, glowing, plain, textured
+from kit.materials import Material, foliage, glowing, plain, textured
 from kit.plants import Leaf, Plant
 from kit.shapes import Solid, box, drum, lathe, sheet, softened, tube
 from sets import fibre, stone, vista
 from sets.dressing import curtain, floor, wall, wall_line
-from sets.stage import Stage, View
+from sets.stage import Stage, View, open_lens
 
 FLOOR = -0.6
 HOUSE_PALM = Leaf(0.13, 0.11)
+ACROSS_THE_ROOM = View("room", 24, 17, 0.94, 8)
+"""From above, the real camera would see only floor beyond the table."""
 
 
 def _sofa() -> None:
@@ -57,14 +60,14 @@ def _living_room() -> None:
         sun.bar((x, 6.3, 0), (x, 6.3, 3), 0.12, 3)
 
 
-def _potted_palm(x: float, y: float) -> list[Solid]:
+def _potted_palm(x: float, y: float) -> None:
     outline = [(0, 0), (0.06, 0), (0.065, 0.005), (0.085, 0.08), (0.085, 0.13), (0.075, 0.13)]
-    pot = softened(lathe((x, y, 0), [*outline, (0.075, 0.11)], plain("#b98b6e", 0.8), 32))
+    softened(lathe((x, y, 0), [*outline, (0.075, 0.11)], plain("#b98b6e", 0.8), 32))
     palm = Plant(3, (0, -1, 0.8))
     for heading in ((-1, -0.2, 0.7), (-0.6, 0, 1), (-0.1, -0.3, 1), (0.6, 0, 1), (-0.3, -1, 0.9)):
         palm.frond((x, y, 0.1), heading, 0.26, HOUSE_PALM)
-    soil = drum((x, y, 0.11), 0.078, 0.01, plain("#2c2119", 1), 24)
-    return [pot, soil, *palm.finish(foliage("#24421c", "#5f8a33"))]
+    drum((x, y, 0.11), 0.078, 0.01, plain("#2c2119", 1), 24)
+    palm.finish(foliage("#24421c", "#5f8a33"))
 
 
 def _braided_rug(x: float, y: float, radius: float) -> None:
@@ -77,30 +80,75 @@ def _braided_rug(x: float, y: float, radius: float) -> None:
     sheet(x + reach * np.cos(around), y + reach * np.sin(around), height + 0.0005, wool)
 
 
-def build(view: View) -> Stage:
+def _table(view: View) -> Stage:
+    _living_room()
     if view.eye_level:
-        _living_room()
         vista.hang(view, vista.photograph_and_clear(), 0.022)
-        sky(0.68)
-        floor(textured(fibre.boards("#bb9c78", "#6e5138", 0.26)), back=0.34)
+    else:
+        vista.hang(view, vista.photograph_from(ACROSS_THE_ROOM), 0.02)
+    sky(0.68)
+    oak = textured(fibre.boards("#bb9c78", "#6e5138", 0.26))
+    floor(oak, back=0.34 if view.eye_level else 0.5)
+    if view.eye_level:
         return Stage(Sun(55, 36, 3.2, 3), 0.26)
+    sun = Sun(55, 36, 3.4, 2)
+    sun.bar((-0.6, -0.1, 0), (0.1, -0.62, 0), 0.03)
+    return Stage(sun, 0.26)
 
+
+def _parquet_from_overhead() -> Stage:
     sky(0.62)
     floor(textured(fibre.herringbone(), turn=45))
-    if view.flat:
-        sun = Sun(128, 40, 2.7)
-        sun.bar((-0.7, -0.16, 0), (0.2, 0.7, 0), 0.03, 1.6)
-        sun.bar((0.1, -0.62, 0), (0.7, -0.05, 0), 0.16, 1.6)
-        _braided_rug(-0.55, -0.55, 0.4)
-        palm = Plant(8, (0, 0, 1))
-        for heading in ((-1, -0.2, 0.1), (-0.7, -0.7, 0.25), (-0.2, -1, 0.1)):
-            palm.frond((0.4, 0.4, 0.05), heading, 0.24, HOUSE_PALM)
-        return Stage(sun, 0.36, props=palm.finish(foliage("#24421c", "#5f8a33")))
+    sun = Sun(128, 40, 2.7)
+    sun.bar((-0.7, -0.16, 0), (0.2, 0.7, 0), 0.03, 1.6)
+    sun.bar((0.1, -0.62, 0), (0.7, -0.05, 0), 0.16, 1.6)
+    _braided_rug(-0.55, -0.55, 0.4)
+    palm = Plant(8, (0, 0, 1))
+    for heading in ((-1, -0.2, 0.1), (-0.7, -0.7, 0.25), (-0.2, -1, 0.1)):
+        palm.frond((0.4, 0.4, 0.05), heading, 0.24, HOUSE_PALM)
+    return Stage(sun, 0.36, props=palm.finish(foliage("#24421c", "#5f8a33")))
 
+
+def build(view: View) -> Stage:
+    return _parquet_from_overhead() if view.flat else _table(view)
+
+
+def _panelling(y: float, paint: Material) -> list[Solid]:
+    """Picture-frame mouldings, which tell the eye that the wall is a room's height."""
+    rails = []
+    for left in (-0.63, -0.19, 0.25):
+        right = left + 0.38
+        for low, high in ((0.065, 0.2), (0.24, 0.9)):
+            for x in (left, right):
+                rails.append(box((x - 0.004, y - 0.005, low), (x + 0.004, y, high), paint))
+            for z in (low, high):
+                start, end = (left - 0.004, y - 0.0051, z - 0.004), (right + 0.004, y, z + 0.004)
+                rails.append(box(start, end, paint))
+    return rails
+
+
+def build_floor(view: View) -> Stage:
+    """A corner of the same flat, for furniture and other things too large for its table."""
+    sky(0.62)
     sun, y = Sun(52, 36, 2.9), wall_line(view)
     skirting = plain("#f4f1ec", 0.4)
+    if view.eye_level:
+        open_lens(14)
+        floor(textured(replace(fibre.herringbone(), metres=0.75), turn=45))
+        box((-2, y - 0.007, 0), (2, y, 0.036), skirting, 0.003)
+        drape = curtain(-1.4, -0.6, 2 * y - 0.07, replace(fibre.linen("#f5f2ec"), metres=0.4))
+        drape.scale = (0.5, 0.5, 1)
+        sun.bar((0.14, y, 0), (0.14, y, 1), 0.012)
+        sun.bar((-0.7, y, 0.56), (0.8, y, 0.44), 0.012)
+        sun.leaves((0.56, y, 0.66), (-1, 0, -0.5), 0.3, Leaf(0.04, 0.36))
+        paint = plain("#e2ded6", 0.7)
+        walls = [box((-2, y, -0.2), (2, y + 0.1, 1.4), paint), *_panelling(y, paint)]
+        return Stage(sun, 0.36, walls)
+
+    floor(textured(fibre.herringbone(), turn=45))
     box((-2, y - 0.012, 0), (2, y, 0.06), skirting, 0.004)
     curtain(-0.85, -0.33, y - 0.06, fibre.linen("#f5f2ec"))
     sun.bar((0.1, y, 0), (0.1, y, 1), 0.016)
     sun.bar((-0.6, -0.1, 0), (0.1, -0.62, 0), 0.03)
-    return Stage(sun, 0.36, [wall(view, stone.plaster("#dedbd2"))], _potted_palm(0.42, y - 0.14))
+    _potted_palm(0.42, y - 0.14)
+    return Stage(sun, 0.36, [wall(view, stone.plaster("#dedbd2"))])

@@ -14,7 +14,7 @@ from kit.cycles import trace
 from kit.fields import Field, coordinates, lens_blur
 from kit.materials import add_node, read_image, set_shader, to_image
 from kit.shapes import mesh
-from sets.stage import FOCAL, View
+from sets.stage import FOCAL, View, place_camera
 
 SIDE = 640
 BRIGHTEST = 30
@@ -39,6 +39,16 @@ def photograph_and_clear() -> Field:
     for solid in list(bpy.context.scene.objects):
         if solid.type != "CAMERA":
             bpy.data.objects.remove(solid)
+    return picture
+
+
+def photograph_from(view: View) -> Field:
+    """The same, through another camera than the plate's."""
+    scene = bpy.context.scene
+    own_camera = scene.camera
+    place_camera(view)
+    picture = photograph_and_clear()
+    scene.camera = own_camera
     return picture
 
 

@@ -1,4 +1,6 @@
-import { clamp, emptyPlane, fitWithin, type Plane } from '../pixels/plane';
+import { clamp } from '#contract';
+
+import { emptyPlane, fitWithin, type Plane } from '../pixels/plane';
 import { resample } from '../pixels/resample';
 import type { Body } from './body';
 import type { GridView } from './camera';

@@ -1,4 +1,6 @@
-import { clamp, emptyPlane, type Box, type Plane } from '../pixels/plane';
+import { clamp, type Stance } from '#contract';
+
+import { emptyPlane, type Box, type Plane } from '../pixels/plane';
 import { along, dot, unit, type GridView, type Vector } from './camera';
 import { SOLID, type Footing } from './footing';
 
@@ -17,8 +19,12 @@ const ROUNDNESS = 0.75;
 const MAX_HALF_DEPTH = 0.1;
 /** Seen from above, part of what looks like height is length, so the body leans back. */
 const LEAN_PER_PITCH = 1.1;
-/** Small things laid down are chunky for their length; large ones are mostly cloth. */
-const lyingThicknessShare = (sizeCm: number) => clamp(3.6 / sizeCm ** 1.2, 0.02, 0.16);
+/** How high a thing laid down rises, as a share of its length. Large thin ones are mostly cloth. */
+export function lyingThickness({ sizeCm, thin }: Stance): number {
+  return thin ? clamp(1.9 / sizeCm, 0.03, 0.07) : clamp(5 / sizeCm, 0.03, 0.2);
+}
+/** A sun that is not overhead shows how thick a thing is only by how steeply its rim rises. */
+const RIM_STEEPNESS = 2.6;
 
 /**
  * Half the thickness, in cells, of the outline blown up like a balloon: a strip becomes a cylinder.
@@ -52,15 +58,15 @@ function inflate(cover: Plane, bounds: Box, touch?: Float32Array): Plane {
   return softness;
 }
 
-export function lyingBody(cover: Plane, bounds: Box, view: GridView, sizeCm: number): Body {
+export function lyingBody(cover: Plane, bounds: Box, view: GridView, stance: Stance): Body {
   const depth = view.groundDepth(0);
   const cell = view.cellAngle * depth;
-  const share = lyingThicknessShare(sizeCm);
-  const thickest = share * Math.max(bounds.width, bounds.height);
+  const thickest = lyingThickness(stance) * Math.max(bounds.width, bounds.height);
   const [front, back] = [inflate(cover, bounds), emptyPlane(cover)];
   for (let at = 0; at < front.data.length; at++) {
     if (front.data[at] === 0) continue;
-    front.data[at] = depth - cell * thickest * Math.tanh((2 * front.data[at]) / thickest);
+    front.data[at] =
+      depth - cell * thickest * Math.tanh((RIM_STEEPNESS * front.data[at]) / thickest);
     back.data[at] = depth;
   }
   return { bounds, front, back, depth };

@@ -1,7 +1,10 @@
-import { clamp, emptyPlane, type Plane } from '../pixels/plane';
+import { clamp } from '#contract';
+
+import { emptyPlane, type Plane } from '../pixels/plane';
 import { boxBlur } from '../pixels/resample';
 import type { Body } from './body';
 import { cross, dot, unit, type GridView, type Vector } from './camera';
+import { smoothAlongEdges } from './depth-edges';
 import { soften } from './soften';
 
 export interface Sunlight {
@@ -49,7 +52,7 @@ export function castShadow(body: Body, view: GridView, depth: Plane, light: Sunl
         clamp(sharper + (softer - sharper) * (level - Math.floor(level))) * clamp(3 + gap / 0.05);
     }
   }
-  // Where a shadow falls off an edge, the depth map would show its steps.
+  smoothAlongEdges(shadow, depth);
   return boxBlur(shadow, 1);
 }
 

@@ -5,7 +5,7 @@ import sharp, { type Sharp } from 'sharp';
 
 import type { Backdrop, Box, CameraAngle, Mood, Size } from '#contract';
 
-import { growBox, type Plane } from '../pixels/plane';
+import { type Plane } from '../pixels/plane';
 import { readRaster } from '../pixels/raster';
 import { resample } from '../pixels/resample';
 import type { Raster } from '../types';
@@ -39,9 +39,10 @@ export const FURTHEST = 6;
 export async function openPlate(
   backdrop: Backdrop,
   angle: CameraAngle,
-  { props }: Mood,
+  { props, ground }: Mood,
 ): Promise<Plate> {
-  const set = backdrop.group === 'colour' ? SWEEP : backdrop.id;
+  const onFloor = ground === 'floor' && backdrop.hasFloor && angle !== 'flatLay';
+  const set = backdrop.group === 'colour' ? SWEEP : `${backdrop.id}${onFloor ? '-floor' : ''}`;
   const bare = fileURLToPath(new URL(`../../plates/sets/${set}/${angle}`, import.meta.url));
   const facts = JSON.parse(await readFile(`${bare}.json`, 'utf8')) as PlateFacts;
   return { ...facts, stem: facts.hasProps && props === 'shown' ? `${bare}-props` : bare };
@@ -49,11 +50,14 @@ export async function openPlate(
 
 /** Scaling before cropping lets the WebP decoder do the shrinking. */
 function openCrop(path: string, crop: Box, size: Size) {
-  const side = Math.max(size.width, size.height);
-  const place = { left: Math.round(crop.x * side), top: Math.round(crop.y * side), ...size };
+  const side = Math.round(Math.max(size.width, size.height) / Math.max(crop.width, crop.height));
+  const left = Math.min(Math.round(crop.x * side), side - size.width);
+  const top = Math.min(Math.round(crop.y * side), side - size.height);
+  // A close-up enlarges the plate, for which the cubic kernel takes twice as long.
+  const kernel = side > Math.max(size.width, size.height) ? 'linear' : 'cubic';
   return sharp(path)
-    .resize(side, side, { kernel: 'cubic' })
-    .extract(growBox(place, 0, { width: side, height: side }));
+    .resize(side, side, { kernel })
+    .extract({ left, top, width: size.width, height: size.height });
 }
 
 export function openPicture({ stem }: Plate, crop: Box, size: Size): Sharp {

@@ -1,8 +1,7 @@
 import sharp from 'sharp';
 
-import { neutralMood, type Mood } from '#contract';
+import { clamp, neutralMood, type Mood } from '#contract';
 
-import { clamp } from '../pixels/plane';
 import { lumaOf, type Rgb } from './colour';
 
 const SIDE = 48;

@@ -1,4 +1,6 @@
-import { clamp, emptyPlane, type Plane } from '../pixels/plane';
+import { clamp } from '#contract';
+
+import { emptyPlane, type Plane } from '../pixels/plane';
 import type { Footing } from './footing';
 import { softenBand } from './soften';
 import type { Miniature } from './sprite';

@@ -1,6 +1,8 @@
-import { boundsOf, clamp, emptyPlane, type Box, type Plane } from '../pixels/plane';
+import { clamp, type Stance } from '#contract';
+
+import { boundsOf, emptyPlane, type Box, type Plane } from '../pixels/plane';
 import { ambientShadow } from './ambient-shadow';
-import { lyingBody, standingBody } from './body';
+import { lyingBody, lyingThickness, standingBody } from './body';
 import { along, type GridView } from './camera';
 import { castShadow, type Sunlight } from './cast-shadow';
 import { lyingContact, standingContact } from './contact';
@@ -27,25 +29,21 @@ export interface Shading {
 /** Heights between which a product can be said to stand: a plinth's top, or the floor round it. */
 const STANDING_HEIGHTS = { low: -0.08, high: 0.03 };
 /** A place this far above or below the product's foot is on another surface. */
-const SAME_SURFACE = 0.014;
+const SAME_SURFACE = { uneven: 0.014, polished: 0.004 };
 const DEEPEST_BASE = 0.25;
 
-export function shadeSet(
-  product: Miniature,
-  set: Surroundings,
-  pose: { lying: boolean; sizeCm: number },
-): Shading | null {
+export function shadeSet(product: Miniature, set: Surroundings, pose: Stance): Shading | null {
   const bounds = boundsOf(product.cover, SOLID);
   if (!bounds) return null;
-  return pose.lying
-    ? shadeLying(product, bounds, set, pose.sizeCm)
+  return pose.angle === 'flatLay'
+    ? shadeLying(product, bounds, set, pose)
     : shadeStanding(product, bounds, set);
 }
 
-function shadeLying({ cover }: Miniature, bounds: Box, set: Surroundings, sizeCm: number): Shading {
-  const body = lyingBody(cover, bounds, set.view, sizeCm);
+function shadeLying({ cover }: Miniature, bounds: Box, set: Surroundings, pose: Stance): Shading {
+  const body = lyingBody(cover, bounds, set.view, pose);
   const shadows = {
-    ...lyingContact(cover, Math.max(bounds.width, bounds.height)),
+    ...lyingContact(cover, Math.max(bounds.width, bounds.height), lyingThickness(pose)),
     cast: castShadow(body, set.view, set.depth, set),
   };
   return { gain: gainsOf(shadows, set), glow: null, depth: body.depth };
@@ -63,8 +61,10 @@ function shadeStanding(product: Miniature, bounds: Box, set: Surroundings): Shad
     ? standingContact(product.cover, footing, size, pitch)
     : emptyPlane(depth);
   const reflection = supported ? mirror(product, footing, { size, pitch, roughness }) : null;
-  const onSurface = reflection ? [contact, reflection.cover, ...reflection.colours] : [contact];
-  keepToSurface(onSurface, set, foot[2]);
+  keepToSurface([contact], set, foot[2], SAME_SURFACE.uneven);
+  if (reflection) {
+    keepToSurface([reflection.cover, ...reflection.colours], set, foot[2], SAME_SURFACE.polished);
+  }
   const shadows = {
     cast: castShadow(body, view, depth, set),
     ambient: ambientShadow(body, view, depth),
@@ -88,13 +88,18 @@ function findSupport({ line, ground }: Footing, { view, depth }: Surroundings) {
   return { foot: [x, y, Math.min(z, 0)] as const, supported: false };
 }
 
-function keepToSurface(planes: Plane[], { view, depth }: Surroundings, height: number) {
+function keepToSurface(
+  planes: Plane[],
+  { view, depth }: Surroundings,
+  height: number,
+  slack: number,
+) {
   for (let y = 0, at = 0; y < depth.height; y++) {
     const fall = view.ray(0, y + 0.5)[2];
     for (let x = 0; x < depth.width; x++, at++) {
       const off = Math.abs(view.position[2] + fall * depth.data[at] - height);
-      if (off < SAME_SURFACE / 2) continue;
-      const kept = clamp(2 - (2 * off) / SAME_SURFACE);
+      if (off < slack / 2) continue;
+      const kept = clamp(2 - (2 * off) / slack);
       for (let plane = 0; plane < planes.length; plane++) planes[plane].data[at] *= kept;
     }
   }

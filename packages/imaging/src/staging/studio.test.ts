@@ -164,6 +164,20 @@ describe('shadows', () => {
     expect(lightLeft(left - 20, 256)).toBeGreaterThan(0.97);
   });
 
+  it('reach further from a thick thing laid flat than from a thin one', async () => {
+    const scene = sceneOf(box, { backdrop: 'grey', angle: 'flatLay' });
+    const thick = await shadowsOf(scene);
+    const thin = await shadowsOf({ ...scene, stance: { ...scene.stance, thin: true } });
+    expect(thick.lightLeft(thick.right + 25, 300)).toBeLessThan(0.9);
+    expect(thin.lightLeft(thin.right + 32, 300)).toBeGreaterThan(0.96);
+  });
+
+  it('darken the floor between the legs of a table', async () => {
+    const table = await drawCutout(900, 600, '<path d="M0 0H900V600H860V200H40V600H0z"/>');
+    const { lightLeft, middle, bottom } = await shadowsOf(sceneOf(table, { backdrop: 'white' }));
+    expect(lightLeft(middle, bottom - 20)).toBeLessThan(0.88);
+  });
+
   it('leave no contact mark under a product lifted into the air', async () => {
     const scene = sceneOf(box, { backdrop: 'concrete', placement: { y: -0.3, scale: 0.5 } });
     const { lightLeft, left, bottom } = await shadowsOf(scene);

@@ -1,6 +1,8 @@
 import {
+  clamp,
   findBackdrop,
   layoutStudio,
+  moodInFrame,
   stillSizes,
   WHITE_BACKDROP,
   type BackdropChoice,
@@ -12,7 +14,7 @@ import {
   type StudioLook,
 } from '#contract';
 
-import { clamp, fitWithin, planeOf, type Plane } from '../pixels/plane';
+import { fitWithin, planeOf, type Plane } from '../pixels/plane';
 import { openRaster } from '../pixels/raster';
 import { resample } from '../pixels/resample';
 import { encodeStill } from '../provenance';
@@ -71,7 +73,7 @@ async function stage({ cutout, stance, look, mood }: StudioScene, frame: Size) {
   const layout = layoutStudio(cutout.shape, stance, look, frame);
   const backdrop = findBackdrop(look);
   const onWhite = backdrop.id === WHITE_BACKDROP;
-  const plate = await openPlate(backdrop, layout.angle, mood);
+  const plate = await openPlate(backdrop, layout.angle, moodInFrame(mood, layout));
   const cell = Math.max(2, Math.round(Math.max(frame.width, frame.height) / SHADOW_GRID));
   const grid = { width: Math.ceil(frame.width / cell), height: Math.ceil(frame.height / cell) };
 
@@ -84,7 +86,7 @@ async function stage({ cutout, stance, look, mood }: StudioScene, frame: Size) {
         ? whiteSurroundings(plate, layout, grid)
         : readSurroundings(plate, layout, grid, surface),
     ]);
-    const pose = { lying: layout.angle === 'flatLay', sizeCm: stance.sizeCm };
+    const pose = { ...stance, angle: layout.angle };
     const shading = shadeSet(miniatureOf(sprite, frame, grid, cell), set, pose);
     return { sprite, shading, depth: set.depth };
   };

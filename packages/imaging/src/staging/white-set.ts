@@ -1,6 +1,6 @@
-import { PLATE_BASELINE, type Size, type StudioLayout } from '#contract';
+import { clamp, PLATE_BASELINE, type Size, type StudioLayout } from '#contract';
 
-import { clamp, planeOf } from '../pixels/plane';
+import { planeOf } from '../pixels/plane';
 import { GridView, unit } from './camera';
 import { FURTHEST, type Plate } from './plate';
 import type { Shading, Surroundings } from './shading';

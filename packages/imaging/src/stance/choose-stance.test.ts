@@ -5,10 +5,10 @@ import { findKind, stanceSchema, type CutoutShape } from '#contract';
 
 import { chooseStance } from './choose-stance';
 
-async function stanceOf(shapes: string, product: string | null) {
+async function stanceOf(shapes: string, product: string | null, cutEdges: string[] = []) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1000" height="1000">${shapes}</svg>`;
   const png = await sharp(Buffer.from(svg)).trim({ background: '#0000' }).png().toBuffer();
-  return chooseStance({ png, shape: {} as CutoutShape }, product);
+  return chooseStance({ png, shape: { cutEdges } as CutoutShape }, product);
 }
 
 const angleOf = async (shapes: string, product: string | null = null) =>
@@ -43,6 +43,19 @@ describe('the angle', () => {
     const bottle = cylinder(5, 80, 500);
     expect(await angleOf(turned(bottle, 3), 'wine')).toBe('eyeLevel');
     expect(await angleOf(turned(bottle, 40), 'wine')).toBe('flatLay');
+  });
+
+  it('is eye level for a mug, whose handle is no part of its base', async () => {
+    const handle = '<ellipse cx="730" cy="560" rx="150" ry="150"/>';
+    expect(await angleOf(cylinder(18) + handle, 'mug')).toBe('eyeLevel');
+  });
+
+  it('is eye level for a bottle whose foot the camera looks down on', async () => {
+    expect(await angleOf(cylinder(28, 80, 600), 'wine')).toBe('eyeLevel');
+  });
+
+  it('is flat for a hand tool, however straight its edge', async () => {
+    expect(await angleOf('<path d="M100 400 900 520V580H100z"/>', 'Hand Saws')).toBe('flatLay');
   });
 
   it('is from above for a box that shows a corner', async () => {
@@ -88,7 +101,60 @@ describe('the angle', () => {
   });
 });
 
+describe('a product that leaves the top of the photo', () => {
+  const cords = '<path d="M470 0 400 400M530 0 600 400" stroke="#000" stroke-width="8"/>';
+
+  it('hangs by its cords, unless it has a base to stand on', async () => {
+    const basket = await stanceOf(`${cords}<path d="M250 300H750V600L500 900 250 600z"/>`, null, [
+      'top',
+    ]);
+    expect(basket).toMatchObject({ angle: 'eyeLevel', hangs: true });
+    const bag = await stanceOf(`${cords}<path d="M250 300H750V800H250z"/>`, null, ['top']);
+    expect(bag.hangs).toBeUndefined();
+  });
+
+  it('lies flat if it leaves the bottom too', async () => {
+    expect((await stanceOf(cylinder(0), 'wine', ['top', 'bottom'])).angle).toBe('flatLay');
+  });
+});
+
+describe("a necklace's loose ends", () => {
+  const chain = (path: string) => `<path d="${path}" fill="none" stroke="#000" stroke-width="14"/>`;
+  const looseEnds = async (shapes: string) => (await stanceOf(shapes, 'necklace')).looseEnds;
+  const stumps = chain('M200 100 500 900 730 260');
+
+  it('reach down to the lower stump', async () => {
+    expect(await looseEnds(stumps)).toBeCloseTo(0.22, 1);
+  });
+
+  it('stop short of a pendant', async () => {
+    expect(await looseEnds(`${stumps}<circle cx="480" cy="270" r="70"/>`)).toBeLessThan(0.125);
+  });
+
+  it.each([
+    ['a loop', 'M500 900C0 300 250 100 500 100S1000 300 500 900'],
+    ['a loop with a flat top', 'M200 100H800L500 900z'],
+    ['an open clasp', 'M470 100C250 100 0 300 500 900 1000 300 750 100 530 100'],
+  ])('are not found in %s', async (_, path) => {
+    expect(await looseEnds(chain(path))).toBeUndefined();
+  });
+});
+
+it.each([
+  ['#f4f4f4', 0],
+  ['#b4b4b8', 1],
+  ['#404040', 0],
+  ['#30a050', 0],
+])('gives a product in %s a dimness of %i', async (colour, dimness) => {
+  expect((await stanceOf(`<g fill="${colour}">${cylinder(0)}</g>`, null)).dimness).toBe(dimness);
+});
+
 describe('the size', () => {
+  it('is that of furniture for a wardrobe, but not for a toy one', async () => {
+    expect((await stanceOf(cylinder(0), 'oak wardrobe')).sizeCm).toBe(150);
+    expect((await stanceOf(cylinder(0), 'toy wardrobe')).sizeCm).toBe(25);
+  });
+
   it("is the kind's own", async () => {
     expect((await stanceOf(cylinder(0), 'couch')).sizeCm).toBe(findKind('sofa')?.sizeCm);
   });
@@ -106,6 +172,6 @@ it.each([
   const png = await sharp({ create: { width, height, channels: 4, background } })
     .png()
     .toBuffer();
-  const stance = await chooseStance({ png, shape: {} as CutoutShape }, null);
+  const stance = await chooseStance({ png, shape: { cutEdges: [] } as CutoutShape }, null);
   expect(stanceSchema.safeParse(stance).success).toBe(true);
 });

@@ -1,10 +1,10 @@
-import type { Silhouette } from './silhouette';
+import type { Silhouette, Span } from './silhouette';
+
+/** The rise is a share of the height. */
+const STEP = { rise: 0.06, columns: 3 };
 
 /** The stretch of an outline's underside that could be touching the ground, in columns. */
-export interface Footprint {
-  left: number;
-  right: number;
-}
+export type Footprint = Span;
 
 /**
  * A level edge of the ground looks steeper the higher the camera is. The footprint runs between
@@ -16,6 +16,17 @@ export function footprintAt({ bottoms }: Silhouette, slope: number): Footprint {
     return reach.indexOf(Math.max(...reach));
   };
   return { left: touch(-slope), right: touch(slope) };
+}
+
+/** The part of `outer` that goes on from `inner` without a step, as a handle's underside has. */
+export function unbroken(outer: Footprint, inner: Footprint, outline: Silhouette): Footprint {
+  const { bottoms, height } = outline;
+  const goesOn = (x: number, step: number) =>
+    bottoms[x] - (bottoms[x + STEP.columns * step] ?? 0) < STEP.rise * height;
+  let { left, right } = inner;
+  while (left > outer.left && goesOn(left, -1)) left--;
+  while (right < outer.right && goesOn(right, 1)) right++;
+  return { left, right };
 }
 
 export function widthOf({ left, right }: Footprint): number {

@@ -11,10 +11,19 @@ interface Point {
   y: number;
 }
 
+/** The first and last column that a row covers. */
+export interface Span {
+  left: number;
+  right: number;
+}
+
 /** A cut-out's outline, small, with y pointing down. */
 export interface Silhouette extends Size {
   /** Where each column ends, to a fraction of a pixel; 0 if it is empty. */
   bottoms: number[];
+  /** Where each column starts; the height if it is empty. */
+  tops: number[];
+  rows: ((Span & { count: number }) | undefined)[];
   /** The column in which its weight acts. */
   centreX: number;
   /** The share of its bounding box that it covers. */
@@ -49,7 +58,16 @@ export async function traceSilhouette(png: Buffer): Promise<Silhouette> {
   const cover = (x: number, y: number) => (alpha[y * width + x] ?? 0) / 255;
   for (const { x, y } of points) bottoms[x] = y + cover(x, y) + cover(x, y + 1);
 
+  const tops = new Array<number>(width).fill(height);
+  const rows = new Array<Silhouette['rows'][number]>(height).fill(undefined);
+  for (const { x, y } of points) {
+    tops[x] = Math.min(tops[x], y);
+    rows[y] = { left: rows[y]?.left ?? x, right: x, count: (rows[y]?.count ?? 0) + 1 };
+  }
+
   return {
+    tops,
+    rows,
     width,
     height,
     bottoms,

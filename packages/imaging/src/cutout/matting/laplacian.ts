@@ -4,7 +4,8 @@ import type { Raster } from '../../types';
 
 /** Colour differences below about the root of this, out of 255, are taken for noise. */
 const FLATNESS = 3;
-const STEPS = 20;
+/** More steps than this only smooth away fine leaves and hairs. */
+const STEPS = 8;
 const WINDOW = 9;
 /** Pixels that share a 3 x 3 window lie within 5 x 5 of each other. */
 const TAPS = 25;

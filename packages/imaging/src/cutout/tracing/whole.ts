@@ -18,7 +18,7 @@ import { boxPrompt, spreadPrompt } from './prompts';
 const MIN_ADDED = 0.06;
 const MIN_KEPT = 0.8;
 /** Shares of the photo's top and sides that a first guess and a whole may lie along. */
-const MAX_BORDER = { guess: 0.4, whole: 0.12 };
+const MAX_BORDER = { guess: 0.4, whole: 0.2 };
 /** Shares of the part's edge that the rest touches: a sleeve, and the shirt around a print. */
 const CONTACT = { joined: 0.1, surrounding: 0.9 };
 const AMPLE_AFFINITY = 2;
@@ -27,6 +27,8 @@ const FAINT = { lowest: -3.5, aboveGround: 2.5 };
 const MIN_QUALITY = 0.9;
 /** A whole is believed when these add up to more than 0. Shadows and grounds fall short. */
 const CUES = { quality: 20, stability: 5, affinity: 0.4, bias: -21.9 };
+/** A lower score will do when every first guess leads to a whole. */
+const AGREED_SCORE = -1;
 /** The model fills the loop of a necklace or a cord, whose cells are nowhere deeper than this. */
 const THIN_CELLS = 2.5;
 const EVERYTHING: PromptPoint[] = [
@@ -113,18 +115,24 @@ export async function wholeObject(embedding: Embedding, part: Mask): Promise<Out
   const around = surroundingsOf(part);
   const affinity = (await affinityTo(embedding, part))[1];
 
-  let best: { score: number; reading: Outline | null } = { score: 0, reading: null };
-  for (const guess of await guessesAt(embedding, around, points, affinity)) {
+  const guesses = await guessesAt(embedding, around, points, affinity);
+  const answers = [];
+  for (const guess of guesses) {
     const { whole, added } = grownBy(guess, around);
     const bounds = boundsOf(whole);
     if (!bounds || sumOf(added) < MIN_ADDED * sumOf(part)) continue;
     if (shareOf(around.border, added) > MAX_BORDER.guess) continue;
 
     const inside = [...points.slice(0, 3), ...spreadPrompt(added, 3, 'inside')];
-    for (const reading of await readingsOf(embedding, [...boxPrompt(bounds, part), ...inside])) {
-      const score = scoreOf(reading, around, affinity);
-      if (score > best.score) best = { score, reading };
-    }
+    const readings = await readingsOf(embedding, [...boxPrompt(bounds, part), ...inside]);
+    const scored = readings.map((reading) => ({
+      reading,
+      score: scoreOf(reading, around, affinity),
+    }));
+    answers.push(scored.reduce((a, b) => (b.score > a.score ? b : a)));
   }
-  return best.reading;
+
+  const best = answers.sort((a, b) => b.score - a.score).at(0);
+  const allAgree = answers.filter(({ score }) => score > AGREED_SCORE).length === guesses.length;
+  return best && (best.score > 0 || allAgree) ? best.reading : null;
 }

@@ -1,6 +1,6 @@
-import { FOOTING_COLUMNS, type CutoutShape } from '#contract';
+import { clamp, FOOTING_COLUMNS, type CutoutShape } from '#contract';
 
-import { clamp, type Mask } from '../pixels/plane';
+import type { Mask } from '../pixels/plane';
 import type { Raster } from '../types';
 
 const OPAQUE = 128;

@@ -16,8 +16,6 @@ export interface Box extends Size {
   top: number;
 }
 
-export { clamp };
-
 /** 0 up to `from`, 1 from `to` on, and a straight line between. */
 export const ramp = (value: number, { from, to }: { from: number; to: number }) =>
   clamp((value - from) / (to - from));

@@ -1,6 +1,6 @@
-import type { Size } from '#contract';
+import { clamp, type Size } from '#contract';
 
-import { clamp, emptyPlane, growBox, sigmoid, type Box, type Plane } from '../../pixels/plane';
+import { emptyPlane, growBox, sigmoid, type Box, type Plane } from '../../pixels/plane';
 import { resample } from '../../pixels/resample';
 import { boundsInPhoto, viewOf } from '../frames';
 

@@ -1,7 +1,6 @@
-import { Refusal, type CutoutEdit, type Size } from '#contract';
+import { clamp, Refusal, type CutoutEdit, type Size } from '#contract';
 
 import {
-  clamp,
   fitWithin,
   growBox,
   maskAbove,

@@ -1,7 +1,7 @@
-import type { Size } from '#contract';
+import { clamp, type Size } from '#contract';
 import { describePatches, PATCH_SIDE } from '#models';
 
-import { clamp, meanOf, planeOf, quantile, sigmoid, type Plane } from '../../pixels/plane';
+import { meanOf, planeOf, quantile, sigmoid, type Plane } from '../../pixels/plane';
 import { boxBlur } from '../../pixels/resample';
 import type { Raster } from '../../types';
 import { focusOf } from './focus';

@@ -1,4 +1,6 @@
-import { clamp, emptyPlane, type Plane } from '../../pixels/plane';
+import { clamp } from '#contract';
+
+import { emptyPlane, type Plane } from '../../pixels/plane';
 import type { Gaps } from './gaps';
 import type { Terrain } from './terrain';
 import { unmix, type Sides } from './unmix';

@@ -1,4 +1,6 @@
-import { clamp, type Plane } from '../../pixels/plane';
+import { clamp } from '#contract';
+
+import type { Plane } from '../../pixels/plane';
 import { conjugateGradient } from '../../pixels/solve';
 import type { Raster } from '../../types';
 

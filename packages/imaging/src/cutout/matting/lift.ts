@@ -1,6 +1,6 @@
-import type { Size } from '#contract';
+import { clamp, type Size } from '#contract';
 
-import { clamp, type Plane } from '../../pixels/plane';
+import type { Plane } from '../../pixels/plane';
 import { bilinearTaps } from '../../pixels/resample';
 import type { Raster } from '../../types';
 import { sideColours } from './side-colours';

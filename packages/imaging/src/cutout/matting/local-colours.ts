@@ -1,4 +1,6 @@
-import { clamp, type Mask } from '../../pixels/plane';
+import { clamp } from '#contract';
+
+import type { Mask } from '../../pixels/plane';
 import { PALETTE_SIZE, type Tones } from './palette';
 
 const CELL = 16;

@@ -1,4 +1,6 @@
-import { clamp, maskOf, sumOf, type Mask, type Plane } from '../../pixels/plane';
+import { clamp } from '#contract';
+
+import { maskOf, sumOf, type Mask, type Plane } from '../../pixels/plane';
 import { boxBlur } from '../../pixels/resample';
 import type { Raster } from '../../types';
 import type { Outlines } from '../tracing/logits';

@@ -1,4 +1,5 @@
-import { clamp } from '../../pixels/plane';
+import { clamp } from '#contract';
+
 import { density, falloff, groundDensity, SHADE, type LocalColours } from './local-colours';
 import type { Tones } from './palette';
 

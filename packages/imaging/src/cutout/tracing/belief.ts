@@ -1,7 +1,7 @@
+import { clamp } from '#contract';
 import { outline, type Embedding } from '#models';
 
 import {
-  clamp,
   maskAbove,
   planeOf,
   quantile,

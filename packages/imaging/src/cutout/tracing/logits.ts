@@ -1,7 +1,7 @@
-import type { Size } from '#contract';
+import { clamp, type Size } from '#contract';
 import { outline, type Embedding, type Outline, type PromptPoint } from '#models';
 
-import { clamp, planeOf, quantile, type Box, type Mask, type Plane } from '../../pixels/plane';
+import { planeOf, quantile, type Box, type Mask, type Plane } from '../../pixels/plane';
 import { boxBlur, resample } from '../../pixels/resample';
 
 /** Logits nearer to zero than this mean that the model is unsure. */

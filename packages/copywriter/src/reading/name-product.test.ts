@@ -43,6 +43,14 @@ describe('one answer', () => {
 });
 
 describe('several answers', () => {
+  it('name a plant and not its pot, unless the pot is all that they see', () => {
+    const potted = name({ 'flower pot': 0.7, flowers: 0.12, houseplant: 0.1, fern: 0.08 });
+    expect(potted.product).toBe('houseplant');
+    expect(potted.alternatives).toContain('flower pot');
+    expect(name({ planter: 0.85, plant: 0.15 }).product).toBe('planter');
+    expect(name({ pot: 0.6, saucepan: 0.3, plant: 0.1 }).product).not.toBe('plant');
+  });
+
   it('add up by kind, and the rest become alternatives', () => {
     expect(name({ Chair: 0.4, couch: 0.25, 'leather sofa': 0.25, Stool: 0.1 })).toEqual({
       product: 'sofa',

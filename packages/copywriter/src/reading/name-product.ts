@@ -88,6 +88,17 @@ function isMeantBy({ kind, votes: [noun] }: Candidate, { kind: said, votes }: Ca
   return [kind.id, ...kind.synonyms].some((name) => name.endsWith(said.id));
 }
 
+const isPot = ({ kind, votes }: Candidate) => kind?.id === 'plant pot' || votes[0].head === 'pot';
+
+/** The model names a potted plant after its pot, and scatters the rest among plant, flower and cactus. */
+function plantIn(first: Candidate, candidates: Candidate[]): Candidate | undefined {
+  if (!isPot(first)) return undefined;
+  const plants = candidates.filter((one) => one.votes[0].family === 'plants' && !isPot(one));
+  if (weightOf(plants.flatMap(({ votes }) => votes)) < NARROWER_SHARE * first.weight)
+    return undefined;
+  return plants.find(({ kind }) => kind?.id === 'plant') ?? plants[0];
+}
+
 function nameOf({ kind, votes, weight }: Candidate): string {
   const [commonest] = tally(votes, ({ head }) => head);
   const ownVotes = votes.filter(({ head }) => head === kind?.id);
@@ -147,9 +158,10 @@ export function nameProduct(answersByQuestion: Answer[][]): Naming {
   const first = candidates.at(0);
   const winner =
     first &&
-    (candidates.find(
-      (other) => isMeantBy(other, first) && other.weight >= NARROWER_SHARE * first.weight,
-    ) ??
+    (plantIn(first, candidates) ??
+      candidates.find(
+        (other) => isMeantBy(other, first) && other.weight >= NARROWER_SHARE * first.weight,
+      ) ??
       first);
   return {
     product: winner ? nameOf(winner) : UNNAMED,

@@ -30,6 +30,19 @@ async function cut(kind: DrawnKind, ground: GroundKind) {
 }
 
 describe('hard outlines', () => {
+  it('keeps the whole of a product that is cropped tight on white', async () => {
+    const tight = sharp(
+      await sharp(await drawProduct('handle', SEED))
+        .trim()
+        .png()
+        .toBuffer(),
+    );
+    const truth = alphaOf(await readRaster(tight.clone())).data;
+    const cutout = await cutOutFile(await tight.flatten({ background: '#fff' }).jpeg().toBuffer());
+    const found = alphaOf(await readRaster(sharp(cutout))).data;
+    expect(compareAlpha(found, truth).overlap).toBeGreaterThan(0.98);
+  });
+
   it.each<[string, DrawnKind, GroundKind, number]>([
     ['the ground inside a handle', 'handle', 'wood', 0.98],
     ['the ground inside a necklace', 'necklace', 'paper', 0.93],

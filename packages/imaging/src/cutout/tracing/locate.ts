@@ -1,6 +1,14 @@
 import type { Embedding } from '#models';
 
-import { maskAbove, planeOf, scaleBox, wholeOf, type Box, type Plane } from '../../pixels/plane';
+import {
+  maskAbove,
+  meanOf,
+  planeOf,
+  scaleBox,
+  wholeOf,
+  type Box,
+  type Plane,
+} from '../../pixels/plane';
 import { withoutSpecks } from '../../pixels/regions';
 import { resample } from '../../pixels/resample';
 import type { Raster, StoredPhoto } from '../../types';
@@ -11,6 +19,7 @@ import { embed, gridOf, readPart } from '../view';
 import { firmUp } from './firm-up';
 import { withoutHanger } from './hanger';
 import { carried, joined, SURE, type Outlines } from './logits';
+import { withMargin } from './margin';
 import { withoutBlurredPieces } from './out-of-focus';
 import { mayBeAPart } from './part';
 import { withoutProps } from './props';
@@ -25,6 +34,8 @@ const POSSIBLE = 0.4;
 const SPECK_SHARE = 0.06;
 /** A frame that would grow by less than this loses only some of its margin by staying. */
 const SAME_FRAME = 1.05;
+/** An outline that covers more of the photo than this is the photo's own edge. */
+const MOST_OF_THE_PHOTO = 0.95;
 
 /** A part of the photo, at the cut-out's size and as the outliner sees it. */
 interface Look {
@@ -61,33 +72,34 @@ async function traceWhole(photo: StoredPhoto, overview: Raster, first: Look, par
   return { ...look, logits, ground: planeOf(logits, () => -SURE), doubtful: true };
 }
 
-/** Finds the product and traces its coarse outline, or refuses a photo that has none. */
-export async function locate(photo: StoredPhoto): Promise<Located> {
+const overviewOf = (photo: StoredPhoto) =>
+  readPart(photo.jpeg, photo, wholeOf(photo), OVERVIEW_SIDE);
+
+async function search(photo: StoredPhoto, overview: Raster): Promise<Located | null> {
   const whole = wholeOf(photo);
-  const overview = await readPart(photo.jpeg, photo, whole, OVERVIEW_SIDE);
   const finding = await findProduct(overview);
   const rough = boundsInPhoto(
     withoutSpecks(maskAbove(finding.chance, POSSIBLE), SPECK_SHARE),
     whole,
   );
-  if (!rough) throw noProduct();
+  if (!rough) return null;
 
   const first = await lookAt(photo, frameAround(rough, photo));
   const view = scaleBox(first.frame, photo, finding.chance);
   const tracing = await trace(first.embedding, finding, view);
-  if (!tracing) throw noProduct();
+  if (!tracing) return null;
 
   const subject = await withoutProps(first.embedding, tracing, { finding, view });
   const firm = withStrands(await firmUp(first.embedding, subject, tracing), tracing.ground);
   const alone = await withoutBlurredPieces(first.embedding, first.sharper, firm);
   const verdict = await judge(first.sharper, tracing, alone, finding);
-  if (verdict === 'nothing') throw noProduct();
+  if (verdict === 'nothing') return null;
   if (await mayBeAPart(first.embedding, maskAbove(alone, 0), { finding, view })) {
     const object = await traceWhole(photo, overview, first, alone);
     if (object) return object;
   }
 
-  if (verdict === 'disputed') throw noProduct();
+  if (verdict === 'disputed') return null;
   const doubtful = verdict === 'doubtful';
   const logits = await withoutHanger(first.embedding, alone, first.frame);
 
@@ -97,4 +109,25 @@ export async function locate(photo: StoredPhoto): Promise<Located> {
   const shift = viewOf(frame, first.frame, logits);
   const closer = await retrace(second.embedding, logits, shift);
   return { ...second, logits: closer, ground: resample(tracing.ground, closer, shift), doubtful };
+}
+
+/** In a photo cropped tight, the product's rim is taken for the ground, so more ground is added. */
+async function searchWithMargin(photo: StoredPhoto, overview: Raster): Promise<Located | null> {
+  const wider = await withMargin(overview);
+  const found = wider && (await search(wider.photo, await overviewOf(wider.photo)));
+  if (!found) return null;
+
+  const look = await lookAt(photo, wholeOf(photo));
+  const shift = viewOf(wider.inner, found.frame, found.logits);
+  const logits = await retrace(look.embedding, found.logits, shift);
+  if (meanOf(maskAbove(logits, 0)) > MOST_OF_THE_PHOTO) return null;
+  return { ...found, ...look, logits, ground: resample(found.ground, logits, shift) };
+}
+
+/** Finds the product and traces its coarse outline, or refuses a photo that has none. */
+export async function locate(photo: StoredPhoto): Promise<Located> {
+  const overview = await overviewOf(photo);
+  const located = (await searchWithMargin(photo, overview)) ?? (await search(photo, overview));
+  if (!located) throw noProduct();
+  return located;
 }

@@ -154,7 +154,7 @@ test('killed models are replaced, and a killed server leaves no process behind',
   const engines = (await familyOf(server.pid)).filter(({ command }) =>
     command.includes('child-entry'),
   );
-  expect(engines).toHaveLength(4);
+  expect(engines).toHaveLength(5);
   for (const { pid } of engines) process.kill(pid, 'SIGKILL');
   expect((await seller.run(project)).state).toBe('succeeded');
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { backdrops, type Backdrop } from './backdrops';
 import { hexColourSchema, type Brand } from './brand';
+import { clamp } from './numbers';
 import type { CutoutShape, Stance } from './product';
 
 const amount = z.coerce.number().min(-1).max(1).default(0);
@@ -93,7 +94,7 @@ export function moodFor({ brand, reference, shape, stance }: MoodSources): Mood 
 
 /** Coarse steps let similar products share one cached preview of the backdrop. */
 function tidyAmount(value: number): number {
-  return Math.round(Math.max(-1, Math.min(1, value)) * 20) / 20 || 0;
+  return Math.round(clamp(value, -1, 1) * 20) / 20 || 0;
 }
 
 /** The backdrop that the brand's notes ask for: a set before a colour, a name before a hint. */

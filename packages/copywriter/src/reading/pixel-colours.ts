@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import type { PlainColour } from '#contract';
+import { clamp, type PlainColour } from '#contract';
 
 /** Gold, silver and clear are finishes: no single pixel shows them. */
 export type PixelColour = Exclude<PlainColour, 'gold' | 'silver' | 'clear'>;
@@ -44,7 +44,7 @@ function warmName({ hue, saturation, value }: Hsv): PixelColour {
 
 /** From 0 to 1. A faint tint is as likely to be the light's as the product's. */
 function colourfulness({ saturation, value }: Hsv): number {
-  return Math.max(0, Math.min(1, (saturation - 0.06) / 0.22, (saturation * value - 0.03) / 0.08));
+  return clamp(Math.min((saturation - 0.06) / 0.22, (saturation * value - 0.03) / 0.08));
 }
 
 function hueName(pixel: Hsv): PixelColour {

@@ -1,5 +1,6 @@
 import { lookAt, type Answer, type Question } from '#models';
 
+import { runTogether } from '../grammar/words';
 import { portraitOf } from './portrait';
 
 /** Asked for a brand, the model names a famous one even on a blank product, so this comes first. */
@@ -22,18 +23,12 @@ const SAME_START = 4;
 const MAX_PHRASES = 3;
 const NO_ANSWER = /^(none|unknown|unanswerable|nothing|not? .*|(there is|the text|the brand) .*)$/i;
 
-const lettersOf = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[^\p{L}\p{N}]/gu, '')
-    .toLowerCase();
-
 /** The phrases that the model is sure of, surest first, with one reading of each line. */
 export function surePhrases(answers: Answer[]): string[] {
   const readings = answers
     .map(({ text, probability }) => ({
       text: text.replace(/\s+/g, ' ').replace(/^"|[."]+$/g, ''),
-      letters: lettersOf(text),
+      letters: runTogether(text),
       probability,
     }))
     .filter(({ text }) => /\p{L}{2}/u.test(text) && !NO_ANSWER.test(text));

@@ -1,3 +1,5 @@
+import { clamp } from '#contract';
+
 import type { Plane } from '../../pixels/plane';
 import type { Raster } from '../../types';
 
@@ -33,7 +35,7 @@ function fill(level: Level): Level {
   }
 
   const beside = (place: number, limit: number) =>
-    Math.max(0, Math.min(limit - 1, place + (place % 2 ? 1 : -1)));
+    clamp(place + (place % 2 ? 1 : -1), 0, limit - 1);
   const from = coarse.data;
   for (let y = 0, at = 0; y < height; y++) {
     const otherY = beside(y, height);

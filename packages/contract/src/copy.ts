@@ -49,6 +49,8 @@ export const plainColours = [
   'gold',
   'silver',
   'clear',
+  // A print, or a product with no main colour.
+  'multicoloured',
 ] as const;
 export const plainColourSchema = z.enum(plainColours);
 export type PlainColour = z.infer<typeof plainColourSchema>;

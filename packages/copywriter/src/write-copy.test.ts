@@ -150,6 +150,27 @@ describe('the product', () => {
     expect(everyCard('perfume', { colours: ['pink'] })).not.toMatch(/pink/i);
   });
 
+  it.each([
+    ['en', /^Multicoloured Sandals/, /multicoloured sandals/i, '#multicolouredsandals'],
+    ['fr', /^Sandales multicolores/, /sandales multicolores/i, '#sandalesmulticolores'],
+    ['de', /^Sandalen.*, mehrfarbig/, /bunten? Sandalen/i, '#buntesandalen'],
+    ['es', /^Sandalias multicolores/, /sandalias multicolores/i, '#sandaliasmulticolores'],
+    ['it', /^Sandali multicolore/, /sandali multicolore/i, '#sandalimulticolore'],
+    ['pt', /^Sandália colorida/, /sandália colorida/i, '#sandaliacolorida'],
+  ])('is multicoloured and no other colour in %s', (language, title, phrase, hashtag) => {
+    const cards = cardsFor('sandals', { language, colours: ['multicoloured', 'red'] });
+    expect(cards.seoTitle).toMatch(title);
+    expect(cards.description).toMatch(phrase);
+    expect(cards.instagram).toContain(hashtag);
+    expect(Object.values(cards).join()).not.toMatch(
+      /\b(red|rouge|rot|roj|ross|vermelh)(e|as|i)?s?\b/i,
+    );
+  });
+
+  it('is not also multicoloured when it has a main colour', () => {
+    expect(everyCard('dress', { colours: ['red', 'multicoloured'] })).not.toMatch(/multicol/i);
+  });
+
   it("takes the seller's colour over the photo's", () => {
     const { description } = cardsFor('mug', { facts: { notes: 'Colour: rust' } });
     expect(description).toContain('Colour: rust');

@@ -6,7 +6,7 @@ import { Pill, PillRow } from '@/components/ui/pills';
 import { toggled } from '@/utils/lists';
 import { capitalised } from '@/utils/words';
 
-const dots: Record<PlainColour, string> = {
+const dots: Record<PlainColour, string | string[]> = {
   black: '#111111',
   white: '#ffffff',
   grey: '#8b8f96',
@@ -22,9 +22,16 @@ const dots: Record<PlainColour, string> = {
   gold: '#cfa53a',
   silver: '#c3c8cf',
   clear: 'transparent',
+  multicoloured: ['#d62f2f', '#f5d327', '#3c9a57', '#2f6fdc'],
 };
 
 const MAX_COLOURS = 3;
+
+/** Multicoloured stands alone: it replaces the other colours, and any of them replaces it. */
+function afterTap(chosen: PlainColour[], colour: PlainColour): PlainColour[] {
+  const isMix = (one: PlainColour) => one === 'multicoloured';
+  return toggled(chosen, colour).filter((kept) => isMix(kept) === isMix(colour));
+}
 
 interface ColourChipsProps {
   chosen: PlainColour[];
@@ -45,9 +52,9 @@ export function ColourChips({ chosen, onChange }: ColourChipsProps) {
           label={capitalised(colour)}
           dot={dots[colour]}
           selected={chosen.includes(colour)}
-          disabled={chosen.length >= MAX_COLOURS && !chosen.includes(colour)}
+          disabled={afterTap(chosen, colour).length > MAX_COLOURS}
           onPress={() => {
-            onChange(toggled(chosen, colour));
+            onChange(afterTap(chosen, colour));
             if (!chosen.includes(colour)) setAll(false);
           }}
         />

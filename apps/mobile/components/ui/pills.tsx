@@ -14,10 +14,20 @@ interface PillProps {
   selected?: boolean;
   disabled?: boolean;
   icon?: LucideIcon;
-  /** A colour, shown as a dot before the label. */
-  dot?: string;
+  /** A colour, or several in stripes, shown as a dot before the label. */
+  dot?: string | string[];
   role?: 'radio' | 'checkbox' | 'button';
   style?: StyleProp<ViewStyle>;
+}
+
+function Dot({ stripes }: { stripes: string[] }) {
+  return (
+    <View style={styles.dot}>
+      {stripes.map((backgroundColor) => (
+        <View key={backgroundColor} style={[styles.stripe, { backgroundColor }]} />
+      ))}
+    </View>
+  );
 }
 
 export function Pill({ icon, dot, style, ...pill }: PillProps) {
@@ -26,7 +36,7 @@ export function Pill({ icon, dot, style, ...pill }: PillProps) {
   const restingInk = isChoice ? 'label' : 'body';
   return (
     <Touchable {...pill} style={[styles.pill, pill.selected && styles.selected, style]}>
-      {!!dot && <View style={[styles.dot, { backgroundColor: dot }]} />}
+      {!!dot && <Dot stripes={[dot].flat()} />}
       {Icon && <Icon size={16} color={pill.selected ? colours.accent : colours[restingInk]} />}
       <Text variant="label" colour={pill.selected ? 'title' : restingInk} style={styles.label}>
         {pill.label}
@@ -93,7 +103,16 @@ const styles = StyleSheet.create({
     backgroundColor: colours.card,
   },
   selected: { borderColor: colours.selection, backgroundColor: colours.selectionTint },
-  dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 1, borderColor: colours.lineStrong },
+  dot: {
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 1,
+    borderColor: colours.lineStrong,
+    flexDirection: 'row',
+    overflow: 'hidden',
+  },
+  stripe: { flex: 1 },
   label: { flexShrink: 1, fontSize: 14 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   share: { flexGrow: 1, paddingHorizontal: space.sm },

@@ -53,7 +53,9 @@ function coloursToName(
     impliedBy[colour]?.some(
       (word) => material.includes(word) || (word === colour && named.includes(word)),
     );
-  const colours = [...new Set(reading.colours)];
+  // "Multicoloured" already covers every other colour, and adds nothing after one.
+  if (reading.colours[0] === 'multicoloured') return ['multicoloured'];
+  const colours = [...new Set(reading.colours)].filter((colour) => colour !== 'multicoloured');
   return isImplied(colours[0]) ? [] : colours.filter((colour) => !isImplied(colour));
 }
 

@@ -19,6 +19,7 @@ const otherNames: Record<PlainColour, string> = {
   gold: 'golden',
   silver: 'chrome',
   clear: 'transparent',
+  multicoloured: 'multicolored',
 };
 
 /** Every word that names a plain colour. */
@@ -58,6 +59,7 @@ const alsoSeenAs: Record<PlainColour, ColourShares> = {
   gold: { yellow: 1, beige: 1, brown: 1, orange: 1 },
   silver: { grey: 1, white: 1, black: 0.3 },
   clear: { white: 1, grey: 1, black: 0.5, beige: 0.5 },
+  multicoloured: {},
 };
 
 const metals: PlainColour[] = ['gold', 'silver'];

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { clamp, type PlainColour } from '#contract';
 
 /** Gold, silver and clear are finishes: no single pixel shows them. */
-export type PixelColour = Exclude<PlainColour, 'gold' | 'silver' | 'clear'>;
+export type PixelColour = Exclude<PlainColour, 'gold' | 'silver' | 'clear' | 'multicoloured'>;
 export type ColourShares = Partial<Record<PixelColour, number>>;
 
 /** How much of the product's own area each plain colour covers. */

@@ -35,6 +35,9 @@ export const grammar: Grammar = {
   polish: [
     // A subject pronoun comes before "dir" and "dich", where a noun would follow them.
     [/(?<!(?:für|an|auf|um|zu|bei|mit|von) )\b(dir|dich|sich) (er|sie|es)(?!\p{L})/gu, '$2 $1'],
+    // These two name no shade, so a title cannot put "in" before them.
+    [/ in Mehrfarbig(.*)/, '$1, mehrfarbig'],
+    [/ in Transparent(.*)/, '$1, transparent'],
     [/aus Messing vergoldet/g, 'aus vergoldetem Messing'],
   ],
   informal: [[/(?<!\p{L})([fF])ür das (?=\p{Lu})/gu, '$1ürs ']],
@@ -156,6 +159,12 @@ export const wording: Wording = {
       'Transparent',
       'Was durchsichtig ist, beißt sich mit keiner Farbe.',
       'Was durchsichtig ist, passt zu jeder Einrichtung.',
+    ],
+    multicoloured: [
+      'bunt',
+      'Mehrfarbig',
+      'Zu so vielen Farben passt Einfarbiges am besten.',
+      'Vor einem ruhigen Hintergrund kommen die Farben am besten zur Geltung.',
     ],
   },
   materials: {

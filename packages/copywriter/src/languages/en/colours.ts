@@ -208,4 +208,18 @@ export const colours: Wording['colours'] = {
       'Being clear, {it} will suit any colour scheme.',
     ),
   ],
+  multicoloured: [
+    'multicoloured',
+    'multicoloured',
+    either(
+      'Pick out one of the colours and match the rest of your outfit to it.',
+      'With this much colour, everything else you wear can stay plain.',
+      'The mix of colours stands out best beside black, white or navy.',
+    ),
+    either(
+      'The colours show at their best against a plain background.',
+      'With several colours in the mix, one is likely to match something you already have.',
+      'The mix of colours livens up a plain corner.',
+    ),
+  ],
 };

@@ -155,6 +155,12 @@ export const wording: Wording = {
       'Lo bueno de lo transparente es que va con todo.',
       'Al no tener color, nada desentona a su lado.',
     ],
+    multicoloured: [
+      'multicolor[|es]',
+      'multicolor',
+      'Con tantos colores, basta con añadir prendas lisas.',
+      'Sus colores lucen más sobre un fondo liso.',
+    ],
   },
   materials: {
     cotton: 'algodón',

@@ -156,6 +156,12 @@ export const wording: Wording = {
       'La transparence a un avantage : elle va avec tout.',
       'La transparence a un avantage : elle convient à tous les intérieurs.',
     ],
+    multicoloured: [
+      'multicolore{s}',
+      'multicolore',
+      'Avec toutes ces couleurs, il suffit de pièces unies autour.',
+      'Un fond uni suffit à mettre toutes ces couleurs en valeur.',
+    ],
   },
   materials: {
     cotton: 'coton',

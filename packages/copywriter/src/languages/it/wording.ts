@@ -154,6 +154,12 @@ export const wording: Wording = {
       'Il bello della trasparenza è che sta bene con tutto.',
       'Il bello della trasparenza è che si adatta a ogni casa.',
     ],
+    multicoloured: [
+      'multicolore',
+      'multicolore',
+      'Con tanti colori, per il resto basta la tinta unita.',
+      'I colori risaltano su uno sfondo in tinta unita.',
+    ],
   },
   materials: {
     cotton: 'cotone',

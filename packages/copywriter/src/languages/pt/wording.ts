@@ -150,6 +150,12 @@ export const wording: Wording = {
       'O bom do transparente é que combina com tudo.',
       'O bom do transparente é que cabe em qualquer decoração.',
     ],
+    multicoloured: [
+      'colorid{o}',
+      'multicolorido',
+      'Com tantas cores, é só completar com peças lisas.',
+      'As cores aparecem ainda mais sobre um fundo liso.',
+    ],
   },
   materials: {
     cotton: 'algodão',

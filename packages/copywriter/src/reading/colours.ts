@@ -1,46 +1,9 @@
 import { plainColours, type Category, type PlainColour } from '#contract';
-import type { Answer } from '#models';
 
 import type { ColourShares, Palette, PixelColour } from './pixel-colours';
 
-const otherNames: Record<PlainColour, string> = {
-  black: 'jet',
-  white: 'ivory off-white',
-  grey: 'gray charcoal',
-  red: 'maroon burgundy crimson scarlet',
-  pink: 'magenta fuchsia rose peach',
-  orange: 'coral amber rust',
-  yellow: 'mustard',
-  green: 'olive lime mint',
-  blue: 'navy teal turquoise cyan aqua indigo',
-  purple: 'violet lavender lilac',
-  brown: 'bronze copper chestnut',
-  beige: 'tan khaki cream nude',
-  gold: 'golden',
-  silver: 'chrome',
-  clear: 'transparent',
-  multicoloured: 'multicolored',
-};
-
-/** Every word that names a plain colour. */
-export const colourWords = plainColours.flatMap((colour) => [
-  colour,
-  ...otherNames[colour].split(' '),
-]);
-
-export function plainColourOf(word: string): PlainColour | undefined {
-  return plainColours.find(
-    (colour) => colour === word || otherNames[colour].split(' ').includes(word),
-  );
-}
-
-function firstColourIn(text: string): PlainColour | undefined {
-  return text
-    .toLowerCase()
-    .split(/[^a-z-]+/)
-    .map(plainColourOf)
-    .find(Boolean);
-}
+/** How likely a model finds each colour to be the main one. They add up to 1. */
+export type ColourBeliefs = Partial<Record<PlainColour, number>>;
 
 /** What else each colour's pixels look like under shade, shine or a tinted light, and how surely. */
 const alsoSeenAs: Record<PlainColour, ColourShares> = {
@@ -64,24 +27,32 @@ const alsoSeenAs: Record<PlainColour, ColourShares> = {
 
 const metals: PlainColour[] = ['gold', 'silver'];
 
-/** What a colour is worth when the model did not name it, so that the pixels can overrule it. */
-const UNNAMED = 0.05;
-/** A colour with no more of the pixels than this is only a trim or a highlight. */
-const TRIM_SHARE = 0.1;
-/** The model calls almost anything pale white. */
-const TRUST_IN_WHITE = 0.5;
-/** Polished metal mirrors its surroundings, so the model calls a chain black, white or brown. */
+/** What a colour's share of the pixels is worth on its own, so that they can overrule the model. */
+const PIXELS_ALONE = 0.08;
+/** Models are slow to call a thing black, and quick to reach for a finish or a mixture. */
+const trust: ColourBeliefs = {
+  black: 2.5,
+  grey: 0.7,
+  silver: 0.6,
+  clear: 0.5,
+  multicoloured: 0.33,
+};
+/** Polished metal mirrors its surroundings, so a model calls a chain black, white or brown. */
 const METAL_IN_JEWELLERY = 0.5;
 /** A second colour goes into the text, so it must be plain to see. */
 const SECOND_SHARE = 0.25;
 
-function supportFor(colour: PlainColour, shares: ColourShares): number {
-  const looks: Partial<Record<PlainColour, number>> = { ...alsoSeenAs[colour], [colour]: 1 };
-  return entriesOf(shares).reduce((sum, [seen, share]) => sum + share * (looks[seen] ?? 0), 0);
-}
-
 function entriesOf(shares: ColourShares) {
   return Object.entries(shares) as [PixelColour, number][];
+}
+
+/** How much of the product could be this colour. */
+function supportFor(colour: PlainColour, shares: ColourShares): number {
+  const seen = entriesOf(shares);
+  if (seen.length === 0) return 0;
+  if (colour === 'multicoloured') return 1 - Math.max(...seen.map(([, share]) => share));
+  const looks: ColourBeliefs = { ...alsoSeenAs[colour], [colour]: 1 };
+  return seen.reduce((sum, [name, share]) => sum + share * (looks[name] ?? 0), 0);
 }
 
 /**
@@ -89,24 +60,20 @@ function entriesOf(shares: ColourShares) {
  * much of each colour there is. The main colour needs both. The main one comes first.
  */
 export function chooseColours(
-  answers: Answer[],
+  beliefs: ColourBeliefs,
   { likely, sure }: Palette,
   category: Category,
 ): PlainColour[] {
-  const shares: Partial<Record<PlainColour, number>> = likely;
+  const shares: ColourBeliefs = likely;
   const score = (colour: PlainColour) => {
     const prior = category === 'jewellery' && metals.includes(colour) ? METAL_IN_JEWELLERY : 0;
-    const belief = answers
-      .filter(({ text }) => firstColourIn(text) === colour)
-      .reduce((sum, { probability }) => sum + probability, prior);
-    const support = Math.max(0, supportFor(colour, likely) - TRIM_SHARE);
-    const trust = colour === 'white' ? TRUST_IN_WHITE : 1;
-    return trust * belief * support + UNNAMED * (shares[colour] ?? 0);
+    const belief = (trust[colour] ?? 1) * ((beliefs[colour] ?? 0) + prior);
+    return belief * supportFor(colour, likely) + PIXELS_ALONE * (shares[colour] ?? 0);
   };
   const main = plainColours.reduce((best, colour) => (score(colour) > score(best) ? colour : best));
   if (score(main) === 0) return [];
   // The other colours of metal and glass are reflections.
-  if ([...metals, 'clear'].includes(main)) return [main];
+  if ([...metals, 'clear', 'multicoloured'].includes(main)) return [main];
   const others = entriesOf(sure)
     .filter(
       ([colour, share]) => share >= SECOND_SHARE && colour !== main && !alsoSeenAs[main][colour],

@@ -1,23 +1,24 @@
 import sharp from 'sharp';
 
-import { LOOK_SIDE, type Picture } from '#models';
+import type { Picture } from '#models';
 
 const MARGIN = 0.05;
 const GROUND = '#ffffff';
 
 /** A colour JPEG, stretched to the model's square as it was in training. */
-export async function squareOf(bytes: Buffer): Promise<Picture> {
-  const data = await sharp(bytes).resize(LOOK_SIDE, LOOK_SIDE, { fit: 'fill' }).raw().toBuffer();
-  return { data, width: LOOK_SIDE, height: LOOK_SIDE };
+export async function squareOf(bytes: Buffer, side: number): Promise<Picture> {
+  const data = await sharp(bytes).resize(side, side, { fit: 'fill' }).raw().toBuffer();
+  return { data, width: side, height: side };
 }
 
 /** The product alone on a white square, as in the shop pictures that models learn from. */
 export async function portraitOf(
   cutoutPng: Buffer,
+  side: number,
   fit: 'contain' | 'fill' = 'contain',
 ): Promise<Picture> {
-  const margin = Math.round(LOOK_SIDE * MARGIN);
-  const inner = LOOK_SIDE - 2 * margin;
+  const margin = Math.round(side * MARGIN);
+  const inner = side - 2 * margin;
   const data = await sharp(cutoutPng)
     .flatten({ background: GROUND })
     .resize(inner, inner, { fit, background: GROUND })
@@ -25,5 +26,5 @@ export async function portraitOf(
     .toColourspace('srgb')
     .raw()
     .toBuffer();
-  return { data, width: LOOK_SIDE, height: LOOK_SIDE };
+  return { data, width: side, height: side };
 }

@@ -1,12 +1,12 @@
-import { lookAt, type Answer, type Question } from '#models';
+import { LOOK_SIDE, lookAt, type Answer, type Question } from '#models';
 
 import { runTogether } from '../grammar/words';
 import { portraitOf } from './portrait';
 
 /** Asked for a brand, the model names a famous one even on a blank product, so this comes first. */
-const anyText = { text: 'Does the image contain any text? Answer yes or no.' };
+const ANY_TEXT = 'Does the image contain any text? Answer yes or no.';
 
-const asking = (text: string, maxTokens: number): Question => ({ text, beams: 1, maxTokens });
+const asking = (text: string, maxTokens: number): Question => ({ text, maxTokens });
 const wordQuestions = [
   asking('What brand name is written on the product? Answer briefly.', 10),
   asking('What does the text in this image say? Answer briefly.', 14),
@@ -53,11 +53,11 @@ export async function readLabel(cutoutPng: Buffer): Promise<string[]> {
   const answers: Answer[] = [];
   // Stretching gives the lettering of a tall bottle several times the pixels.
   for (const fit of ['fill', 'contain'] as const) {
-    const { ask, weigh } = await lookAt(await portraitOf(cutoutPng, fit), 'lettering');
-    const [{ probability: lettered }] = await weigh(anyText, ['Yes']);
+    const { ask, chanceOfYes } = await lookAt(await portraitOf(cutoutPng, LOOK_SIDE, fit));
+    const lettered = await chanceOfYes(ANY_TEXT);
     if (lettered < SOME_TEXT) break;
     const questions = lettered > PLAIN_TEXT ? [...wordQuestions, nameQuestion] : wordQuestions;
-    answers.push(...(await ask(questions)).flat());
+    answers.push(...(await ask(questions)));
   }
   return surePhrases(answers);
 }

@@ -1,13 +1,14 @@
 import { Refusal, type Reading } from '#contract';
-import { lookAt } from '#models';
+import { MATCH_SIDE, meaningOfPicture } from '#models';
 
 import type { LargerModel } from '../larger-model/chat';
 import { readWithLargerModel } from '../larger-model/read';
-import { chooseColours, colourWords } from './colours';
+import { colourBeliefs } from './colour-beliefs';
+import { chooseColours } from './colours';
+import { fitTo } from './meanings';
 import { nameProduct } from './name-product';
 import { paletteOf } from './pixel-colours';
 import { portraitOf, squareOf } from './portrait';
-import { colourPrompt, productQuestions, whatIsForSale } from './questions';
 
 export interface ProductViews {
   /** A JPEG of the photo round the product. It gives scale, and what a faulty cut-out lost. */
@@ -15,24 +16,16 @@ export interface ProductViews {
   cutoutPng: Buffer;
 }
 
-/** A closer vote than this is worth a second look, which one photo in seven gets. */
-const CLEAR_LEAD = 0.5;
-
 async function readBuiltIn({ closeUp, cutoutPng }: ProductViews): Promise<Reading> {
-  const [square, palette] = await Promise.all([squareOf(closeUp), paletteOf(cutoutPng)]);
-  const look = await lookAt(square);
-  const answers = await look.ask(productQuestions);
-  if (nameProduct(answers).lead < CLEAR_LEAD) {
-    const alone = await lookAt(await portraitOf(cutoutPng));
-    answers.push(...(await alone.ask([whatIsForSale])));
-  }
-  const { product, category, alternatives } = nameProduct(answers);
-  const colours = chooseColours(
-    await look.weigh(colourPrompt(product), colourWords),
-    palette,
-    category,
-  );
-  return { product, category, alternatives, colours, labelText: [] };
+  const [palette, ...views] = await Promise.all([
+    paletteOf(cutoutPng),
+    squareOf(closeUp, MATCH_SIDE),
+    portraitOf(cutoutPng, MATCH_SIDE),
+  ]);
+  const fit = await fitTo(await Promise.all(views.map(meaningOfPicture)));
+  const naming = nameProduct(fit);
+  const colours = chooseColours(colourBeliefs(fit), palette, naming.category);
+  return { ...naming, colours, labelText: [] };
 }
 
 /** What the product is and its colours. `labelText` is left empty: see `readLabel`. */

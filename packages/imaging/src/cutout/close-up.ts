@@ -1,5 +1,5 @@
 import { clamp } from '#contract';
-import { LOOK_SIDE } from '#models';
+import { MATCH_SIDE } from '#models';
 
 import type { Box } from '../pixels/plane';
 import { openRaster } from '../pixels/raster';
@@ -15,6 +15,6 @@ export async function closeUpOf(photo: StoredPhoto, frame: Box): Promise<Buffer>
   const [width, height] = [Math.min(side, photo.width), Math.min(side, photo.height)];
   const left = clamp(Math.round(frame.left + (frame.width - width) / 2), 0, photo.width - width);
   const top = clamp(Math.round(frame.top + (frame.height - height) / 2), 0, photo.height - height);
-  const part = await readPart(photo.jpeg, photo, { left, top, width, height }, 2 * LOOK_SIDE);
+  const part = await readPart(photo.jpeg, photo, { left, top, width, height }, 2 * MATCH_SIDE);
   return openRaster(part).jpeg({ quality: 95, optimiseCoding: false }).toBuffer();
 }

@@ -47,9 +47,13 @@ export function convolution(graph: Graph, x: Value, name: string, stride = 1, pa
   });
 }
 
-/** Fused attention over `[batch, tokens, width]`, which never holds the whole table of scores. */
-export function attention(graph: Graph, [query, key, value]: Value[], heads: number): Value {
-  return graph.op('com.microsoft:MultiHeadAttention', [query, key, value], { num_heads: heads });
+/**
+ * Fused attention over a query, key and value of `[batch, tokens, width]`, which never holds the
+ * whole table of scores.
+ */
+export function attention(graph: Graph, inputs: Value[], heads: number, bias?: Value): Value {
+  const all = bias ? [...inputs, '', '', bias] : inputs;
+  return graph.op('com.microsoft:MultiHeadAttention', all, { num_heads: heads });
 }
 
 export const sizeAlong = (graph: Graph, x: Value, axis: number) =>

@@ -1,6 +1,6 @@
 import { Graph, type Value } from '../onnx/graph';
+import { roundedLayers } from '../onnx/int8';
 import type { Weights } from '../onnx/safetensors';
-import { roundedLayers } from './int8';
 
 const PREFIX = 'model.text_model.';
 const EMBEDDINGS = `${PREFIX}embed_tokens.weight`;
@@ -81,9 +81,9 @@ export function decoderGraph(weights: Weights): Graph {
       3,
       'com.microsoft:GroupQueryAttention',
       [
-        rotate(dense(x, `${name}.q_proj`), heads),
-        rotate(dense(x, `${name}.k_proj`), keyHeads),
-        dense(x, `${name}.v_proj`),
+        rotate(dense(graph, x, `${name}.q_proj`), heads),
+        rotate(dense(graph, x, `${name}.k_proj`), keyHeads),
+        dense(graph, x, `${name}.v_proj`),
         ...caches.map((cache) => graph.input(cache, [1, keyHeads, 'past', HEAD_WIDTH])),
         ...lengths,
         ...NO_OWN_ROTATION,
@@ -92,15 +92,15 @@ export function decoderGraph(weights: Weights): Graph {
       { num_heads: heads, kv_num_heads: keyHeads },
     );
     caches.forEach((cache, at) => graph.output(`next.${cache}`, grown[at]));
-    return dense(mixed, `${name}.o_proj`);
+    return dense(graph, mixed, `${name}.o_proj`);
   }
 
   function feedForward(x: Value, name: string): Value {
     // With a slope of 1, this is SiLU.
-    const opened = graph.op('com.microsoft:QuickGelu', [dense(x, `${name}.gate_proj`)], {
+    const opened = graph.op('com.microsoft:QuickGelu', [dense(graph, x, `${name}.gate_proj`)], {
       alpha: { float: 1 },
     });
-    return dense(graph.mul(opened, dense(x, `${name}.up_proj`)), `${name}.down_proj`);
+    return dense(graph, graph.mul(opened, dense(graph, x, `${name}.up_proj`)), `${name}.down_proj`);
   }
 
   let x = embed(graph, width);
@@ -116,7 +116,7 @@ export function decoderGraph(weights: Weights): Graph {
     );
   }
   const wanted = graph.op('Gather', [x, graph.input('wanted', ['answers'], 'I32')], { axis: 1 });
-  const logits = dense(rmsNorm(graph, wanted, `${PREFIX}norm`), 'lm_head');
+  const logits = dense(graph, rmsNorm(graph, wanted, `${PREFIX}norm`), 'lm_head');
   graph.output('logProbabilities', graph.op('LogSoftmax', [logits]));
   return graph;
 }

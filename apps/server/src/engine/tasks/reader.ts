@@ -2,7 +2,7 @@ import { readProduct, type LargerModel } from '#copywriter';
 import { chooseStance, type Cutout } from '#imaging';
 
 export { readLabel } from '#copywriter';
-export { loadReader as warmUp } from '#models';
+export { loadMatcher as warmUp } from '#models';
 
 /** What the product is, and so how it stands. */
 export async function recognise(cutout: Cutout, closeUp: Buffer, largerModel?: LargerModel) {

@@ -1,5 +1,5 @@
-import type { Graph, Value } from '../onnx/graph';
-import { INT8_WEIGHT_LIMIT } from '../onnx/layers';
+import type { Graph, Value } from './graph';
+import { INT8_WEIGHT_LIMIT, type Layer } from './layers';
 
 const BLOCK = 64;
 
@@ -36,7 +36,7 @@ export function roundMatrix(graph: Graph, name: string): { rounded: Value; steps
 }
 
 /** Makes linear layers over `[1, tokens, width]`, on weights from `roundMatrix`. */
-export function roundedLayers(graph: Graph): (x: Value, name: string) => Value {
+export function roundedLayers(graph: Graph): Layer {
   const turn = hadamard(graph);
   const evened = new Map<Value, { rows: Value; lengths: Value }>();
 
@@ -47,7 +47,7 @@ export function roundedLayers(graph: Graph): (x: Value, name: string) => Value {
     return { rows: graph.op('Div', [turned, lengths]), lengths };
   }
 
-  return (x, name) => {
+  return (_, x, name) => {
     const [weight, bias] = [`${name}.weight`, `${name}.bias`];
     const input = evened.get(x) ?? even(x, graph.shapeOf(weight)[0]);
     evened.set(x, input);

@@ -5,11 +5,11 @@ import { join } from 'node:path';
 import envPaths from 'env-paths';
 import { lock } from 'proper-lockfile';
 
-import { Graph } from '../onnx/graph';
-import type { StoredTensor, Weights } from '../onnx/safetensors';
-import { createSession } from '../onnx/session';
 import { LOCK_OPTIONS } from '../store/fetch-models';
+import { Graph } from './graph';
 import { roundMatrix, stepsName } from './int8';
+import type { StoredTensor, Weights } from './safetensors';
+import { createSession } from './session';
 
 /** Part of the file's name. Raise it with any change to the layout or the rounding. */
 const FORMAT = 2;

@@ -1,0 +1,79 @@
+import { kinds, type Category, type PlainColour } from '#contract';
+
+import { findRelative, relativeNames } from '../plan/relatives';
+import { otherGoods } from './other-goods';
+
+/** One name that the photo is matched against. */
+export interface Entry {
+  name: string;
+  /** The kind that it names, or else the name itself. */
+  product: string;
+  category: Category;
+  /** How readily it is believed. Sellers list far more cameras than camera straps. */
+  weight: number;
+}
+
+const RARER_WEIGHT = 0.25;
+
+/** These name a whole class, or something else when they stand alone. */
+const unclear = new Set([
+  ...'footwear, jewellery, jewelry, makeup, cookware, drink, dessert, console, dummy'.split(', '),
+  ...'kitchen towel, overshirt, shrug, charm, chain, throw, print, record'.split(', '),
+]);
+
+/** A relative takes its family's category, where all the family's kinds share one. */
+function categoryOfRelative(name: string): Category {
+  const family = findRelative(name)?.family;
+  const kin = new Set(kinds.filter((kind) => kind.family === family).map((kind) => kind.category));
+  return kin.size === 1 ? [...kin][0] : 'other';
+}
+
+const ofKinds = kinds.flatMap(({ id, synonyms, category }) => {
+  const names = [id, ...synonyms];
+  // A kind's names add up, so at full weight the kind with the most would win every close call.
+  return names.map((name) => ({ name, product: id, category, weight: names.length ** -0.5 }));
+});
+const rarer = [
+  ...otherGoods,
+  ...relativeNames.map((name) => ({ name, category: categoryOfRelative(name) })),
+].map((good) => ({ ...good, product: good.name, weight: RARER_WEIGHT }));
+
+export const vocabulary: Entry[] = [...ofKinds, ...rarer].filter(
+  ({ name }, at, all) => !unclear.has(name) && all.findIndex((one) => one.name === name) === at,
+);
+
+/** The words for each colour. The model knows navy better as navy than as blue. */
+export const shades: Record<PlainColour, string[]> = {
+  black: ['black'],
+  white: ['white'],
+  grey: ['grey', 'dark grey'],
+  red: ['red', 'burgundy'],
+  pink: ['pink'],
+  orange: ['orange'],
+  yellow: ['yellow'],
+  green: ['green', 'olive green'],
+  blue: ['blue', 'navy blue', 'light blue'],
+  purple: ['purple'],
+  brown: ['brown'],
+  beige: ['beige'],
+  gold: ['gold'],
+  silver: ['silver'],
+  clear: ['clear glass'],
+  multicoloured: ['multicolor'],
+};
+
+/** Each shade is tried on these. Those that look most like the product count most. */
+export const colouredThings =
+  'dress t-shirt trousers shoes bag ring necklace sunglasses product bottle chair camera toy'.split(
+    ' ',
+  );
+
+/** Every phrase whose meaning must be stored. */
+export const phrases = [
+  ...new Set([
+    ...vocabulary.map(({ name }) => name),
+    ...Object.values(shades)
+      .flat()
+      .flatMap((shade) => colouredThings.map((thing) => `${shade} ${thing}`)),
+  ]),
+];

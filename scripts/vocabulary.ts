@@ -1,0 +1,3 @@
+import { storeMeanings } from '#copywriter';
+
+await storeMeanings();

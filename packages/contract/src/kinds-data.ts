@@ -42,6 +42,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ],
       ['suitcase', 65, 'stands', 'luggage, trolley case, cabin case', 'hand'],
       ['toiletry bag', 25, 'stands', 'wash bag, dopp kit', 'hand'],
+      ['laptop sleeve', 36, 'lies', 'laptop case', 'hand'],
     ],
   ],
   [
@@ -121,9 +122,19 @@ export const kindGroups: [Family, Category, Row[]][] = [
   [
     'sport',
     'shoes',
-    [['running shoes', 29, 'stands', 'running trainers, sports shoes, athletic shoes', 'feet']],
+    [
+      ['running shoes', 29, 'stands', 'running trainers, sports shoes, athletic shoes', 'feet'],
+      ['football boots', 29, 'stands', 'soccer cleats', 'feet'],
+    ],
   ],
-  ['sport', 'clothing', [['sports bra', 35, 'lies']]],
+  [
+    'sport',
+    'clothing',
+    [
+      ['sports bra', 35, 'lies'],
+      ['football shirt', 74, 'lies', 'football jersey, soccer jersey', 'top'],
+    ],
+  ],
   [
     'jewellery',
     'jewellery',
@@ -147,6 +158,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['brooch', 5, 'lies'],
       ['pin badge', 3, 'lies', 'enamel pin, lapel pin, badge'],
       ['cufflinks', 3, 'lies', 'cuff links'],
+      ['charm', 2, 'lies', 'bracelet charm'],
     ],
   ],
   [
@@ -176,6 +188,9 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['coat', 100, 'lies', 'overcoat, trench coat, parka, peacoat', 'top'],
       ['raincoat', 90, 'lies', 'rain jacket', 'top'],
       ['waistcoat', 60, 'lies', 'vest', 'top'],
+      ['kimono', 110, 'lies', 'kimono jacket', 'top'],
+      ['fleece', 70, 'lies', 'fleece jacket', 'top'],
+      ['gilet', 66, 'lies', 'body warmer, puffer vest', 'top'],
     ],
   ],
   [
@@ -185,6 +200,8 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['dress', 105, 'lies', 'sundress, frock', 'dress'],
       ['evening dress', 145, 'lies', 'gown, evening gown', 'dress'],
       ['jumpsuit', 140, 'lies', 'playsuit', 'dress'],
+      ['dungarees', 135, 'lies', 'overalls', 'dress'],
+      ['wedding dress', 155, 'lies', 'bridal gown, wedding gown', 'dress'],
     ],
   ],
   [
@@ -206,6 +223,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['pyjamas', 100, 'lies', 'pajamas, pyjama set, pajama set'],
       ['bathrobe', 115, 'lies', 'robe, dressing gown', 'dress'],
       ['socks', 28, 'lies'],
+      ['tracksuit', 110, 'lies'],
     ],
   ],
   ['lounge', 'shoes', [['slippers', 27, 'stands', '', 'feet']]],
@@ -215,6 +233,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
     [
       ['bra', 35, 'lies', 'bralette'],
       ['boxer shorts', 38, 'lies', 'boxers, boxer briefs'],
+      ['tights', 90, 'lies', 'pantyhose'],
     ],
   ],
   [
@@ -251,6 +270,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['tie', 50, 'lies', 'necktie'],
       ['bow tie', 12, 'lies', 'bowtie'],
       ['bandana', 45, 'lies', 'neckerchief'],
+      ['shawl', 90, 'lies'],
     ],
   ],
   [
@@ -262,6 +282,9 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['scrunchie', 11, 'lies', 'hair tie'],
       ['headband', 16, 'lies', 'hairband'],
       ['umbrella', 80, 'lies'],
+      ['watch strap', 20, 'lies', 'watch band'],
+      ['hair bow', 13, 'lies'],
+      ['wig', 40, 'either'],
     ],
   ],
   [
@@ -279,6 +302,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
     [
       ['baby blanket', 70, 'lies', 'swaddle'],
       ['rattle', 13, 'lies', 'baby rattle'],
+      ['stroller', 100, 'stands', 'pram, pushchair'],
     ],
   ],
   [
@@ -318,6 +342,9 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['hairbrush', 23, 'lies', 'hair brush'],
       ['razor', 14, 'lies', 'safety razor'],
       ['hair dryer', 26, 'either', 'hairdryer, blow dryer'],
+      ['hair straightener', 29, 'lies', 'hair straighteners, flat iron'],
+      ['toner', 16, 'stands', 'face toner, facial toner'],
+      ['body scrub', 9, 'stands'],
     ],
   ],
   [
@@ -331,6 +358,8 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['nail polish', 8, 'stands', 'nail varnish'],
       ['eyeshadow palette', 15, 'lies', 'eyeshadow, makeup palette'],
       ['makeup brush', 17, 'lies'],
+      ['blusher', 7, 'either', 'blush'],
+      ['eyeliner', 13, 'lies', 'eye liner'],
     ],
   ],
   [
@@ -371,6 +400,8 @@ export const kindGroups: [Family, Category, Row[]][] = [
         'salt and pepper grinders, salt and pepper shakers, salt and pepper set',
       ],
       ['tablecloth', 60, 'lies', 'table cloth'],
+      ['placemat', 42, 'lies', 'place mat, table mat'],
+      ['cake stand', 30, 'stands'],
     ],
   ],
   [
@@ -393,6 +424,8 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['lunch box', 19, 'stands', 'lunchbox, bento box'],
       ['toaster', 28, 'stands'],
       ['blender', 40, 'stands'],
+      ['air fryer', 35, 'stands'],
+      ['stand mixer', 36, 'stands'],
     ],
   ],
   [
@@ -417,6 +450,14 @@ export const kindGroups: [Family, Category, Row[]][] = [
     ],
   ],
   [
+    'household',
+    'other',
+    [
+      ['doormat', 70, 'lies', 'door mat, welcome mat'],
+      ['fridge magnet', 6, 'lies', 'refrigerator magnet'],
+    ],
+  ],
+  [
     'wall',
     'other',
     [
@@ -435,6 +476,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['rug', 170, 'lies', 'carpet'],
       ['towel', 55, 'lies', 'bath towel'],
       ['bedding set', 80, 'lies', 'bedding, duvet cover'],
+      ['curtains', 200, 'either', 'drapes'],
     ],
   ],
   [
@@ -451,6 +493,8 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['desk', 130, 'stands'],
       ['bookcase', 160, 'stands', 'bookshelf, shelving unit'],
       ['chest of drawers', 100, 'stands', 'dresser'],
+      ['bed', 200, 'stands', 'bed frame'],
+      ['sideboard', 150, 'stands', 'credenza'],
     ],
   ],
   [
@@ -466,6 +510,8 @@ export const kindGroups: [Family, Category, Row[]][] = [
         'ceiling light, pendant lamp, chandelier, hanging light, hanging lamp',
       ],
       ['lantern', 30, 'stands'],
+      ['lampshade', 32, 'stands', 'lamp shade'],
+      ['string lights', 35, 'lies', 'fairy lights'],
     ],
   ],
   [
@@ -517,6 +563,10 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['video game', 17, 'either'],
       ['charger', 9, 'either', 'phone charger, wall charger, wireless charger'],
       ['power bank', 14, 'either', 'portable charger'],
+      ['monitor', 60, 'stands', 'computer monitor'],
+      ['television', 110, 'stands', 'tv'],
+      ['hard drive', 12, 'either'],
+      ['mouse pad', 26, 'lies', 'mouse mat'],
     ],
   ],
   [
@@ -526,6 +576,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['camera', 14, 'stands', 'dslr, slr'],
       ['instant camera', 13, 'stands'],
       ['camera lens', 11, 'stands', 'lens'],
+      ['drone', 30, 'stands', 'quadcopter'],
     ],
   ],
   [
@@ -590,6 +641,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['helmet', 28, 'stands', 'safety helmet'],
       ['skateboard', 80, 'either', 'longboard'],
       ['tent', 220, 'stands'],
+      ['sleeping bag', 80, 'lies'],
     ],
   ],
   [
@@ -601,6 +653,7 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['pet bed', 65, 'stands', 'dog bed, cat bed'],
       ['pet bowl', 18, 'stands', 'dog bowl, cat bowl'],
       ['pet toy', 15, 'either', 'dog toy, cat toy'],
+      ['dog harness', 32, 'lies'],
     ],
   ],
   [
@@ -650,6 +703,9 @@ export const kindGroups: [Family, Category, Row[]][] = [
       ['hammer', 32, 'lies'],
       ['screwdriver', 22, 'lies'],
       ['drill', 24, 'stands', 'power drill'],
+      ['sewing machine', 42, 'stands'],
     ],
   ],
+  ['travel', 'other', [['passport holder', 14, 'lies', 'passport cover, passport wallet']]],
+  ['lounge', 'other', [['sleep mask', 20, 'lies']]],
 ];

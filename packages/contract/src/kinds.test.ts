@@ -18,7 +18,7 @@ it.each([
   ['apple juice bottle', 'juice'],
   ['water bottle', 'water bottle'],
   ['mug with lid', 'mug'],
-  ['lamp shade', undefined],
+  ['window shade', undefined],
   ['', undefined],
 ])('reads "%s" as %s', (noun, id) => {
   expect(findKind(noun)?.id).toBe(id);

@@ -44,6 +44,8 @@ export const families = [
   'pantry',
   'drinks',
   'craft',
+  'household',
+  'motoring',
 ] as const;
 export type Family = (typeof families)[number];
 

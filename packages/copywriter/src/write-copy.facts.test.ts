@@ -47,13 +47,20 @@ describe("the seller's facts", () => {
     expect(x).toContain('condition notes');
   });
 
+  it('keep a present out of the reasons to buy something used', () => {
+    const overSeeds = (facts = {}) =>
+      [0, 1, 2, 3].map((seed) => everyCard('bookmark', { seed, facts })).join();
+    expect(overSeeds()).toContain('turns a card into a present');
+    expect(overSeeds({ condition: 'Used' })).not.toContain('turns a card into a present');
+  });
+
   it.each([{ condition: 'Tarnished clasp' }, { notes: 'Second-hand' }])(
     'do not sell a flawed or used product as a present',
     (facts) => {
       const overSeeds = (wishes = {}) =>
         [0, 1, 2, 3].map((seed) => everyCard('necklace', { seed, ...wishes })).join();
-      expect(overSeeds()).toMatch(/\bpresent\b[^]*gift/);
-      expect(overSeeds({ facts })).not.toMatch(/\bpresent\b|gift/i);
+      expect(overSeeds()).toMatch(/(anniversary|graduation|someone you love)[^]*gift/);
+      expect(overSeeds({ facts })).not.toMatch(/anniversary|graduation|someone you love|gift/i);
     },
   );
 

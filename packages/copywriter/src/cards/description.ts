@@ -49,7 +49,9 @@ function advice(narrator: Narrator, count: number): string {
   for (const offer of chance.shuffle(offers)) {
     if (present(chosen).length < count) chosen[offers.indexOf(offer)] = offer();
   }
-  return sentences(...chosen, narrator.setsScene && narrator.say(voice.closers));
+  // Without a second paragraph it would look unfinished, so any tip will do.
+  const advised = sentences(...chosen) || (!facts.care && !broken && narrator.say(kind.tips));
+  return sentences(advised, narrator.setsScene && narrator.say(voice.closers));
 }
 
 export function* description(narrator: Narrator): Generator<string> {

@@ -30,14 +30,16 @@ export function detailsOf(subject: Subject) {
   const { facts, colours, lexicon } = subject;
   const colourNames = colours.map((colour) => lexicon.wording.colours[colour][1]);
   const material =
-    lexicon.language === 'en'
-      ? facts.material
-      : capitalise(subject.material.whole ?? '') || facts.material;
+    lexicon.language === 'en' ? facts.material : (subject.material.whole ?? facts.material);
   return {
     name: labelled(subject, 'name', facts.name),
     brand: labelled(subject, 'brand', facts.brand),
     colour: labelled(subject, 'colour', capitalise(listOf(colourNames, lexicon.grammar) ?? '')),
-    material: labelled(subject, 'material', material),
+    material: labelled(
+      subject,
+      'material',
+      subject.material.whole ? capitalise(material) : material,
+    ),
     size: labelled(subject, sizeLabel(facts.size), facts.size),
     care: labelled(subject, 'care', facts.care),
     condition: labelled(subject, 'condition', facts.condition),

@@ -11,6 +11,7 @@ import type { Wording } from '../grammar/pack';
 import { capitalise } from '../grammar/template';
 import { present, wordsIn } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
+import type { Subject } from '../plan/subject';
 import { detailsOf, flawsOf, notesOf } from './details';
 import { sellingLines } from './selling-lines';
 import { searchTerms, takeWhileFitting, widerTerms } from './search-terms';
@@ -22,7 +23,7 @@ const BRIEF_TAGS = 6;
 const FEW_BULLETS = 5;
 const MOST_NOTE_BULLETS = 5;
 
-/** Past this many bullets of the seller's own, advice is padding. */
+/** Past this many bullets of the seller's own, uses and advice are padding. */
 const FACTS_ENOUGH = 3;
 
 /** How many other names a title carries: buyers on Etsy and eBay search its every word. */
@@ -61,6 +62,19 @@ function wrap(text: string, { limit, shortest = 1 }: ListRules): string[] {
   );
 }
 
+const isShort = (bullet: string, { shortest = 1 }: ListRules) => bullet.length < shortest;
+
+function asBullet(text: string, { banned }: ListRules, { lexicon }: Subject): string {
+  return capitalise(spellOut(text, banned, lexicon.wording)).replace(/(?<!\.)\.$/, '');
+}
+
+/** The condition and the flaws in full, in as many bullets as they need. */
+export function flawBullets(subject: Subject, rules: ListRules): string[] {
+  const disclosed = asBullet(flawsOf(subject), rules, subject);
+  const padded = asBullet(`${subject.noun.text} – ${disclosed}`, rules, subject);
+  return wrap(disclosed && isShort(disclosed, rules) ? padded : disclosed, rules);
+}
+
 /** The seller's facts that neither the title nor the sentences have given. */
 function factBullets(narrator: Narrator, listing: ListingRules, title: string): string[] {
   const { bullets: rules, barred } = listing;
@@ -82,41 +96,29 @@ function factBullets(narrator: Narrator, listing: ListingRules, title: string): 
 }
 
 function bulletsFor(narrator: Narrator, listing: ListingRules, title: string): string[] {
-  const { subject, voice, brief } = narrator;
-  const { facts, kind, family, lexicon, noun } = subject;
+  const { subject, brief } = narrator;
+  const { facts, kind, family, lexicon } = subject;
   const rules = listing.bullets;
-  const isShort = (bullet: string) => bullet.length < (rules.shortest ?? 1);
-  const tidy = (text: string) =>
-    capitalise(spellOut(text, rules.banned, lexicon.wording)).replace(/(?<!\.)\.$/, '');
   const isAllowed = (bullet: string) =>
-    !isShort(bullet) &&
+    !isShort(bullet, rules) &&
     !listing.barred?.test(bullet) &&
     fieldProblems('A bullet', bullet, rules, lexicon.grammar).length === 0;
   const usable = (...parts: (string | false | undefined)[]) =>
-    present(parts).map(tidy).filter(isAllowed);
+    present(parts)
+      .map((part) => asBullet(part, rules, subject))
+      .filter(isAllowed);
 
   const [first, second] = sellingLines(narrator, 'listing');
   const lead = usable(narrator.say(first));
   const stated = usable(...factBullets(narrator, listing, title));
   const reason = usable(narrator.say(second));
-  const uses = usable(narrator.pitch(voice.pitches, { place: 1 }));
-  // The description has the first of each.
-  const suits = narrator.deck.deal(family.suits).at(1);
-  const advice = usable(
-    narrator.colourAdvice(1),
-    // Advice that does not name the product, such as "ask before you order", is no selling point.
-    subject.giftable && suits?.includes('{it}') && narrator.say(suits),
-  );
-  const general = [...reason, ...(stated.length < FACTS_ENOUGH ? advice : [])];
-  // The title and the description have given the uses, so they only fill out a short listing.
-  const selling =
-    general.length + stated.length < FACTS_ENOUGH ? [...reason, ...uses, ...advice] : general;
+  const [use, use2, use3] = narrator.varied(kind.uses);
+  const uses = usable(narrator.phrase(lexicon.wording.goodFor, 'sentence', { use, use2, use3 }));
+  // The description has the first piece of advice.
+  const advice = usable(narrator.colourAdvice(1));
+  const selling = [...reason, ...(stated.length < FACTS_ENOUGH ? [...uses, ...advice] : [])];
   const colour = usable(detailsOf(subject).colour);
-  const disclosed = tidy(flawsOf(subject));
-  const flaws = wrap(
-    disclosed && isShort(disclosed) ? tidy(`${noun.text} – ${disclosed}`) : disclosed,
-    rules,
-  );
+  const flaws = flawBullets(subject, rules);
 
   // Chosen by need, and shown in reading order.
   const byNeed = [...new Set([...lead, ...stated, ...(brief ? [] : [...selling, ...colour])])];
@@ -127,6 +129,7 @@ function bulletsFor(narrator: Narrator, listing: ListingRules, title: string): s
     ...uses,
     ...colour,
     ...usable(
+      !second && narrator.say(kind.reasons),
       narrator.say(kind.tips),
       subject.giftable && narrator.say(family.suits),
       narrator.hook(),
@@ -171,9 +174,11 @@ function tagsFor(narrator: Narrator, rules: ListingRules): string {
 
 export function* listing(narrator: Narrator, marketplace: Marketplace): Generator<string> {
   const rules = listingRules[marketplace];
-  const title = fittedTitle(narrator, rules.title, otherNames(narrator, ', '), {
-    // Buyers on eBay search by what a thing is, never by what it is for.
-    withUse: marketplace !== 'ebay',
+  const names = otherNames(narrator, ', ');
+  const { size, condition } = narrator.subject.facts;
+  const title = fittedTitle(narrator, rules.title, names, {
+    // Buyers on eBay search by what a thing is, so a use only fills out a bare title.
+    withUse: marketplace !== 'ebay' || present([...names, size, condition]).length === 0,
     mostEndings: termsInTitle[marketplace],
   });
   const parts = {

@@ -1,10 +1,10 @@
 import type { Tone } from '#contract';
 
-import { lines, paragraphs, sentences } from '../grammar/words';
+import { echoes, lines, paragraphs, present, sentences } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
 import { detailsOf, flawsOf, headingOf, notesOf, sizeSentence } from './details';
 import { hashtags } from './search-terms';
-import { sellingLines } from './selling-lines';
+import { facebookTip, sellingLines } from './selling-lines';
 
 /*
  * Each post has a shape of its own: Instagram a caption, TikTok a list, X one thought and Facebook
@@ -12,6 +12,9 @@ import { sellingLines } from './selling-lines';
  */
 
 const USES_LISTED = 3;
+
+/** A tip that shares this many words with the sentence before it only says that again. */
+const ECHOES_OF_A_REPEAT = 2;
 
 const listMarks: Record<Tone, string> = {
   plain: '✓',
@@ -44,21 +47,19 @@ function barest(narrator: Narrator): string {
 }
 
 export function* instagram(narrator: Narrator): Generator<string> {
-  const { subject, voice, chance, brief } = narrator;
+  const { subject, voice, brief } = narrator;
   const framed = () => narrator.pitch(voice.captions, { place: 1 });
   const own = () => narrator.say(subject.kind.captions) ?? framed();
   const caption = narrator.varied([own, framed])[0]();
   const reason = !brief && narrator.add(sellingLines(narrator, 'instagram'));
-  const aside = !brief && !reason && narrator.colourAdvice(2);
-  // A plain voice sets a scene only when it has nothing else to add.
-  const wantsHook = narrator.tone !== 'plain' || narrator.rewriting || !(reason || aside);
-  const hook = narrator.setsScene && wantsHook && narrator.hook();
-  // Only the first line shows until the reader taps.
-  const hookLeads = narrator.tone !== 'plain' && (reason || aside || chance.toss());
-  const [first, ...rest] = hook && hookLeads ? [hook, caption, reason] : [caption, reason, hook];
+  const plain = narrator.tone === 'plain';
+  const hook = narrator.setsScene && (!plain || narrator.rewriting) && narrator.hook();
+  const uses = !brief && !reason && !hook && narrator.say(voice.pitches, { place: 1 });
+  // Only the first line shows until the reader taps, and a hook makes no sense after the caption.
+  const [first, ...rest] = present([hook, caption, reason, uses]);
   const opening = paragraphs(
     lines(headingOf(narrator), withEmoji(narrator, first)),
-    sentences(...rest, aside),
+    sentences(...rest),
   );
   const details = detailLines(narrator);
   const call = narrator.say(voice.linkCalls);
@@ -71,9 +72,14 @@ export function* instagram(narrator: Narrator): Generator<string> {
 
 export function* tiktok(narrator: Narrator): Generator<string> {
   const { subject, voice, tone } = narrator;
-  const uses = narrator.uses.slice(0, USES_LISTED);
+  const listed = narrator.uses.slice(0, USES_LISTED);
+  const uses = subject.kind.uses.filter((use) => listed.includes(use));
   const hook = narrator.setsScene && tone !== 'plain' && narrator.hook(1);
-  const head = narrator.say(uses.length > 0 ? voice.listHeads : voice.intros, { place: 2 });
+  const heads = [uses.length > 0 ? voice.listHeads : subject.kind.quips, voice.intros];
+  const head = narrator.say(
+    heads.find((templates) => templates.length > 0),
+    { place: 2 },
+  );
   const item = (use: string) =>
     narrator.phrase(subject.lexicon.wording.listItem, 'sentence', { use });
   const list = lines(
@@ -125,18 +131,30 @@ export function* x(narrator: Narrator): Generator<string> {
   yield barest(narrator);
 }
 
+/** Why to want it. A plain voice needs no introduction, and none may name the product twice over. */
+function openingReason(narrator: Narrator): string {
+  const { voice, tone, brief, rewriting, chance } = narrator;
+  const [spare] = sellingLines(narrator, 'facebook');
+  // The uses belong to the description and TikTok, unless there is no other reason to give.
+  if (spare === undefined || (rewriting && chance.toss()))
+    return sentences(narrator.pitch(voice.captions), !brief && narrator.add(spare));
+  const introduces = brief || (tone !== 'plain' && spare.includes('{it}'));
+  return sentences(introduces && narrator.say(voice.intros), !brief && narrator.say(spare));
+}
+
 export function* facebook(narrator: Narrator): Generator<string> {
   const { subject, voice } = narrator;
-  // The uses belong to the description and TikTok, unless there is no other reason to give.
-  const [spare] = sellingLines(narrator, 'facebook');
-  const givesUses = spare === undefined || (narrator.rewriting && narrator.chance.toss());
-  const pitch = givesUses ? narrator.pitch(voice.captions) : narrator.say(voice.intros);
+  const reason = openingReason(narrator);
   const { care } = detailsOf(subject);
   const details = detailLines(narrator, !narrator.brief && care);
   // A tip must not contradict the seller's own advice on care.
-  const tip = !narrator.brief && !care && narrator.say(subject.kind.tips, { place: 1 });
-  const reason = !narrator.brief && narrator.add(spare);
-  const story = lines(headingOf(narrator), sentences(pitch, reason, tip));
+  const advice = facebookTip(narrator) ?? '';
+  const tip =
+    !narrator.brief &&
+    !care &&
+    echoes(advice, reason).length < ECHOES_OF_A_REPEAT &&
+    narrator.say(present([advice]));
+  const story = lines(headingOf(narrator), sentences(reason, tip));
   const notes = !narrator.brief && notesOf(subject.facts.proseNotes);
   const { questions } = subject.family;
   const question = narrator.add(questions) ?? narrator.say(questions);

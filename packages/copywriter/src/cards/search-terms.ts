@@ -1,18 +1,20 @@
 import { cardRules, countField } from '#contract';
 
-import { present, sharesWord, withoutAccents, wordsIn } from '../grammar/words';
+import { present, sharesWord, wholeWords, withoutAccents, wordsIn } from '../grammar/words';
 import type { Narrator } from '../plan/narrator';
 import type { Subject } from '../plan/subject';
 
-const LONGEST_HASHTAG = 24;
+const LONGEST_HASHTAG = 22;
 const BRIEF_KEYWORDS = 5;
 
 /** Nobody types a use of more words than this into a search box. */
 const LONGEST_SEARCHED_USE = 3;
 
-export function isGiftTerm(term: string, { lexicon: { grammar }, facts }: Subject): boolean {
-  const gift = wordsIn(grammar.phrases.giftQuery.replace('{noun}', '')).at(-1) ?? '';
-  return term !== facts.name && wordsIn(term).includes(gift);
+/** The later uses of a row read well in a sentence, but nobody searches by them. */
+const USES_SEARCHED = 3;
+
+export function isGiftTerm(term: string, { lexicon: { wording }, facts }: Subject): boolean {
+  return term !== facts.name && wholeWords(wording.giftWords).test(term);
 }
 
 /** What buyers type to find the product, the closest matches first. */
@@ -40,7 +42,8 @@ export function searchTerms(narrator: Narrator, { withNames = true } = {}): stri
       ];
   const forUses = untranslated
     ? []
-    : narrator.uses
+    : kind.uses
+        .slice(0, USES_SEARCHED)
         .filter((use) => use.split(' ').length <= LONGEST_SEARCHED_USE)
         .filter((use) => !sharesWord(use, noun.text, subject.lexicon.grammar))
         .map((use) => narrator.phrase('{noun} {titleUse}', 'asWritten', { use }));
@@ -50,6 +53,7 @@ export function searchTerms(narrator: Narrator, { withNames = true } = {}): stri
     ...closest,
     withNames && facts.name,
     ...chance.shuffle(kind.terms),
+    kind.terms.length === 0 && !untranslated && narrator.phrase('{buyQuery}', 'asWritten'),
     ...chance.shuffle([...family.terms, gift]),
     ...forUses,
   ]);
@@ -60,10 +64,12 @@ export function searchTerms(narrator: Narrator, { withNames = true } = {}): stri
 
 /** Short terms that fill the tags that the closer ones were too long for. */
 export function widerTerms(narrator: Narrator): string[] {
-  const { kind, lexicon } = narrator.subject;
+  const { subject } = narrator;
+  const { kind, lexicon } = subject;
   const article = new RegExp(`^(${lexicon.grammar.smallWords.join('|')}|your)[ ']`);
+  const terms = kind.terms.filter((term) => !isGiftTerm(term, subject));
   return present([
-    ...kind.terms.slice(0, 2).map((term) => narrator.phrase('{termQuery}', 'asWritten', { term })),
+    ...terms.map((term) => narrator.phrase('{termQuery}', 'asWritten', { term })),
     // One word, such as "work", finds nothing.
     ...kind.uses.map((use) => use.replace(article, '')).filter((use) => use.includes(' ')),
   ]).map((term) => term.toLowerCase());

@@ -1,20 +1,15 @@
-import { cardRules, type FieldRules } from '#contract';
+import { cardRules, type FieldRules, findKind, matchKind } from '#contract';
 
 import { fieldProblems } from '../check/fields';
 import { present, runTogether, sharesWord, wordsIn } from '../grammar/words';
 import { typed } from '../plan/mention';
 import type { Narrator } from '../plan/narrator';
+import type { Subject } from '../plan/subject';
 import { labelFor, sizeLabel } from './details';
 import { isGiftTerm, takeWhileFitting } from './search-terms';
 
 /** A size longer than this is a description, and stays out of titles. */
 const LONGEST_TITLE_SIZE = 20;
-
-/** A row with only these has put just its first one forward for titles. */
-const FEWEST_USES = 3;
-
-/** The later search terms of a row are wider, and read badly in a title. */
-const NAMES_OFFERED = 3;
 
 const KINDS_IN_AN_AISLE = 3;
 
@@ -90,9 +85,7 @@ function titleUse(narrator: Narrator): string | undefined {
   const { kind, noun, lexicon, facts } = narrator.subject;
   // Whoever searches by a brand or a name already knows what the product is for.
   if ((facts.brand || facts.name) && !narrator.rewriting) return undefined;
-  const offered = narrator.rewriting
-    ? narrator.uses
-    : narrator.deck.deal(kind.uses.slice(0, kind.uses.length > FEWEST_USES ? 2 : 1));
+  const offered = narrator.rewriting ? narrator.uses : kind.uses.slice(0, 1);
   const [preposition] = wordsIn(lexicon.grammar.phrases.titleUse);
   if (wordsIn(noun.text).includes(preposition)) return undefined;
   return offered.find((use) => !sharesWord(use, noun.text, lexicon.grammar));
@@ -132,45 +125,52 @@ export function fittedTitle(
   return head + takeWhileFitting(brief && chance.toss() ? [] : offered, isWelcome).join('');
 }
 
-/** Endings such as ", Rucksack": what else buyers call it, names that add the most words first. */
-export function otherNames(
-  narrator: Narrator,
-  separator: string,
-  terms = narrator.subject.kind.terms,
-): string[] {
-  const known = wordsIn(narrator.subject.noun.text);
-  const repeats = (term: string) => wordsIn(term).filter((word) => known.includes(word)).length;
-  const isInflection = (term: string) => {
-    const [spelled, noun] = [term, known.join('')].map(runTogether);
-    return spelled.startsWith(noun.slice(0, -1)) && spelled.length <= noun.length + 2;
+/** The search terms that are another name for the product, such as "rucksack" for a backpack. */
+function synonyms({ kind, noun, facts, lexicon }: Subject): string[] {
+  const known = findKind(noun.text);
+  const namesIt = (term: string) => {
+    const match = matchKind(term);
+    return kind.names.includes(term) || (match?.kind === known && match?.modifiers.length === 0);
   };
-  // "Shoes – Footwear" names the aisle, not the product.
-  const { family, lexicon } = narrator.subject;
+  return kind.terms.filter(
+    (term) => namesIt(term) && !sharesWord(term, `${noun.text} ${facts.name}`, lexicon.grammar),
+  );
+}
+
+/** What a rewrite may add so as to differ: any term but an aisle, as in "Shoes – Footwear". */
+function relatedTerms(subject: Subject): string[] {
+  const { kind, family, lexicon } = subject;
   const isAisle = (term: string) =>
     family.terms.includes(term) ||
-    isGiftTerm(term, narrator.subject) ||
-    Object.values(lexicon.kinds).filter((kind) => kind.terms.includes(term)).length >=
+    isGiftTerm(term, subject) ||
+    Object.values(lexicon.kinds).filter(({ terms }) => terms.includes(term)).length >=
       KINDS_IN_AN_AISLE;
-  const names = terms === family.terms ? terms : terms.filter((term) => !isAisle(term));
-  return narrator.chance
-    .shuffle(narrator.rewriting ? names : names.slice(0, NAMES_OFFERED))
-    .filter((term) => repeats(term) < wordsIn(term).length && !isInflection(term))
-    .sort((a, b) => Math.sign(repeats(a)) - Math.sign(repeats(b)))
+  return kind.terms.length > 0 ? kind.terms.filter((term) => !isAisle(term)) : family.terms;
+}
+
+/** Endings such as ", Rucksack". */
+export function otherNames(narrator: Narrator, separator: string): string[] {
+  const { subject, chance, rewriting } = narrator;
+  const noun = runTogether(subject.noun.text);
+  const isInflection = (term: string) => {
+    const spelled = runTogether(term);
+    return (
+      noun.includes(spelled.slice(0, -1)) ||
+      (spelled.startsWith(noun.slice(0, -1)) && spelled.length <= noun.length + 2)
+    );
+  };
+  return chance
+    .shuffle(rewriting ? relatedTerms(subject) : synonyms(subject))
+    .filter((term) => !isInflection(term))
     .map((term) => separator + narrator.phrase('{term}', 'title', { term }));
 }
 
 export function* seoTitle(narrator: Narrator): Generator<string> {
   const { chance, subject, brief } = narrator;
-  const { shop, facts, kind, family } = subject;
+  const { shop, facts } = subject;
   const signature = shop && shop !== facts.brand && !brief ? ` | ${shop}` : '';
-  const names = otherNames(narrator, ' – ', kind.terms.length > 0 ? kind.terms : family.terms);
-  // A first title takes another name only if it repeats no word.
-  const said = `${subject.noun.text} ${facts.name}`;
-  const fresh =
-    kind.terms.length > 0
-      ? names.filter((name) => !sharesWord(name, said, subject.lexicon.grammar))
-      : [];
-  const endings = narrator.rewriting ? chance.pick([[], ...names.map((name) => [name])]) : fresh;
+  const names = otherNames(narrator, ' – ');
+  const endings = narrator.rewriting ? chance.pick([[], ...names.map((name) => [name])]) : names;
   const title = fittedTitle(narrator, cardRules.seoTitle, endings);
   yield title + signature;
   yield fittedTitle(narrator, cardRules.seoTitle, []) + signature;

@@ -45,6 +45,8 @@ export interface Grammar {
     namedTitle: string;
     titleUse: string;
     hashtag: string;
+    /** For a product that has no search terms of its own. */
+    buyQuery: string;
     giftQuery: string;
     /** Joins the last two items of a list. */
     and: string;
@@ -138,6 +140,8 @@ export interface Wording {
   leadIns: { flaw: string; note?: string };
   /** Stands in for flaws that are too long for a short post. */
   seeCondition: string;
+  /** The uses as a listing's bullet, which is plain in every tone. */
+  goodFor: string;
   /** One line of a list of uses. */
   listItem: string;
   /** Words for the signs that Amazon bans. */
@@ -157,6 +161,10 @@ export interface Wording {
   usedWords?: string;
   brokenWords?: string;
   childWords?: string;
+  /** A pattern for the words that offer a product as a present. */
+  giftWords: string;
+  /** A pattern for the features and qualities that a model likes to add of its own accord. */
+  promises: string;
   /** A pattern for empty sales talk. */
   filler: string;
 }
@@ -179,7 +187,8 @@ export interface LanguagePack {
    * All the sentences but the tip name the product. A lead can open a card, and so must the first
    * reason where there is only one lead. The `any` lines stop after their terms.
    * A `*` after the form marks a noun that cannot be counted. Uses follow the word for "for",
-   * and the first two are those that buyers search by. `any broken` and `any child` are optional,
+   * and the first is the one for titles. They are listed together, so a row keeps to
+   * one sort: occasions, places or contents. `any broken` and `any child` are optional,
    * here and among the families.
    */
   kinds: string;

@@ -40,6 +40,11 @@ export function echoes(template: string, earlier: string): string[] {
   return [...new Set(said)].filter((word) => word.length >= SHORTEST_ECHO && isHeard(word));
 }
 
+/** Whether two sentences, or their templates, start with the same word. */
+export function opensAlike(one: string, other: string): boolean {
+  return wordsIn(one).at(0) === wordsIn(other).at(0);
+}
+
 export function listOf(items: string[], { phrases }: Grammar): string {
   const last = items[items.length - 1];
   return items.length > 1 ? `${items.slice(0, -1).join(', ')} ${phrases.and} ${last}` : last;

@@ -38,7 +38,7 @@ const changers = wordSet(
 
 /** Nouns whose sense hangs on the word before them: a sleeping bag, a napkin ring. */
 const openNouns = wordSet(
-  'bag pouch ring chain ball top cap belt tie pot pan glass glasses plate dish print pen table tablet mouse lens knife basket jar cup bowl book towel drill pumps flats studs hoops shades vest gloves chair stool tray controller keyboard record fruit soda throw pillow mirror speaker shoes boots robe gown blender hammer tumbler suit badge foundation conditioner charger spirit sweets fork spoon bed bench paint water milk butter sign map thread fabric monitor console charm drum mixer paddle marker rose salt eggs saw comb cooler torch cape braces dummy visor flute seeds nuts highlighter globe robot apple flower iron fan stamp magnet hamper',
+  'bag pouch ring chain ball top cap belt tie pot pan glass glasses plate dish print pen table tablet mouse lens knife basket jar cup bowl book towel drill pumps flats studs hoops shades vest gloves chair stool tray controller keyboard record fruit soda throw pillow mirror speaker shoes boots robe gown blender hammer tumbler suit badge foundation conditioner charger spirit sweets fork spoon bed bench paint water milk butter sign map thread fabric monitor console charm drum mixer paddle marker rose salt eggs saw comb cooler torch cape braces dummy visor flute seeds nuts highlighter globe robot apple flower iron fan stamp magnet hamper bin bucket sponge crate safe tap sink bell crystal flag oven battery processor scanner rope clamp vice hinge car ink chalk zip buttons glue fish beans sugar peppers matches salad soup steak veil bonnet medal whistle',
 );
 
 /** Nothing in these is made for an animal, so a cat mug has a cat on it. */

@@ -12,13 +12,17 @@ const MOST_WORDS_IN_NAME = 5;
 /** "This red Coach genuine leather handbag" is a mouthful: the colour goes, then the material. */
 const MOST_WORDS_BEFORE_NOUN = 3;
 
+/** "A red and gold-tone handbag" reads badly, so these are never one of a pair. */
+const finishes = ['gold', 'silver', 'clear'];
+
 export const typed = (text: string | undefined): SlotValue => (text ? { typed: text } : undefined);
 
 const wordCount = (...texts: (string | undefined)[]) => present(texts).join(' ').split(' ').length;
 
 function colourPhrases({ colours, lexicon }: Subject, colourCount: number): Setting['phrases'] {
   const [first, second] = colours.map((colour) => lexicon.wording.colours[colour]);
-  if (colourCount < 2 || colours.length < 2 || colours.slice(0, 2).includes('clear')) {
+  const hasFinish = colours.slice(0, 2).some((colour) => finishes.includes(colour));
+  if (colourCount < 2 || colours.length < 2 || hasFinish) {
     return { colour: first?.[0] };
   }
   return { first: first[0], firstName: first[1], second: second[0], secondName: second[1] };

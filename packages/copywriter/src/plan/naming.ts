@@ -15,7 +15,7 @@ export const READING_LANGUAGE = 'en';
 
 /** Names that find a kind but would read badly as its noun. */
 const shorthand =
-  /^(skin ?care|cosmetic.*|d?slr|lp|iphone case|plush|button (up|down)|tee shirt|ball of wool|footwear|eyewear|candy)$/;
+  /^(skin ?care( bottle)?|cosmetic.*|d?slr|lp|iphone case|plush|button (up|down)|tee shirt|ball of wool|footwear|eyewear|candy)$/;
 
 const initials = /\b(tv|usb|vr|led|cd|dvd|hdmi)\b/g;
 

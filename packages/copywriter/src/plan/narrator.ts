@@ -3,7 +3,7 @@ import type { CopyRequest, Tone } from '#contract';
 import { alternativesIn } from '../grammar/lexicon';
 import type { Grammar, Voice } from '../grammar/pack';
 import { type Casing, fill, type Setting } from '../grammar/template';
-import { echoes, sharesWord, wordsIn } from '../grammar/words';
+import { echoes, opensAlike, sharesWord, wordsIn } from '../grammar/words';
 import type { Chance } from './chance';
 import type { Deck } from './deck';
 import { firstMention, typed } from './mention';
@@ -33,6 +33,7 @@ export class Narrator {
   private readonly shuffledUses: string[];
   private readonly said = new Set<string>();
   private written = '';
+  private latest = '';
 
   constructor(
     readonly subject: Subject,
@@ -93,10 +94,14 @@ export class Narrator {
     const unsaid = ['name', 'shop'].filter((slot) => !this.said.has(slot));
     const adds = ({ slots }: (typeof options)[number]) =>
       Number(unsaid.some((slot) => slots.has(slot)));
-    const chosen = options.sort((a, b) => adds(b) - adds(a))[place % options.length];
+    const ranked = options.sort((a, b) => adds(b) - adds(a));
+    // The next template is another card's, so the stand-in is the one after it.
+    const due = ranked.at(place % ranked.length);
+    const chosen = due && opensAlike(due.text, this.latest) ? (ranked.at(place + 2) ?? due) : due;
     if (!chosen) return undefined;
     chosen.slots.forEach((slot) => this.said.add(slot));
     this.written += ` ${chosen.text}`;
+    this.latest = chosen.text;
     return chosen.text;
   }
 
@@ -106,6 +111,7 @@ export class Narrator {
     const colourNames = colours.map((colour) => lexicon.wording.colours[colour][1]);
     const named = wordsIn([noun.text, ...colourNames].join(' '));
     const isFresh = (template: string) =>
+      !opensAlike(template, this.latest) &&
       echoes(template, this.written).every((word) => named.includes(word));
     return this.say([templates ?? []].flat().filter(isFresh));
   }
@@ -138,7 +144,8 @@ export class Narrator {
 
   colourAdvice(place = 0): string | undefined {
     const { colours, traits, lexicon } = this.subject;
-    if (colours.length === 0 || !traits.setting) return undefined;
+    // What goes with white says little of a dress that is white, pink and red.
+    if (colours.length !== 1 || !traits.setting) return undefined;
     const [, , worn, home] = lexicon.wording.colours[colours[0]];
     return this.add(this.deck.deal(alternativesIn(traits.setting === 'worn' ? worn : home))[place]);
   }

@@ -2,7 +2,7 @@ import type { CopyLanguage, CopyRequest, PlainColour } from '#contract';
 
 import { type SortedFacts, sortFacts } from '../facts/sort-facts';
 import { type FamilyEntry, type KindEntry, type Lexicon, lexiconOf } from '../grammar/lexicon';
-import { echoes, present, runTogether, wordsIn } from '../grammar/words';
+import { echoes, present, runTogether, wholeWords, wordsIn } from '../grammar/words';
 import { type Circumstances, circumstancesOf } from './circumstances';
 import { type Identity, identify } from './identify';
 import { type MaterialWords, materialWordsOf } from './material';
@@ -100,12 +100,17 @@ function entryOf({ row, relative, family }: Identity, lexicon: Lexicon): KindEnt
   const filling = lexicon.families[family].lines.filter(
     (line) => !owned.some((other) => areAlike(line, other)),
   );
-  const found = owned.length < LINES_WANTED ? [...owned, ...filling] : owned;
-  const lines = found.length > 0 ? found : general.leads;
+  const hasEnough = owned.length >= LINES_WANTED || (own !== undefined && owned.length > 0);
+  const found = hasEnough ? owned : [...owned, ...filling];
+  const lines = found.length > 0 ? found : [...general.leads, ...general.reasons];
   const leadCount = Math.max(leads.length, LEADS_WANTED);
+  const { captions, quips } = own ?? general;
   return {
     ...general,
     ...own,
+    // A post does better to borrow a sentence than to say only that the product exists.
+    captions: captions.length > 0 ? captions : found.slice(0, LEADS_WANTED),
+    quips: quips.length > 0 ? quips : found.slice(LEADS_WANTED),
     leads: lines.slice(0, leadCount),
     reasons: lines.slice(leadCount),
     tips: own?.tips.length ? own.tips : general.tips,
@@ -120,6 +125,12 @@ function recast(kind: KindEntry, family: FamilyEntry, row: string, lexicon: Lexi
     kind: { ...(lexicon.kinds[row] ?? lexicon.kinds.any), noun, names, terms },
     family: lexicon.families[row] ?? { ...lexicon.families.general, terms: wider, hashtags },
   };
+}
+
+/** Something used or flawed is not offered as a present. */
+function withoutGiving(kind: KindEntry, { wording }: Lexicon): KindEntry {
+  const giving = wholeWords(wording.giftWords);
+  return { ...kind, reasons: kind.reasons.filter((reason) => !giving.test(reason)) };
 }
 
 export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject {
@@ -139,7 +150,9 @@ export function subjectOf(request: CopyRequest, language: CopyLanguage): Subject
   return {
     ...naming,
     ...circumstances,
-    ...(otherRow ? recast(kind, family, otherRow, lexicon) : { kind, family }),
+    ...(otherRow
+      ? recast(kind, family, otherRow, lexicon)
+      : { kind: isNew ? kind : withoutGiving(kind, lexicon), family }),
     lexicon,
     traits: otherRow ? { ...traits, setting: undefined } : traits,
     giftable: isNew && traits.gift !== false,

@@ -55,13 +55,37 @@ const familyTraits: Record<FamilyName, Traits> = {
   pantry: { emoji: '🧺', colourless: true },
   drinks: { emoji: '🥂', colourless: true },
   craft: { emoji: '🙌' },
+  household: { emoji: '🏡', gift: false },
+  motoring: { emoji: '🚗', gift: false },
   general: { emoji: '✨' },
 };
 
 const coloured = { colourless: false };
 const colourless = { colourless: true };
 
+/** Relatives of which a photo shows only the packaging. */
+const packaged =
+  'toilet paper, paper towels, tissues, laundry detergent, cleaning spray, washing up liquid, air freshener, matches, battery, light bulb, nappies, wet wipes, cotton pads, hand sanitiser, mouthwash, plasters, incense sticks, screen protector, ink cartridge, game cartridge, camera film, tyre, car battery, motor oil, spark plug, brake disc, sticky tape, glue, watercolour set, gift card, tarot cards, vitamins, protein powder, chewing gum';
+
+/** Relatives that have a colour, in families that mostly do not. */
+const tools =
+  'electric shaver, hair clippers, nail clippers, tweezers, massage gun, face roller, makeup sponge, dartboard, plant stand, curling iron, toothbrush, comb, shaving brush, trowel, garden shears, hose, garden hose, wheelbarrow';
+
+const each = (names: string, traits: Partial<Traits>) =>
+  Object.fromEntries(names.split(', ').map((name) => [name, traits]));
+
 const kindTraits: Record<string, Partial<Traits>> = {
+  ...each(packaged, colourless),
+  ...each(tools, coloured),
+  'hair straightener': coloured,
+  'wedding dress': { emoji: '💍', setting: undefined },
+  'watch strap': { emoji: '⌚' },
+  wig: { setting: undefined, gift: false },
+  tracksuit: { emoji: '✨', setting: 'worn' },
+  'football shirt': { emoji: '⚽' },
+  'football boots': { emoji: '⚽' },
+  stroller: { gift: false },
+  'fridge magnet': { gift: true },
   backpack: { emoji: '🎒', setting: 'worn' },
   suitcase: { emoji: '🧳' },
   sunglasses: { emoji: '😎' },

@@ -3,22 +3,22 @@ import type { LanguagePack } from '../../grammar/pack';
 export const voices: LanguagePack['voices'] = {
   plain: {
     intros: [
-      'Hier siehst du {thisObject}.',
+      'Heute im Schaufenster: {this}.',
       'Heute im Fokus: {this}.',
       'Jetzt im Shop: {this}.',
       'Wir zeigen dir {thisObject}.',
     ],
     pitches: [
-      'Für {use} oder {use2} {ist} {it} genau richtig.',
-      'Wir empfehlen {them} für {use}, {use2} oder {use3}.',
-      'Merk dir {them} für {use} und {use2}.',
-      '{it} [eignet|eignen] sich für {use}, {use2} und {use3}.',
+      'Für {use} oder für {use2} {ist} {it} genau richtig.',
+      'Wir empfehlen {them} für {use} oder für {use2}.',
+      'Merk dir {them} für {use} und für {use2}.',
+      '{it} [eignet|eignen] sich für {use} und für {use2}.',
     ],
     captions: [
-      '{a} für {use} und {use2}.',
+      '{a} für {use} und für {use2}.',
       'Unser Vorschlag für {use}: {this}.',
-      'Jetzt im Shop: {this}, für {use} und {use2}.',
-      'Hier siehst du {thisObject}, passend für {use} oder {use2}.',
+      'Jetzt im Shop: {this}, für {use} und für {use2}.',
+      'Hier siehst du {thisObject}, passend für {use} oder für {use2}.',
     ],
     listHeads: [
       'Drei Ideen für {thisObject}:',
@@ -50,15 +50,15 @@ export const voices: LanguagePack['voices'] = {
       'Dürfen wir vorstellen: {this}.',
     ],
     pitches: [
-      '{it} [wäre|wären] eine schöne Idee für {use} oder {use2}.',
+      '{it} [wäre|wären] eine schöne Idee für {use} oder für {use2}.',
       'Besonders gern mögen wir {them} für {use}.',
-      'Für {use} und {use2} wirst du {them} bald nicht mehr missen wollen.',
-      'Wir mögen {them} besonders für {use} und {use2}.',
+      'Für {use} und für {use2} wirst du {them} bald nicht mehr missen wollen.',
+      'Wir mögen {them} besonders für {use} und für {use2}.',
     ],
     captions: [
       'Wir haben eine Schwäche für {thisObject}, besonders für {use}.',
       'Unser Liebling für {use}: {this}.',
-      'Etwas Schönes für {use} oder {use2}: {this}.',
+      'Etwas Schönes für {use} oder für {use2}: {this}.',
       'Wir wollten dir {thisObject} unbedingt zeigen. Ideal für {use}, finden wir.',
     ],
     listHeads: [
@@ -90,7 +90,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       'Du brauchst eine Ausrede, um {them} zu bestellen? Sag einfach: für {use}. Oder für {use2}.',
-      '{it} [hat|haben] sich schon freiwillig für {use} und {use2} gemeldet.',
+      '{it} [hat|haben] sich schon freiwillig für {use} und für {use2} gemeldet.',
       'Falls jemand fragt: Du brauchst {them} für {use}. Und für {use2}. Und für {use3}.',
     ],
     captions: [
@@ -135,13 +135,13 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       'Ob für {use} oder für {use2}, {it} [bereitet|bereiten] Freude.',
-      '{it} [empfiehlt|empfehlen] sich für {use} und {use2}.',
+      '{it} [empfiehlt|empfehlen] sich für {use} und für {use2}.',
       'Wir empfehlen {them} vor allem für {use}.',
     ],
     captions: [
       'Für {use} empfehlen wir {thisObject}.',
       'Dürfen wir {thisObject} für {use} vorschlagen?',
-      'Wir präsentieren {thisObject}, für {use} und {use2}.',
+      'Wir präsentieren {thisObject}, für {use} und für {use2}.',
       'Unsere Empfehlung für {use}: {this}.',
     ],
     listHeads: [

@@ -27,6 +27,7 @@ export const grammar: Grammar = {
     secondHand: 'gebraucht',
     qualityQuery: '{noun} {quality}',
     blendOf: '{part}-Mix',
+    buyQuery: '{noun} kaufen',
     giftQuery: '{noun} Geschenk',
     termQuery: '{term} {colourName}',
     and: 'und',
@@ -34,7 +35,7 @@ export const grammar: Grammar = {
   },
   polish: [
     // A subject pronoun comes before "dir" and "dich", where a noun would follow them.
-    [/(?<!(?:für|an|auf|um|zu|bei|mit|von) )\b(dir|dich|sich) (er|sie|es)(?!\p{L})/gu, '$2 $1'],
+    [/(?<!(?:für|an|auf|um|zu|bei|mit|von) )\b(dir|dich|sich) (er|sie|es|ihn)(?!\p{L})/gu, '$2 $1'],
     // These two name no shade, so a title cannot put "in" before them.
     [/ in Mehrfarbig(.*)/, '$1, mehrfarbig'],
     [/ in Transparent(.*)/, '$1, transparent'],
@@ -67,6 +68,7 @@ export const wording: Wording = {
   holds: '{it} [fasst|fassen] {size}.',
   leadIns: { flaw: 'Bitte beachte' },
   seeCondition: 'Bitte lies die Hinweise zum Zustand im Angebot.',
+  goodFor: 'Ideal für {use} und für {use2}.',
   listItem: 'für {use}',
   signs: { degrees: 'Grad', about: 'circa' },
   colours: {
@@ -269,5 +271,8 @@ export const wording: Wording = {
     'defekt|funktioniert nicht(?! mit)|geht nicht (?:mehr )?an|läuft nicht|für Bastler|Ersatzteilspender|ungetestet',
   childWords:
     'Kinder(?:größe|kleid|jacke|hose|schuhe|pullover|shirt)|für (?:Kinder|Mädchen|Jungen)|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:Jahre|Monate)',
+  giftWords: '\\p{L}*geschenk\\p{L}*|verschenken',
+  promises:
+    '(?:robust|stabil|bequem|ergonomisch|neuwertig|verstellbar|gepolstert|gefüttert|geräumig|isoliert|rutschfest|kabellos|aufladbar|pflegeleicht)\\p{L}*|(?:gute|beste|einwandfreie)[mr] Zustand|wie neu|Reißverschluss|Innenfach|Fächer',
   filler: 'must-have|absolutes muss|auf ein neues level',
 };

@@ -50,7 +50,7 @@ export const colours: Wording['colours'] = {
     'red',
     either(
       'The red stands out best against black, navy or cream.',
-      'One red piece is enough to wake up a dark outfit.',
+      'A touch of red is enough to wake up a dark outfit.',
       'Red always looks good with blue jeans.',
     ),
     either(
@@ -205,7 +205,7 @@ export const colours: Wording['colours'] = {
     'There is no colour to clash with whatever you are wearing.',
     either(
       'There is no colour to clash with what you already have.',
-      'Being clear, {it} will suit any colour scheme.',
+      'Nothing clashes with clear, whatever your colour scheme.',
     ),
   ],
   multicoloured: [

@@ -12,13 +12,13 @@ handbags: The right bag makes leaving the house simpler.
   | What is the one thing you never leave home without?
     // One bag for everything, or a different one for every outfit?
     // What is the oddest thing in your bag right now?
-  | For someone whose style you know well, {it} would make a thoughtful present.
+  | For someone whose style you know, {it} {is} a present that will go everywhere.
     // To judge the size, compare the measurements with a bag that you already use.
     // Think of what you carry on an ordinary day, and check the size against that.
   | everyday bag, fashion bag, bags and purses
   | bagoftheday, baglover, whatsinmybag, ootd
   | {it} give[s|] the things you carry one place to be.
-    // Plain clothes look more finished with {this}.
+    // Plain clothes look more finished with {them}.
 
 travel: Packing is easier when everything has its place.
     // Getting out of the door is easier with the right kit.
@@ -33,11 +33,11 @@ travel: Packing is easier when everything has its place.
   | Do you pack the night before, or five minutes before you leave?
     // What do you always forget to pack?
     // Where are you off to next?
-  | For someone who is often on the move, {it} would make a useful present.
+  | Anyone who is always on the move would be glad to be given {them}.
     // Check the measurements against the largest thing that you need to carry.
   | travel gear, travel accessories, travel essentials
   | onthego, packingtips, travelgear, everydaycarry
-  | One less thing needs thinking about on the way when you have {this}.
+  | One less thing needs thinking about on the way when you have {them}.
     // Keep {them} with the rest of your travel things, ready for next time.
 
 pocket: The small things you carry get the most use.
@@ -52,7 +52,7 @@ pocket: The small things you carry get the most use.
     // Every day. Everywhere.
   | What is always in your pockets?
     // What do you check for before you shut the front door?
-  | As a small present for a birthday or a thank-you, {it} {is} likely to be used.
+  | Small presents are often the most used, and {it} {is} that kind.
     // {it} {is} easy to wrap and easy to post, if you are thinking of someone else.
   | small accessories, everyday carry, small gift
   | everydaycarry, whatsinmybag, accessories, smallgifts
@@ -94,10 +94,10 @@ shoes: Most outfits are decided by the shoes.
     // Which pair have you owned the longest?
   | Sizes vary between makers, so compare with a pair that already fits you well.
     // If you are between sizes, measure your foot in the evening, when it is at its largest.
-  | footwear, shoes, everyday shoes
+  | footwear, shoes, shoe style
   | shoesoftheday, shoelover, shoestyle, ootd
-  | Swap your usual pair for {this} and familiar clothes look different.
-    // Start with {this} and the rest of the outfit is easier to choose.
+  | Swap your usual pair for {them} and familiar clothes look different.
+    // Start with {them} and the rest of the outfit is easier to choose.
 
 outdoors: Time outside starts with the right kit.
     // A free day goes further outdoors.
@@ -111,11 +111,11 @@ outdoors: Time outside starts with the right kit.
     // Outside. Now.
   | Where are you heading on your next free day?
     // Early start, or out until dark?
-  | For someone who would rather be outside, {it} would be a welcome present.
+  | Anyone who would rather be outside will be glad to unwrap {them}.
     // Try {them} out close to home before a longer trip.
   | outdoor gear, outdoor equipment, outdoors
   | getoutside, outdoorlife, outdoorgear, weekendadventure
-  | With {this} ready, it is easier to say yes to a day outside.
+  | With {them} ready, it is easier to say yes to a day outside.
     // Keep {them} with the rest of your kit, and setting off takes minutes.
 
 sport: Training is easier to keep up with kit of your own.
@@ -131,10 +131,10 @@ sport: Training is easier to keep up with kit of your own.
   | Morning session or evening session?
     // What gets you out of the door when you would rather not?
   | Whether you are starting out or starting again, it helps to have your own kit.
-    // For someone who has just taken up the sport, {it} would be an encouraging present.
+    // Give {them} to someone who has just started, as a vote of confidence.
   | sports gear, training gear, fitness gear
   | training, fitnessmotivation, workout, activelife
-  | With {this} ready to go, there is one excuse fewer.
+  | With {them} ready to go, there is one excuse fewer.
     // Kit of your own, like {this}, makes a habit easier to keep.
 
 jewellery: One piece of jewellery can change a whole outfit.
@@ -150,7 +150,7 @@ jewellery: One piece of jewellery can change a whole outfit.
   | Do you wear the same jewellery every day, or change it with your outfit?
     // Which piece do you never take off?
     // Do you buy your own jewellery, or wait to be given it?
-  | For a birthday or an anniversary, {it} would make a personal present.
+  | Given on a birthday or an anniversary, {it} will always bring back the day.
     // You could give {them} to someone you love, but there is no rule against keeping {object}.
     // {it} would be a lovely way to mark a new job, a graduation or a year together.
   | jewellery, jewelry, jewellery gift
@@ -173,7 +173,7 @@ tops: A good top earns its place several times a week.
     // How many of your tops do you really wear?
   | To check the fit, compare the measurements with a top you already like.
     // Sizes vary between makers, so go by measurements where you can.
-  | tops, casual wear, everyday top
+  | tops, clothing, everyday top
   | ootd, outfitideas, everydaystyle, wardrobestaples
   | {it} give[s|] the trousers you already own something new to go with.
     // Under a jacket or alone, {it} fit[s|] in with what you wear now.
@@ -193,10 +193,10 @@ layers: An extra layer settles most arguments with the weather.
     // What would you wear under {object}?
   | If you like to layer, allow a little room when you check the size.
     // To check the fit, compare the chest and sleeve with something you already wear.
-  | layering piece, autumn outfit, fall fashion
-  | layering, ootd, outfitideas, autumnstyle
+  | layering piece, outfit idea, layered look
+  | layering, ootd, outfitideas, everydaystyle
   | On a day that could go either way, {it} {is} good to have along.
-    // The clothes you already own look different with {this}.
+    // The clothes you already own look different with {them}.
 
 dresses: One piece, and the outfit is decided.
     // Getting dressed can be a single decision.
@@ -213,9 +213,9 @@ dresses: One piece, and the outfit is decided.
     // What is the next date in your diary that needs an outfit?
   | To check the fit, compare the measurements with something you already love wearing.
     // Sizes vary between makers, so go by measurements where you can.
-  | one piece outfit, occasion wear, outfit idea
+  | fashion, occasion wear, outfit idea
   | ootd, outfitinspo, whattowear, styleinspo
-  | With {this}, most of the outfit is already decided.
+  | With {them}, most of the outfit is already decided.
     // A change of shoes takes {them} from the day to the evening.
 
 bottoms: Get the bottom half right and the rest is easy.
@@ -234,7 +234,7 @@ bottoms: Get the bottom half right and the rest is easy.
     // Sizes vary between makers, so go by measurements where you can.
   | bottoms, casual wear, everyday outfit
   | ootd, outfitideas, everydaystyle, wardrobestaples
-  | Every top you own is another outfit with {this}.
+  | Every top you own is another outfit with {them}.
     // A change of shoes gives {them} a different mood.
 
 lounge: Time off deserves its own clothes.
@@ -249,12 +249,12 @@ lounge: Time off deserves its own clothes.
     // Staying in. Proudly.
   | What does your ideal slow Sunday look like?
     // Early night, or one more episode?
-  | For someone who loves a night in, {it} would be a welcome present.
+  | Wrap {them} up for the friend whose favourite plan is staying in.
     // If you know someone who never sits down, {it} might be the hint.
   | loungewear, homewear, cosy gift
   | loungewear, slowsunday, cosyathome, nightin
   | {it} belong[s|] to the part of the day when nothing more is expected of you.
-    // With {this}, staying in feels like a plan.
+    // With {them}, staying in feels like a plan.
 
 underwear: Getting dressed starts with the first layer.
     // The basics get worn more than anything else.
@@ -305,7 +305,7 @@ winter: Cold days are easier when you dress for them.
     // Cold out. Go anyway.
   | Are you a winter person, or counting the days until spring?
     // What is the best thing about a cold day?
-  | For someone who feels the cold, {it} would be a kind present.
+  | We all know someone who feels the cold, and {it} would be a kind thing to give them.
     // When the first frost comes, you will be glad to have {them} ready.
   | winter accessories, cold weather, winter gift
   | winterstyle, winteraccessories, wrapupwarm, coldweather
@@ -324,11 +324,11 @@ accessories: One accessory can change the clothes you already own.
     // One addition. Big difference.
   | Which accessory do you feel lost without?
     // What would you wear with {object}?
-  | For someone who notices the details, {it} would make a good present.
+  | Buying for someone who notices the details? They will notice {them}.
     // If you are buying for someone else, think of the colours that they already wear.
-  | accessories, fashion accessory, finishing touch
+  | accessories, fashion accessory, style accessory
   | accessories, styledetails, ootd, finishingtouch
-  | The clothes you already own look different with {this}.
+  | The clothes you already own look different with {them}.
     // Keep the rest simple and let {them} be the detail.
 
 baby: Small people get through a surprising amount of kit.
@@ -343,7 +343,7 @@ baby: Small people get through a surprising amount of kit.
     // Small person. Big day.
   | What is the one thing you would tell every new parent to have?
     // What surprised you most about the first few months?
-  | For a baby shower or a new arrival, {it} would make a thoughtful present.
+  | Take {them} to a baby shower, or on a first visit to the new arrival.
     // Check the age guidance before you order.
   | baby gift, baby shower gift, new baby
   | newbaby, babyshower, babygift, babyessentials
@@ -362,8 +362,8 @@ fragrance: Scent is the last thing you put on and the first thing remembered.
     // Leave an impression.
   | Do you have one signature scent, or a whole shelf?
     // Which scent takes you straight back somewhere?
-  | For someone whose taste you know, {it} would make a personal present.
-    // If it is already someone's favourite, {it} {is} a present that cannot miss.
+  | Few presents are as personal as a scent, if you know their taste.
+    // If someone you love already wears {them}, the next birthday is taken care of.
   | fragrance, scent, fragrance gift
   | fragrance, scentoftheday, perfumelover, fragrancecollection
   | {it} {is} the last step in getting ready.
@@ -382,8 +382,8 @@ care: A routine is easier to keep when it is simple.
   | Is your routine two minutes or twenty?
     // Are you a morning-routine person or an evening one?
     // Which step do you never skip?
-  | If you know someone who could do with a little time to themselves, {it} would be a kind present.
-    // For a birthday or a thank-you, {it} {is} a present that gets used.
+  | Give {them} to someone who could do with a few minutes to themselves.
+    // Add a card, and {it} {is} ready for a birthday or a thank-you.
   | self care, beauty, personal care
   | selfcare, beautyroutine, bathroomshelf, metime
   | {it} fit[s|] into the routine you already have.
@@ -402,11 +402,11 @@ makeup: One product is enough to change a look.
   | Five-minute face or the full routine?
     // Which product would you keep if you could have only one?
   | Screens show shades differently, so ask if you are matching a particular one.
-    // For someone who enjoys their time at the mirror, {it} would be a welcome treat.
+    // Treat yourself to {them}, or the friend who always takes longest to get ready.
   | makeup, cosmetics, beauty
   | makeup, makeuplover, beauty, getreadywithme
   | {it} slot[s|] in beside the makeup you already use.
-    // With {this}, you can try a different look without starting again.
+    // With {them}, you can try a different look without starting again.
 
 teaCoffee: Most days go better with a proper break.
     // A hot drink is a good reason to stop for ten minutes.
@@ -421,11 +421,11 @@ teaCoffee: Most days go better with a proper break.
   | Who makes the first cup in your house?
     // Tea or coffee first thing?
     // How many cups have you had so far today?
-  | For someone who takes their break seriously, {it} would make a good present.
-    // As a housewarming or a thank-you present, {it} {is} likely to be used daily.
+  | Give {them} to someone who takes their break seriously, and they will think of you daily.
+    // As a housewarming present, {it} will be in use before the boxes are unpacked.
     // If a colleague is leaving or a friend is moving house, keep {them} in mind.
   | hot drinks, kitchen gift, housewarming gift
-  | morningritual, butfirstabrew, slowmorning, kitchenstyle
+  | morningritual, hotdrinks, cuppa, slowmorning
   | {it} make[s|] a little more of the daily break.
     // Keep {them} near the kettle, where the day begins.
 
@@ -441,11 +441,11 @@ table: A table is laid one piece at a time.
     // Dinner is on.
   | Do you save things for best, or use them every day?
     // Who would you invite to dinner first?
-  | For a housewarming or a wedding, {it} would make a useful present.
-    // For someone who loves to have people round, {it} would be a welcome present.
+  | Given for a wedding or a new home, {it} will see a lot of good meals.
+    // Take {them} to the friend who always ends up hosting.
   | tableware, table setting, housewarming gift
   | tableware, tablesetting, tablescape, onthetable
-  | An ordinary meal looks more cared for with {this} on the table.
+  | An ordinary meal looks more cared for with {them} on the table.
     // {it} can join what you already own, as a table need not match.
 
 kitchen: The most useful things in a kitchen are the ones used daily.
@@ -460,7 +460,7 @@ kitchen: The most useful things in a kitchen are the ones used daily.
     // Get cooking.
   | What do you cook when you cannot be bothered to think?
     // Do you follow the recipe, or make it up?
-  | For a keen cook or a first home, {it} would make a practical present.
+  | Any keen cook would be pleased to be given {them}.
     // If someone you know is setting up a kitchen, keep {them} in mind.
   | kitchenware, kitchen essentials, gift for cooks
   | kitchenware, homecooking, inthekitchen, kitchenessentials
@@ -480,12 +480,12 @@ decor: Small things make a room feel finished.
   | Which corner of your home is your favourite?
     // Where would you put {object}?
     // Do you rearrange your shelves, or leave them be?
-  | For a housewarming or a thank-you, {it} would make a welcome present.
+  | Take {them} to a housewarming, and {pronoun} will have a place by the end of the evening.
     // If you never know what to take to a friend's house, keep {them} in mind.
-    // {it} would make a good present for someone who takes pride in their home.
+    // Anyone who takes pride in their home will enjoy finding a place for {them}.
   | home decor, home accessories, housewarming gift
   | homedecor, shelfie, interiorstyling, homedetails
-  | It takes only a little space for {this} to change a corner.
+  | It takes only a little space for {them} to change a corner.
     // Move {them} around until {pronoun} find[s|] the right spot.
 
 wall: A bare wall is the easiest part of a room to change.
@@ -500,7 +500,7 @@ wall: A bare wall is the easiest part of a room to change.
     // Hang it. Own the room.
   | Gallery wall, or one piece on its own?
     // Which wall would you choose?
-  | For someone settling into a new home, {it} would make a thoughtful present.
+  | A new home has a lot of bare walls, so keep {them} in mind for a housewarming.
     // Mark out the size on the wall with tape before you order.
   | wall decor, home decor, gallery wall
   | walldecor, gallerywall, homedecor, interiorinspo
@@ -519,12 +519,12 @@ textiles: Textiles are the quickest way to change a room.
     // Same room. New mood.
   | Do you change things around with the seasons?
     // Do you match your colours, or mix them?
-  | For a new home, {it} would make a welcome present.
+  | Someone setting up a new home would be glad of {them}.
     // Screens show colours differently, so ask if you are matching a particular shade.
   | home textiles, soft furnishings, home decor
   | hometextiles, cosyhome, homedecor, interiorinspo
   | {it} change[s|] a room without a drop of paint.
-    // Start with {this} and let the other colours follow.
+    // Start with {them} and let the other colours follow.
 
 furniture: The right piece makes sense of a whole room.
     // One piece can change how a room is used.
@@ -539,10 +539,10 @@ furniture: The right piece makes sense of a whole room.
   | Which room are you working on next?
     // Where would {pronoun} go in your home?
   | Measure the space, and the doorway, before you order.
-    // Marking out the size on the floor with tape is the surest way to picture {them} at home.
+    // To picture {them} at home, mark out the size on the floor with tape.
   | furniture, home furniture, interior design
   | furniture, interiordesign, homeinspo, interiors
-  | The right spot for {this} may change how you use the whole room.
+  | The right spot for {them} may change how you use the whole room.
     // {it} need not match the rest of your furniture to belong with it.
 
 lighting: Light changes a room more than paint does.
@@ -576,8 +576,8 @@ plants: A bit of greenery changes any room.
     // Go greener.
   | How many plants is too many?
     // Which plant have you kept alive the longest?
-  | For someone who loves growing things, {it} would make a cheerful present.
-    // For a new home or a thank-you, keep {them} in mind.
+  | Anyone who loves growing things will find room for {them}.
+    // Take {them} to a housewarming, or leave {object} on a doorstep to say thank you.
   | plant lover gift, botanical, greenery
   | plantlover, plantsofinstagram, greenery, botanical
   | {it} {is} for anyone who is happier with something growing nearby.
@@ -595,11 +595,11 @@ stationery: A desk works better with a few things you like using.
     // Get it written.
   | Are you a list-maker, or do you keep it all in your head?
     // What is on your desk right now?
-  | For a student, a teacher or a colleague, {it} would make a good small present.
+  | A student, a teacher or a colleague would be pleased to find {them} on their desk.
     // The start of a term or a new job is a good moment for {this}.
   | stationery, desk accessories, school supplies
   | stationery, stationeryaddict, desksetup, studygram
-  | Desk work is a little more pleasant with {this} to hand.
+  | Desk work is a little more pleasant with {them} to hand.
     // {it} {is} the kind of thing that people borrow, so keep an eye out.
 
 paper: Some words are better on a page.
@@ -617,7 +617,7 @@ paper: Some words are better on a page.
   | {it} {is} easy to wrap, and personal to give.
     // If someone came to mind as you read this, {it} may be meant for them.
   | gift idea, thoughtful gift, small gift
-  | giftideas, words, thoughtfulgifts, slowliving
+  | giftideas, smallgifts, thoughtfulgifts, slowliving
   | Unlike anything on a screen, {it} can be held, kept and passed on.
     // {it} ask[s|] only for a few quiet minutes.
 
@@ -633,8 +633,8 @@ tech: Good tech is the kind you use every day.
     // Power up.
   | Which gadget could you not get through a day without?
     // What is the oldest gadget that you still use?
-  | Check that {pronoun} will work with the equipment you already have.
-    // If you need a particular specification, ask before you order.
+  | If you are unsure whether {pronoun} will suit your setup, just ask.
+    // Compare the specification with what you need before you order.
   | electronics, gadgets, tech accessories
   | tech, gadgets, techgear, everydaytech
   | Whether as an upgrade or a spare, {it} {is} worth comparing with what you have.
@@ -652,7 +652,7 @@ photo: Taking pictures makes you look twice.
     // Get the shot.
   | What do you photograph most: people or places?
     // What is your favourite picture that you have ever taken?
-  | For someone who wants to take photography beyond their phone, {it} would be an encouraging present.
+  | Give {them} to someone who is always stopping to take a picture.
     // If you need a particular specification, ask before you order.
   | photography, camera gear, photographer gift
   | photography, cameragear, photographylovers, shootmore
@@ -671,12 +671,12 @@ music: Music is better when you make time for it.
     // Play it loud.
   | Which song would you play first?
     // What was the first album that you bought?
-  | For someone who always has a tune in their head, {it} would be a welcome present.
+  | If you know someone who always has a tune in their head, keep {them} in mind.
     // If you need to know more about the sound or the setup, just ask.
   | music, music lover gift, music gift
   | music, musiclover, nowplaying, musicislife
   | {it} {is} a reason to make more time for music.
-    // An evening goes quickly with {this} for company.
+    // An evening goes quickly with {them} for company.
 
 toys: The best toys leave room for imagination.
     // Play needs very little to get started.
@@ -690,8 +690,8 @@ toys: The best toys leave room for imagination.
     // Game on, small people.
   | Which toy do you still remember from your childhood?
     // What was your favourite toy called?
-  | For a birthday, or for no occasion at all, {it} would make a cheerful present.
-    // If {pronoun} {is} for a young child, check the age guidance first.
+  | There does not have to be an occasion to bring {them} home.
+    // Birthday coming up? Start looking for the wrapping paper.
   | toys, kids gift, birthday gift
   | toys, playtime, kidsgifts, playroom
   | {it} only need[s|] a bit of floor and some imagination.
@@ -714,7 +714,7 @@ games: A table and a free evening are all it takes.
   | games, family activity, rainy day activity
   | gamenight, familytime, tabletop, screenfree
   | {it} {is} a good reason to put the phones away.
-    // A wet afternoon goes quickly with {this}.
+    // A wet afternoon goes quickly with {them}.
 
 pets: Pets need a few things of their own.
     // Their things get used every day.
@@ -766,9 +766,9 @@ pantry: Simple meals depend on what is in the kitchen.
   | What would you put on the table with {object}?
     // How would you serve {object}?
   | If you have a food allergy, please check with us before ordering.
-  | groceries, food lover gift, foodie
+  | groceries, food shopping, foodie
   | foodie, goodfood, onthetable, foodlover
-  | With {this} in the kitchen, the next meal is a little closer.
+  | With {them} in the kitchen, the next meal is a little closer.
     // {it} {is} good to have in for simple, everyday meals.
 
 drinks: It helps to have something good to pour.
@@ -781,13 +781,13 @@ drinks: It helps to have something good to pour.
     // The occasion is in the pouring.
   | Open. Pour. Enjoy.
     // Raise one.
-  | What would you serve it with?
+  | What would you serve {object} with?
     // Who would you share {object} with?
-  | {it} {is} good to have in when people come round.
+  | Have {them} ready for the next time that people come round.
     // If you need to know the ingredients, ask before you order.
   | drinks, beverages, party drinks
   | drinks, cheers, drinkstagram, refreshing
-  | With {this} in the house, you have something to offer a guest.
+  | With {them} in the house, you have something to offer a guest.
     // Pour {them} properly, sit down, and take your time.
 
 craft: Every project starts with the right supplies.
@@ -802,12 +802,48 @@ craft: Every project starts with the right supplies.
     // Make it happen.
   | What are you working on at the moment?
     // Which job has been on your list the longest?
-  | For someone who always has a project on the go, {it} would be a useful present.
+  | Anyone with a project on the go will find a use for {them}.
     // If you need an exact measurement for your project, just ask.
   | diy, diy supplies, project supplies
   | diy, maker, diyprojects, weekendproject
-  | The project you have been putting off could start with {this}.
+  | The project you have been putting off could start with {them}.
     // Keep {them} with the rest of your kit, ready for the next free weekend.
+
+household: A home runs on its most ordinary things.
+    // The useful things are the ones that get used.
+  | Looking after a home is a way of looking after the people in it.
+    // It is a good feeling when the house just works.
+  | Being a grown-up means getting excited about this sort of thing.
+    // Not glamorous. Extremely useful.
+  | A well-run house is a quiet luxury.
+    // Even the most everyday things deserve to be chosen.
+  | Get it sorted.
+    // One more job, done.
+  | Which job around the house do you always put off?
+    // What is the most useful thing that you have bought for your home?
+  | If you are unsure whether {pronoun} will suit your home, just ask.
+  | household, home essentials, home supplies
+  | homeessentials, hometips, homelife, organisedhome
+  | {it} {is} one of those things that a home is easier to run with.
+    // In a new home, you will want {them} sooner than you think.
+
+motoring: A little upkeep keeps the wheels turning.
+    // Small jobs are easier before they become big ones.
+  | Look after it, and it will get you home.
+    // The best trips start with everything in order.
+  | Your car has been dropping hints.
+    // That noise is not going to fix itself.
+  | A well-kept vehicle is a pleasure of its own.
+    // Good journeys begin in the garage.
+  | Fit it. Drive it.
+    // Back on the road.
+  | Do you do your own repairs, or leave them to the garage?
+    // What was your first car?
+  | If you are unsure whether {pronoun} will suit your vehicle, just ask.
+  | automotive, car supplies, motoring
+  | carcare, automotive, motoring, garagelife
+  | With {them} sorted, there is one less thing to think about on the road.
+    // {it} {is} worth comparing with what your vehicle has now.
 
 general:
   | We have something lovely to show you today.
@@ -820,9 +856,9 @@ general:
     // Eyes here.
   | Who do you know who would like {object}?
     // What would you like to know about {object}?
-  | If you are buying for someone else and are unsure, we are glad to advise.
-  | gift idea, present idea
-  | giftideas, giftinspo, onlineshop, shopwithus
+  |
+  | online shop, buy online
+  | onlineshop, shoponline, shopfinds, forsale
 
 any child: Children's clothes work hard.
   | They are only this size for a little while.

@@ -1,14 +1,4 @@
 export const relatives = `
-passport holder, passport cover: | holidays, business trips, a first trip abroad
-  | {it} keep[s|] the most important thing you pack easy to find.
-    // In a pile of family passports, {it} show[s|] at once which is yours.
-  | You may be asked to take the passport out at the border.
-  | passport wallet, travel wallet
-  | At the check-in desk, {it} {is} easy to find by feel.
-    // Between trips, {it} give[s|] your passport a fixed home.
-  | The next trip feels closer with {this} in the drawer.
-  | Passport, tickets, mild panic. At least {this} look[s|] calm.
-
 luggage tag: | holidays, business trips, school trips
   | {it} mark[s|] a bag as yours, wherever it ends up.
     // On a carousel of look-alike cases, {it} help[s|] you spot your own.
@@ -21,7 +11,7 @@ luggage tag: | holidays, business trips, school trips
 
 packing cube: | holidays, business trips, weekends away
   | {it} keep[s|] one part of your suitcase in order for the whole trip.
-    // With {this}, you can find one T-shirt without unpacking the rest.
+    // With {them}, you can find one T-shirt without unpacking the rest.
   | Roll your clothes before they go in.
   | packing organiser, suitcase organiser
   | On arrival, {it} can go straight from the case into a drawer.
@@ -49,16 +39,6 @@ camera bag: | travel, days out, photo walks
   | Pack {this} tonight and catch the morning light.
   | Your camera has been riding with the sandwiches for long enough. Get it {this}.
 
-laptop sleeve: | commuting, lectures, travel
-  | {it} put[s|] a layer between your laptop and the rest of your bag.
-    // With {this}, your laptop can ride in whichever bag you are carrying.
-  | Measure your laptop before you order, as screen size alone can mislead.
-  | laptop case, laptop cover
-  | Between one desk and the next, {it} keep[s|] keys away from the lid.
-    // For a short walk to a meeting, {it} can go under your arm.
-  | Close the lid, slide it into {this}, and go.
-  | Your laptop goes everywhere with you. The least you can do is get it {this}.
-
 money clip: | nights out, travel, everyday use
   | {it} keep[s|] your notes folded and together.
     // If a wallet feels like too much, {it} hold[s|] just the notes.
@@ -70,7 +50,7 @@ money clip: | nights out, travel, everyday use
   | All of the cash and none of the old receipts. That is {this}.
 
 lanyard: | work passes, keys, events
-  | With {this}, your pass is never at the bottom of a bag.
+  | With {them}, your pass is never at the bottom of a bag.
     // {it} keep[s|] a pass or a key where you can reach it.
   | Hang it by the door, so that it leaves when you do.
   | id holder, neck strap
@@ -79,7 +59,7 @@ lanyard: | work passes, keys, events
   | Monday's pass looks better on {this}.
   | Never pat your pockets at the office door again. Wear {this}.
 
-glasses case: | travel, your bag, the bedside table
+glasses case: | travel, work, everyday use
   | {it} keep[s|] a pair of spectacles safe between wears.
     // {it} give[s|] your spectacles somewhere to be other than under a cushion.
   | Measure your frames, folded, before you order.
@@ -89,17 +69,7 @@ glasses case: | travel, your bag, the bedside table
   | Last thing at night, the specs go into {this}.
   | Sat on your specs once already? Meet {this}.
 
-sleeping bag: | camping, festivals, sleepovers
-  | {it} {is} a bed for the night, wherever the night happens to be.
-    // Unroll {them} and the bed is made.
-  | Check that it suits the season, and store it loose and dry.
-  | camping gear, camp bedding
-  | Between trips, {it} {is} the spare bed for an extra guest.
-    // After a day outside, climbing into {them} is the best part.
-  | A night under the stars starts with {this}.
-  | The hardest part of camping is getting out of {this}.
-
-hammock: | the garden, camping, lazy afternoons
+hammock: | lazy afternoons, camping trips, summer weekends
   | {it} turn[s|] the space between two trees into the best seat in the garden.
     // All that {it} need[s|] is two strong supports and a free hour.
   | Check the supports and the weight limit before you climb in.
@@ -119,8 +89,8 @@ torch, flashlight, headlamp, bike light: | dark evenings, camping, power cuts
   | The evening need not end at dusk with {this}.
   | Your phone's battery would like you to own {this}.
 
-binoculars, telescope: | stargazing, holidays, a new hobby
-  | With {this}, there is much more to see from the same spot.
+binoculars, telescope: | stargazing, holidays, clear nights
+  | With {them}, there is much more to see from the same spot.
     // {it} bring[s|] far-off things close enough to study.
   | Never point {object} at the sun.
   | optics, stargazing gift
@@ -131,7 +101,7 @@ binoculars, telescope: | stargazing, holidays, a new hobby
 
 kayak, surfboard, fishing rod: | weekends, holidays, early mornings
   | {it} {is} a reason to spend more time by the water.
-    // With {this}, a day by the water has a purpose.
+    // With {them}, a day by the water has a purpose.
   | Rinse everything in fresh water afterwards.
   | water sports, outdoor hobby
   | Owning {them} means going when the conditions are right, not when the hire shop is open.
@@ -141,7 +111,7 @@ kayak, surfboard, fishing rod: | weekends, holidays, early mornings
 
 snowboard, skis, ski goggles: | ski trips, winter holidays, snow days
   | {it} {is} for the days on the mountain that you wait all year for.
-    // With {this}, there is one thing fewer to hire when you arrive.
+    // With {them}, there is one thing fewer to hire when you arrive.
   | Dry everything fully before it is put away.
   | winter sports, snow gear
   | Get {them} out in autumn and the countdown to the first snow begins.
@@ -161,7 +131,7 @@ scooter, roller skates: | the park, weekends, summer evenings
 
 kettlebell, resistance band, jump rope, skipping rope: | home workouts, warm-ups, circuits
   | {it} bring[s|] a piece of the gym home.
-    // With {this}, a workout needs only a little floor.
+    // With {them}, a workout needs only a little floor.
   | Get the movement right before you add speed or load.
   | home gym, workout equipment
   | Keep {them} in sight and a spare ten minutes becomes a session.
@@ -181,7 +151,7 @@ foam roller, yoga block: | stretching, home workouts, rest days
 
 golf club, baseball bat, cricket bat, baseball glove, badminton racket: | practice, match days, lessons
   | {it} {is} for the player who wants kit of their own.
-    // Play with {this} every week and you get to know exactly how {pronoun} feel[s|].
+    // Play with {them} every week and you get to know exactly how {pronoun} feel[s|].
   | Check that the size suits the player.
   | sports equipment, club kit
   | With {them}, there is no more borrowing from the club bag.
@@ -189,7 +159,7 @@ golf club, baseball bat, cricket bat, baseball glove, badminton racket: | practi
   | Practice starts again, with {this}.
   | You will need a new excuse now that you have {this}.
 
-football boots, cleats, shin guards: | training, match days, a new season
+cleats, shin guards: | training, match days, a new season
   | {it} {is} part of the kit for training nights and match days.
     // Pulling on {this} is when the match starts to feel real.
   | Let {object} dry in the air, away from the radiator.
@@ -201,23 +171,13 @@ football boots, cleats, shin guards: | training, match days, a new season
 
 swimming goggles: | lane swimming, lessons, holidays
   | {it} let[s|] you swim with your eyes open.
-    // With {this}, you can see where the wall is.
+    // With {them}, you can see where the wall is.
   | Rinse {object} in fresh water after each swim.
   | swim gear, pool goggles
   | Keep {them} in the swimming bag and it is always packed.
     // On holiday, {it} show[s|] you what is under the surface.
   | A few lengths before breakfast call for {this}.
   | Stop swimming into people. Wear {this}.
-
-charm: | a bracelet, a necklace, marking an occasion
-  | {it} make[s|] a bracelet or a chain more personal.
-    // {it} add[s|] one more chapter to a piece you already wear.
-  | Check that the fitting suits your chain.
-  | jewellery charm, keepsake charm
-  | Small as {pronoun} {is}, {this} can stand for a person, a place or a year.
-    // Given on a birthday, {it} can be the first of many.
-  | One more small story to wear: {this}.
-  | There is always room on the chain for {this}.
 
 nose ring, toe ring, ear cuff: | everyday wear, festivals, holidays
   | {it} {is} a small way to change your look.
@@ -231,7 +191,7 @@ nose ring, toe ring, ear cuff: | everyday wear, festivals, holidays
 
 tiara: | weddings, proms, birthdays
   | {it} {is} the finishing touch for a day that will be photographed.
-    // With {this} on, nobody has to ask whose day it is.
+    // With {them} on, nobody has to ask whose day it is.
   | Try it with your hairstyle before the day.
   | headpiece, hair jewellery
   | The simplest hairstyle is ready for photographs once {it} {is} in place.
@@ -239,7 +199,7 @@ tiara: | weddings, proms, birthdays
   | Today calls for {this}.
   | There is no law against wearing {this} to do the washing-up.
 
-poncho, cape, kimono, shrug: | layering, cool evenings, travel
+poncho, cape, shrug: | layering, cool evenings, travel
   | {it} {is} an easy layer to throw on over whatever you are wearing.
     // Thrown over plain clothes, {it} become[s|] the outfit.
   | Keep what is underneath simple.
@@ -249,7 +209,7 @@ poncho, cape, kimono, shrug: | layering, cool evenings, travel
   | Throw on {this} and the outfit is done.
   | Not quite coat weather? That is what {this} {is} for.
 
-gilet, fleece, overshirt: | layering, dog walks, weekends
+overshirt: | layering, dog walks, weekends
   | {it} add[s|] a layer without the bulk of a coat.
     // On a day between seasons, {it} {is} just enough.
   | Allow room for a layer underneath when you check the size.
@@ -259,9 +219,9 @@ gilet, fleece, overshirt: | layering, dog walks, weekends
   | A cool morning is all the reason you need for {this}.
   | Too warm for a coat and too cool without. Enter {this}.
 
-dungarees, overalls, romper: | weekends, days out, holidays
+romper: | weekends, days out, holidays
   | {it} {is} a relaxed answer to the question of what to wear.
-    // With {this}, most of the outfit is settled in one go.
+    // With {them}, most of the outfit is settled in one go.
   | Check the length from shoulder to hem.
   | all in one, casual outfit
   | A change of shoes gives {them} a different mood.
@@ -271,7 +231,7 @@ dungarees, overalls, romper: | weekends, days out, holidays
 
 kaftan, sari: | celebrations, family occasions, summer evenings
   | {it} make[s|] an occasion of getting dressed.
-    // Much of the pleasure of {this} is in the way {pronoun} move[s|].
+    // Much of the pleasure of {them} is in the way {pronoun} move[s|].
   | Store it somewhere dry, out of the sun.
   | occasion outfit, flowing outfit
   | With {them}, a pair of earrings is all there is to add.
@@ -281,7 +241,7 @@ kaftan, sari: | celebrations, family occasions, summer evenings
 
 nightdress, nightgown: | early nights, slow mornings, weekends away
   | {it} {is} for early nights and unhurried mornings.
-    // Changing into {this} is the signal that the day is done.
+    // Changing into {them} is the signal that the day is done.
   | If you are between sizes, the larger one is usually better for sleeping.
   | nightwear, sleepwear
   | Pack {them} for a night away and a strange room feels more like home.
@@ -289,17 +249,7 @@ nightdress, nightgown: | early nights, slow mornings, weekends away
   | An early night sounds better in {this}.
   | Cancel something tonight. {it} {is} waiting.
 
-tracksuit: | travel days, weekends, warm-ups
-  | {it} {is} a whole outfit for the days with no dress code.
-    // With top and bottom already matched, {it} need[s|] no thought at all.
-  | Check the measurements of both halves.
-  | matching set, casual set
-  | Worn together or apart, {it} give[s|] you more than one outfit.
-    // For an early flight or a cold touchline, {it} {is} the obvious thing to wear.
-  | Today's dress code is {this}.
-  | Running is optional in {this}.
-
-sleep mask, eye mask: | travel, naps, light mornings
+eye mask: | travel, naps, light mornings
   | {it} shut[s|] out the light, wherever you are trying to sleep.
     // {it} {is} for when the room will not get dark.
   | Leave it under your pillow, where you can find it by feel.
@@ -319,7 +269,7 @@ hot water bottle: | cold nights, the sofa, working from home
   | Put the kettle on, this time for {this}.
   | Your cold feet have asked for {this}.
 
-tights, stockings: | work, evenings out, cooler days
+stockings: | work, evenings out, cooler days
   | {it} finish[es|] an outfit from hem to shoe.
     // {it} keep[s|] skirts and dresses in use when the weather turns.
   | Take off your rings before you put {object} on.
@@ -339,16 +289,6 @@ beret, visor: | days out, weekends, holidays
   | Today's outfit starts at the top, with {this}.
   | Not a hat person? You have yet to try {this}.
 
-shawl: | weddings, cool evenings, travel
-  | {it} {is} the layer to take when you do not want a coat.
-    // Over bare shoulders, {it} let[s|] you stay outside a little longer.
-  | Fold it for storage, as a hanger can pull it out of shape.
-  | wrap, shoulder wrap
-  | Worn open or wound like a scarf, {it} {is} useful all year.
-    // There is no size to guess with {them}, which makes {object} simple to give.
-  | When the evening cools, you will be glad of {this}.
-  | Bring a layer, they said. Bring {this}.
-
 pocket square, tie clip, braces, suspenders: | weddings, formal dinners, the office
   | {it} add[s|] some character to a shirt and jacket.
     // {it} {is} the detail that shows you enjoyed getting dressed.
@@ -359,29 +299,9 @@ pocket square, tie clip, braces, suspenders: | weddings, formal dinners, the off
   | The last detail before the big day is {this}.
   | A suit is a uniform until you add {this}.
 
-watch strap, watch band: | everyday wear, a change of look, special occasions
-  | {it} {is} a quick way to give a watch a new look.
-    // With {this}, the watch you already own looks like another.
-  | Check the width and the fitting against your watch.
-  | replacement strap, watch accessory
-  | A good watch outlasts its strap, and {it} give[s|] it a fresh start.
-    // Keep {them} as a second strap, and swap to suit the day.
-  | Same watch, different look, with {this}.
-  | You do not need a new watch. You need {this}.
-
-hair bow: | parties, everyday wear, photographs
-  | {it} dress[es|] up the simplest hairstyle.
-    // {it} turn[s|] a plain ponytail into a hairstyle.
-  | Try it low at the nape, or above a half-up style.
-  | hair accessory, bow
-  | Seen from behind, {it} finish[es|] the whole outfit.
-    // Match {them} to your outfit, or let {object} be the one bright spot.
-  | Tie it all together with {this}.
-  | A bad hair day is no match for {this}.
-
-stroller, pram, pushchair, baby carrier: | daily walks, errands, days out
+baby carrier: | daily walks, errands, days out
   | {it} {is} for every outing with a small passenger.
-    // With {this}, the two of you can get out of the house.
+    // With {them}, the two of you can get out of the house.
   | Check the age and weight guidance before you order.
   | baby travel, baby gear
   | {it} will be part of most days for a good while.
@@ -389,7 +309,7 @@ stroller, pram, pushchair, baby carrier: | daily walks, errands, days out
   | Fresh air for two, thanks to {this}.
   | Leaving the house takes an hour now, but {this} {is} ready.
 
-toner, face oil, eye cream: | your daily routine, pamper nights, the wash bag
+face oil, eye cream: | daily use, pamper nights, travel
   | {it} {is} one more way to make a routine your own.
     // {it} add[s|] one short step to the routine you already have.
   | Try anything new on a small patch first.
@@ -399,9 +319,9 @@ toner, face oil, eye cream: | your daily routine, pamper nights, the wash bag
   | Take one more minute at the mirror, with {this}.
   | There is a space on the bathroom shelf just right for {this}.
 
-body scrub, body butter, bath salts: | bath nights, slow Sundays, pamper days
+body butter, bath salts: | bath nights, slow Sundays, pamper days
   | {it} {is} for the evenings when you have time to lock the bathroom door.
-    // With {this}, an ordinary wash becomes half an hour to yourself.
+    // With {them}, an ordinary wash becomes half an hour to yourself.
   | Close the lid between uses, to keep the water out.
   | body care, pamper gift
   | Save {them} for the end of a long week, or do not wait that long.
@@ -419,9 +339,9 @@ beard oil, shaving brush, shaving cream, aftershave: | the morning routine, trav
   | Take your time this morning, with {this}.
   | You are at the mirror anyway. Bring {this}.
 
-hair straightener, curling iron, hair spray, hairspray: | nights out, weddings, everyday styling
+curling iron, hair spray, hairspray: | nights out, weddings, everyday styling
   | {it} give[s|] you more say in how your hair looks.
-    // With {this}, you can do your own hair for the occasion.
+    // With {them}, you can do your own hair for the occasion.
   | Work in small sections, starting with dry hair.
   | hair styling, hair care
   | A little practice with {them} goes a long way.
@@ -429,9 +349,9 @@ hair straightener, curling iron, hair spray, hairspray: | nights out, weddings, 
   | Getting ready starts with {this}.
   | Your hair had its own plans. {it} {has} others.
 
-concealer, blush, blusher, bronzer, highlighter, face powder: | everyday makeup, evenings out, touch-ups
+concealer, bronzer, highlighter, face powder: | everyday makeup, evenings out, touch-ups
   | {it} {is} a small step that you can add to any look.
-    // Start with a little of {this}, and build up only where you want more.
+    // Start with a little of {them}, and build up only where you want more.
   | Check the result in daylight.
   | face makeup, complexion makeup
   | {it} slot[s|] in beside the makeup you already use.
@@ -439,9 +359,9 @@ concealer, blush, blusher, bronzer, highlighter, face powder: | everyday makeup,
   | A light touch of {this}, and you are ready.
   | Five minutes to get ready? Spend one on {this}.
 
-eyeliner, lip liner: | everyday makeup, evenings out, parties
+lip liner: | everyday makeup, evenings out, parties
   | {it} let[s|] you draw the look that you want.
-    // One line of {this} gives a look its definition.
+    // One line of {them} gives a look its definition.
   | Rest your elbow on the table for a steadier hand.
   | makeup liner, defining makeup
   | Drawn sharp or smudged, {it} can be as quiet or as bold as you like.
@@ -461,7 +381,7 @@ coffee grinder, milk frother, coffee pot: | morning coffee, weekend brunch, visi
 
 tea infuser, tea strainer, tea caddy: | loose leaf tea, afternoon breaks, slow mornings
   | {it} {is} a small help to anyone who takes tea seriously.
-    // With {this}, loose leaves are hardly more trouble than a bag.
+    // With {them}, loose leaves are hardly more trouble than a bag.
   | Let it dry fully between uses.
   | tea accessories, tea lover gift
   | Keep {them} beside the kettle, ready for the next brew.
@@ -469,7 +389,7 @@ tea infuser, tea strainer, tea caddy: | loose leaf tea, afternoon breaks, slow m
   | Make the next cup properly, with {this}.
   | That good tea at the back of the cupboard has been waiting for {this}.
 
-tea set, sugar bowl, saucer: | afternoon tea, visitors, a dresser shelf
+tea set, sugar bowl, saucer: | afternoon tea, slow breakfasts, family visits
   | {it} belong[s|] on a table laid for tea.
     // Bring out {this} and a cup of tea becomes an occasion.
   | Mix it with the pieces you already have.
@@ -479,9 +399,9 @@ tea set, sugar bowl, saucer: | afternoon tea, visitors, a dresser shelf
   | Someone is coming for tea, so out come[s|] {this}.
   | Do not save {this} for best. Tuesday counts.
 
-napkin, napkin ring, placemat, table runner: | dinner parties, Sunday lunch, everyday meals
+napkin, napkin ring, table runner: | dinner parties, Sunday lunch, everyday meals
   | {it} make[s|] a table look properly laid.
-    // Everyday plates look like the good ones next to {this}.
+    // Everyday plates look like the good ones next to {them}.
   | Repeat one colour elsewhere on the table, in a flower or a candle.
   | table decor, dining decor
   | Laying {them} takes a moment, and shows that you were expecting company.
@@ -489,7 +409,7 @@ napkin, napkin ring, placemat, table runner: | dinner parties, Sunday lunch, eve
   | The table is nearly ready. It only needs {this}.
   | Same pasta as usual, but with {this} it is a dinner party.
 
-cake stand, butter dish, gravy boat, egg cup: | weekend meals, guests, celebrations
+butter dish, gravy boat, egg cup: | weekend meals, family lunches, celebrations
   | {it} bring[s|] a little ceremony to the table.
     // {it} {has} one job, and the table looks better for it.
   | Mix it with the pieces you already have.
@@ -499,9 +419,9 @@ cake stand, butter dish, gravy boat, egg cup: | weekend meals, guests, celebrati
   | Lay the table properly this weekend, with {this}.
   | Do you need {this}? Your table thinks so.
 
-decanter, champagne flute, shot glass, beer glass, cocktail glass: | celebrations, dinner parties, the home bar
+decanter, champagne flute, shot glass, beer glass, cocktail glass: | celebrations, dinner parties, evenings with friends
   | {it} {is} for the drinks that deserve some ceremony.
-    // Whatever you pour looks more of an occasion in {this}.
+    // Whatever you pour looks more of an occasion in {them}.
   | Dry straight after washing to avoid water marks.
   | barware, drinkware
   | Set {them} out before guests arrive and the evening has begun.
@@ -509,7 +429,7 @@ decanter, champagne flute, shot glass, beer glass, cocktail glass: | celebration
   | There is something to celebrate, so fetch {this}.
   | Whatever you are pouring, it looks dearer in {this}.
 
-whisk, spatula, ladle, tongs, peeler, grater, colander, sieve: | everyday cooking, weekend cooking, a first kitchen
+whisk, spatula, ladle, tongs, peeler, grater, colander, sieve: | everyday cooking, weekend cooking, family meals
   | {it} {is} one of those simple tools that a kitchen relies on.
     // Plenty of recipes assume that you own something like {this}.
   | Rinse straight after use, before anything has time to dry on.
@@ -519,9 +439,9 @@ whisk, spatula, ladle, tongs, peeler, grater, colander, sieve: | everyday cookin
   | Dinner is under way, with a little help from {this}.
   | You can stop improvising now. Here {is} {this}.
 
-rolling pin, baking tray, baking dish, cake tin, measuring cup, kitchen scale, stand mixer: | baking, weekend cooking, birthdays
+rolling pin, baking tray, baking dish, cake tin, measuring cup, kitchen scale: | baking, weekend cooking, birthdays
   | {it} {is} for anyone who likes to bake, or means to start.
-    // With {this} in the kitchen, a wet afternoon can end in something from the oven.
+    // With {them} in the kitchen, a wet afternoon can end in something from the oven.
   | Read the recipe through, and set everything out before you start.
   | baking equipment, baker gift
   | A recipe you make often goes more smoothly with {them}.
@@ -539,7 +459,7 @@ oven mitt, oven glove, trivet: | baking, Sunday roasts, everyday cooking
   | Dinner is ready, so reach for {this}.
   | A folded tea towel is not the answer. {it} {is}.
 
-corkscrew, bottle opener: | parties, picnics, the home bar
+corkscrew, bottle opener: | parties, picnics, dinners with friends
   | {it} {has} one job, and the evening cannot start until it is done.
     // {it} {is} what everyone is looking for five minutes into a party.
   | Give it a fixed home, and put it back there.
@@ -549,7 +469,7 @@ corkscrew, bottle opener: | parties, picnics, the home bar
   | Friends are on their way, and {this} {is} ready.
   | Be the person at the picnic who remembered {this}.
 
-air fryer, microwave, microwave oven, wok: | weeknight dinners, quick lunches, a first kitchen
+microwave, microwave oven, wok: | weeknight dinners, quick lunches, late suppers
   | {it} {is} for getting a meal ready without much fuss.
     // On the nights when time is short, {it} help[s|] to get dinner on the table.
   | Check that you have room for it before you order.
@@ -561,7 +481,7 @@ air fryer, microwave, microwave oven, wok: | weeknight dinners, quick lunches, a
 
 mortar and pestle: | spices, pesto, marinades
   | {it} let[s|] you crush spices and herbs just before you need them.
-    // Spices crushed in {this} smell of far more than the ready-ground kind.
+    // Spices crushed in {them} smell of far more than the ready-ground kind.
   | Work in small amounts, with a pinch of coarse salt.
   | spice grinder, herb crusher
   | Left on the worktop, {it} look[s|] as useful as {pronoun} {is}.
@@ -571,7 +491,7 @@ mortar and pestle: | spices, pesto, marinades
 
 bookends: | a bookshelf, your desk, the mantelpiece
   | {it} stop[s|] a row of books from sliding over.
-    // With {this}, any flat surface can be a bookshelf.
+    // With {them}, any flat surface can be a bookshelf.
   | Put the tallest books at the ends.
   | book holder, shelf decor
   | {it} keep[s|] a few favourites upright and on show.
@@ -579,7 +499,7 @@ bookends: | a bookshelf, your desk, the mantelpiece
   | Your favourite books deserve {this}.
   | Your books have been lying down on the job. Get them {this}.
 
-garland, string lights, fairy lights: | parties, the bedroom, the mantelpiece
+garland: | parties, birthdays, celebrations
   | {it} make[s|] a shelf, a wall or a window look festive.
     // Drape {them} along a shelf and the room is ready for a celebration.
   | Measure the run, and allow extra for the loops.
@@ -601,7 +521,7 @@ snow globe, globe, hourglass, music box: | a bookshelf, your desk, a collection
 
 piggy bank: | pocket money, loose change, a holiday fund
   | {it} give[s|] loose change somewhere to add up.
-    // Saving is easier to stick to when you can hear it rattle in {this}.
+    // Saving is easier to stick to when you can hear it rattle in {them}.
   | Decide what it is for, and the coins come faster.
   | money box, coin bank
   | Empty your pockets into {them} each evening and see what a year brings.
@@ -609,7 +529,7 @@ piggy bank: | pocket money, loose change, a holiday fund
   | The holiday fund starts today, in {this}.
   | The coins down the sofa could be living in {this}.
 
-incense holder: | quiet evenings, the living room, a yoga corner
+incense holder: | quiet evenings, relaxing, slow Sundays
   | {it} make[s|] a small ritual of lighting incense.
     // {it} give[s|] burning incense a proper place to stand.
   | Use it on a heatproof surface, and stay in the room.
@@ -618,26 +538,6 @@ incense holder: | quiet evenings, the living room, a yoga corner
     // Put {them} where you like to unwind, and give it ten minutes.
   | Slow the evening down with {this}.
   | A plant pot is not an incense holder. {it} {is}.
-
-doormat: | the front door, the back door, a new home
-  | {it} give[s|] shoes somewhere to stop before they come in.
-    // {it} {is} the first thing that visitors see of your home.
-  | Check that the door clears it.
-  | door mat, entrance mat
-  | Whatever {it} catch[es|] does not end up in the hall.
-    // For a new home, {it} {is} useful from the first day.
-  | Coming home starts with {this}.
-  | Make a good first impression without being in. Get {this}.
-
-curtains: | the living room, the bedroom, a new home
-  | {it} frame[s|] the window by day and close[s|] the room at night.
-    // Covering so much of a wall, {it} change[s|] a room as much as paint would.
-  | Measure the pole and the drop, not just the window.
-  | drapes, window dressing
-  | Draw {them} at dusk and the room feels closer and calmer.
-    // Hang {them} high and wide, and the window looks larger.
-  | Draw {this} and let the evening begin.
-  | The neighbours have seen enough. Get {this}.
 
 bedspread, duvet, comforter, pillowcase, bed sheet: | the bedroom, the guest room, a new home
   | {it} {is} a simple way to freshen up a bed.
@@ -659,17 +559,7 @@ bath mat, shower curtain: | the bathroom, a guest bathroom, a new home
   | The bathroom has a new look, and all it took was {this}.
   | The quickest bathroom makeover is {this}.
 
-bed, bed frame: | the bedroom, the guest room, a new home
-  | {it} {is} the piece that a bedroom starts with.
-    // The rest of the bedroom will arrange itself around {this}.
-  | Check the mattress size that it takes.
-  | bedroom furniture, sleep
-  | Every day starts and ends in {them}.
-    // Change the bedding, and {this} take[s|] on a different look.
-  | The best part of the day ends in {this}.
-  | Five more minutes, says everyone who owns {this}.
-
-bench, ottoman, pouf, pouffe, footstool, bean bag: | the living room, the bedroom, extra guests
+bench, ottoman, pouf, pouffe, footstool, bean bag: | the living room, the bedroom, a spare corner
   | {it} give[s|] a room one more place to sit.
     // When the chairs run out, there is {this}.
   | Check the height against the seats around it.
@@ -679,7 +569,7 @@ bench, ottoman, pouf, pouffe, footstool, bean bag: | the living room, the bedroo
   | That empty spot has found its purpose in {this}.
   | One more guest? Fetch {this}.
 
-cabinet, sideboard, wardrobe, closet, armoire, cupboard, tv stand: | storage, everyday use, a new home
+cabinet, wardrobe, closet, armoire, cupboard, tv stand: | a new home, a family home, a first flat
   | {it} add[s|] storage, and a good deal of the room's character with it.
     // {it} give[s|] a home to the things that have been living in piles.
   | Fix tall or heavy furniture to the wall.
@@ -698,16 +588,6 @@ shelf, wall shelf, coat rack: | the hallway, the bedroom, a small room
     // Put {them} where the clutter already gathers.
   | The clutter has somewhere to go at last: {this}.
   | The floor is not storage. {it} {is}.
-
-lampshade, lamp shade: | the living room, the bedroom, an old lamp base
-  | {it} change[s|] both the look of a lamp and its light.
-    // With {this}, a lamp you already own looks like a different one.
-  | Check the fitting and the size against your lamp.
-  | light shade, replacement shade
-  | Lit or unlit, {it} set[s|] the character of the light.
-    // Swapping a tired shade for {them} takes a couple of minutes.
-  | The old lamp has a new look, thanks to {this}.
-  | Your lamp needs a new hat. Try {this}.
 
 wall light, wall lamp, sconce: | the hallway, the bedside, the living room
   | {it} bring[s|] light down to where people are.
@@ -729,7 +609,7 @@ orchid, bonsai, fern, monstera: | the living room, a home office, a new home
   | Meet the newest member of the household: {this}.
   | Just one more plant. It is {this}, so it hardly counts.
 
-flower, rose, tulip: | birthdays, thank-yous, the kitchen table
+flower, rose, tulip: | birthdays, thank-yous, anniversaries
   | {it} brighten[s|] whichever room [it is|they are] in.
     // {it} can say thank you, sorry or nothing in particular.
   | Keep {object} out of direct sun and away from radiators.
@@ -739,9 +619,9 @@ flower, rose, tulip: | birthdays, thank-yous, the kitchen table
   | No occasion, just {this}.
   | Someone you know would love {this} today.
 
-trowel, garden shears, hose, garden hose, wheelbarrow: | the garden, the allotment, weekend jobs
+trowel, garden shears, hose, garden hose, wheelbarrow: | the garden, the allotment, the vegetable patch
   | {it} {is} for the small, regular jobs that keep a garden going.
-    // With {this} to hand, ten spare minutes turn into gardening.
+    // With {them} to hand, ten spare minutes turn into gardening.
   | Put {object} away clean and dry.
   | garden tool, gardening gift
   | Most small jobs in a garden start with something like {this}.
@@ -751,7 +631,7 @@ trowel, garden shears, hose, garden hose, wheelbarrow: | the garden, the allotme
 
 pencil, marker, crayons: | drawing, school, rainy afternoons
   | {it} {is} for notes, sketches and anything else that starts on a page.
-    // A blank page is less daunting with {this} in your hand.
+    // A blank page is less daunting with {them} in your hand.
   | Try {object} on a scrap first.
   | art supplies, drawing supplies
   | Keep {them} in your bag for the next idea or the next long wait.
@@ -779,9 +659,9 @@ pen holder, desk organiser, folder, binder: | the office, study, a home desk
   | A clear desk starts with {this}.
   | There is a desk under there somewhere. {it} will help you find it.
 
-calendar: | the kitchen, the office, family plans
+calendar: | the kitchen, the office, the hallway
   | {it} put[s|] the weeks ahead where you can see them.
-    // With {this} in view, everyone knows what is coming.
+    // With {them} in view, everyone knows what is coming.
   | Put the birthdays in first.
   | planning, date planner
   | Turning {them} to a new month is a small fresh start.
@@ -799,7 +679,7 @@ postcard, invitation: | friends, family, someone far away
   | Someone is about to find {this} on the doormat.
   | You could send a text. Or you could send {this}.
 
-magazine, comic: | a collection, long journeys, quiet evenings
+magazine, comic: | quiet evenings, long journeys, slow Sundays
   | {it} {is} something to read with your feet up.
     // {it} can be read in one sitting and kept for years.
   | Check the issue if you are after a particular one.
@@ -809,9 +689,9 @@ magazine, comic: | a collection, long journeys, quiet evenings
   | Put the kettle on and open {this}.
   | No charger is needed for {this}.
 
-cable: | your desk, travel, the bedside
+cable: | everyday use, travel, work
   | {it} {is} the sort of thing that you only miss when you need one.
-    // With {this} as the spare, one can stay plugged in where it belongs.
+    // With {them} as the spare, one can stay plugged in where it belongs.
   | Check the connector at each end, and the length.
   | lead, connector cable
   | Keep {them} in your travel bag and it is one less thing to pack.
@@ -819,7 +699,7 @@ cable: | your desk, travel, the bedside
   | One less thing to borrow, now that there is {this}.
   | Who has taken the cable? It hardly matters, when you have {this}.
 
-monitor, computer, printer, webcam, router: | a home office, study, a small business
+computer, printer, webcam, router: | a home office, study, a small business
   | {it} {is} for a desk that gets real use.
     // {it} help[s|] to turn a corner of the house into a place to work.
   | Check the connections against the equipment you have.
@@ -829,9 +709,9 @@ monitor, computer, printer, webcam, router: | a home office, study, a small busi
   | The home office is coming together, with {this}.
   | You spend all day at that desk. Give it {this}.
 
-television, tv, projector: | film nights, match days, the living room
+projector: | film nights, match days, box sets
   | {it} {is} for film nights, big matches and one more episode.
-    // With {this}, everyone can watch the same thing for once.
+    // With {them}, everyone can watch the same thing for once.
   | Check the connections, and measure the space.
   | home cinema, home entertainment
   | A film deserves more than a phone screen, and {it} give[s|] it more.
@@ -839,9 +719,9 @@ television, tv, projector: | film nights, match days, the living room
   | Film night is at yours, thanks to {this}.
   | Going out is overrated once you have {this}.
 
-hard drive, usb drive: | backups, photos, moving files
+usb drive: | backups, photos, moving files
   | {it} give[s|] your files another place to live.
-    // Keep a second copy of what matters on {this}, before you need one.
+    // Keep a second copy of what matters on {them}, before you need one.
   | Check the connector and the capacity before you order.
   | data storage, backup drive
   | With {them}, your files can travel without a signal.
@@ -851,7 +731,7 @@ hard drive, usb drive: | backups, photos, moving files
 
 e reader: | holidays, the commute, bedtime reading
   | {it} let[s|] you carry a shelf of books in one hand.
-    // With {this}, you no longer have to choose which book to pack.
+    // With {them}, you no longer have to choose which book to pack.
   | Check which book formats it reads.
   | ebook reader, reader gift
   | A long novel weighs no more than a short one on {them}.
@@ -861,7 +741,7 @@ e reader: | holidays, the commute, bedtime reading
 
 radio: | the kitchen, the workshop, the bedside
   | {it} bring[s|] music and voices into the room, with nothing to scroll.
-    // Switch on {this} and someone else chooses the music.
+    // Switch {them} on and someone else chooses the music.
   | Reception is often better near a window.
   | radio receiver, home audio
   | In a quiet house, {it} {is} company that asks nothing of you.
@@ -871,7 +751,7 @@ radio: | the kitchen, the workshop, the bedside
 
 tripod: | landscapes, group photos, video
   | {it} keep[s|] a camera steadier than any pair of hands.
-    // With the camera on {this}, you can finally be in the picture.
+    // With the camera on {them}, you can finally be in the picture.
   | Check that it takes the weight of your camera and lens.
   | camera stand, camera support
   | {it} hold[s|] the frame still while you think about it.
@@ -891,7 +771,7 @@ ukulele, violin, piano, drum, flute, trumpet, saxophone, harmonica, synthesizer,
 
 kite: | the beach, the park, windy days
   | {it} {is} a reason to get everyone outside.
-    // With {this}, a blustery day is good news.
+    // With {them}, a blustery day is good news.
   | Fly it in open ground, well away from power lines.
   | outdoor toy, flying toy
   | Getting {them} into the air takes two people and some laughing.
@@ -929,17 +809,7 @@ dog coat, dog sweater: | winter walks, cold mornings, days out
   | Someone is ready for their walk, in {this}.
   | The best-dressed one on this walk is wearing {this}.
 
-dog harness: | daily walks, training, days out
-  | {it} {is} part of the kit for every walk.
-    // Pick up {this} and someone will be at the door before you.
-  | Measure around the widest part of the chest.
-  | dog walking, walking harness
-  | Worn on every walk, {it} will be in most of the photographs.
-    // Keep {them} as a spare for when the other one is muddy.
-  | Somebody heard {this} come off the hook.
-  | Do not say the W word. Just pick up {this}.
-
-scratching post, cat tree: | indoor cats, a new kitten, the living room
+scratching post, cat tree: | indoor cats, kittens, older cats
   | {it} give[s|] your cat something in the house that is officially theirs.
     // {it} give[s|] those claws somewhere to go other than the sofa.
   | Stand it on a level floor, where it cannot tip.
@@ -951,7 +821,7 @@ scratching post, cat tree: | indoor cats, a new kitten, the living room
 
 brownie, muffin, macaron, croissant, pastry, waffle, pancake: | coffee breaks, weekend mornings, visitors
   | {it} turn[s|] an ordinary break into a treat.
-    // A cup of coffee is better company with {this} beside it.
+    // A cup of coffee is better company with {them} beside it.
   | Enjoy {object} soon, while at [its|their] best.
   | baked goods, bakery treat
   | Put {them} on a plate, sit down, and make a proper break of it.
@@ -961,7 +831,7 @@ brownie, muffin, macaron, croissant, pastry, waffle, pancake: | coffee breaks, w
 
 pasta, rice: | weeknight dinners, batch cooking, feeding friends
   | {it} {is} the start of a great many dinners.
-    // With {this} in the cupboard, there is always something for dinner.
+    // With {them} in the cupboard, there is always something for dinner.
   | Keep the rest sealed, somewhere dry.
   | store cupboard, pantry staple
   | Whatever is left in the fridge becomes a meal with {them}.
@@ -971,7 +841,7 @@ pasta, rice: | weeknight dinners, batch cooking, feeding friends
 
 granola, cereal: | breakfast, snacks, busy mornings
   | {it} make[s|] breakfast the quickest meal of the day.
-    // Add milk or yoghurt to {this} and breakfast is ready.
+    // Add milk or yoghurt to {them} and breakfast is ready.
   | Close the pack well between breakfasts.
   | breakfast food, pantry staple
   | On a rushed morning, {it} need[s|] only a bowl.
@@ -1009,9 +879,9 @@ apple, banana, pear, peach, pineapple: | breakfast, snacking, desserts
   | Today's snack is {this}.
   | Dessert, with no cooking required: {this}.
 
-wrench, spanner, pliers, saw, chisel, tape measure, measuring tape, handsaw, sander: | home repairs, the workshop, weekend projects
+wrench, spanner, pliers, saw, chisel, tape measure, measuring tape, handsaw, sander: | home repairs, DIY jobs, weekend projects
   | {it} earn[s|] a place in any toolbox.
-    // With {this} to hand, a small job gets done the day you notice it.
+    // With {them} to hand, a small job gets done the day you notice it.
   | Wipe tools down, and store them somewhere dry.
   | workshop tool, home repair
   | The right tool makes a job shorter, and for some jobs that is {this}.
@@ -1019,9 +889,9 @@ wrench, spanner, pliers, saw, chisel, tape measure, measuring tape, handsaw, san
   | That job is finally getting done, thanks to {this}.
   | How hard can it be? Less hard, with {this}.
 
-sewing machine, thread, fabric, ribbon: | sewing, mending, making presents
+thread, fabric, ribbon: | sewing, mending, making presents
   | {it} {is} for anyone who would rather make it or mend it than buy it.
-    // The project you have been putting off could start with {this}.
+    // The project you have been putting off could start with {them}.
   | Try things out on a scrap first.
   | sewing supplies, haberdashery
   | Whatever you make with {them}, nobody else will have one quite the same.
@@ -1031,7 +901,7 @@ sewing machine, thread, fabric, ribbon: | sewing, mending, making presents
 
 knitting needles, crochet hook: | quiet evenings, long journeys, making presents
   | {it} {is} for quiet hours that leave you with something to show.
-    // With {this} and some yarn, your hands have something to do all evening.
+    // With {them} and some yarn, your hands have something to do all evening.
   | Check the size against your pattern.
   | yarn craft, craft tools
   | One project on {them} tends to lead to the next.
@@ -1041,7 +911,7 @@ knitting needles, crochet hook: | quiet evenings, long journeys, making presents
 
 beads: | jewellery making, craft afternoons, decorating
   | {it} {is} the start of whatever you make next.
-    // Half the pleasure of {this} is laying out the pattern.
+    // Half the pleasure of {them} is laying out the pattern.
   | Work over a tray or a cloth, so that nothing rolls away.
   | beading, craft supplies
   | Whatever you make with {them}, nobody else will have one quite the same.
@@ -1059,17 +929,7 @@ briefs, knickers, panties, underwear, lingerie: | everyday wear, travel, weekend
   | Start the day with {this}.
   | Your top drawer has been asking for {this}.
 
-wedding dress: | the ceremony, the photographs, the first dance
-  | {it} {is} for a day that you will look back on for the rest of your life.
-    // Once {this} {is} chosen, the shoes, the flowers and the rest can follow.
-  | Go by measurements, and leave time for alterations.
-  | bridal gown, bridal dress
-  | Picture {them} in your venue, and with your hair as you plan to wear it.
-    // Years from now, {it} will be what everyone looks at in the album.
-  | Picture the moment when you walk in wearing {this}.
-  | You said yes once already. Now look at {this}.
-
-jersey, football shirt: | match days, training, a collection
+jersey: | match days, training, weekends
   | {it} show[s|] whose side you are on.
     // Wear {them} to the match, or to watch from the sofa.
   | Wash it inside out, to be kind to any print.
@@ -1081,7 +941,7 @@ jersey, football shirt: | match days, training, a collection
 
 costume: | parties, fancy dress, school plays
   | {it} settle[s|] the question of what to go as.
-    // Put on {this} and be someone else for the evening.
+    // Put {them} on and be someone else for the evening.
   | Try it on in good time before the day.
   | fancy dress, dress up
   | In the photographs afterwards, {it} {is} what people will remember.
@@ -1089,9 +949,9 @@ costume: | parties, fancy dress, school plays
   | The party is on Saturday, and {this} {is} ready.
   | Who are you going as? Whoever wears {this}.
 
-wig, hair extensions: | a change of look, parties, everyday wear
+hair extensions: | parties, weddings, everyday wear
   | {it} change[s|] your hair without a visit to the salon.
-    // With {this}, you can try a different style and still change your mind.
+    // With {them}, you can try a different style and still change your mind.
   | Screens show shades differently, so ask if you are matching your own hair.
   | hair piece, hair styling
   | Style {them} the night before, and the morning is quicker.
@@ -1121,7 +981,7 @@ sarong, cover up: | the beach, the pool, holidays
 
 camping stove, camping chair, cooler: | camping, festivals, picnics
   | {it} make[s|] a day outdoors feel a little more like home.
-    // With {this} in the car, any good view is a place to stop.
+    // With {them} in the car, any good view is a place to stop.
   | Try it out at home before the first trip.
   | camping gear, camp kit
   | On a campsite, {it} {is} what the neighbours will wish they had brought.
@@ -1129,7 +989,7 @@ camping stove, camping chair, cooler: | camping, festivals, picnics
   | This weekend's plans include a field and {this}.
   | Roughing it is optional with {this}.
 
-toothbrush, toothpaste, comb: | daily use, travel, a guest bathroom
+toothbrush, toothpaste, comb: | daily use, travel, weekends away
   | {it} {is} one of the few things that you use every single day.
     // Keep {them} in your wash bag and it is one less thing to pack.
   | Keep it somewhere clean and dry.
@@ -1141,7 +1001,7 @@ toothbrush, toothpaste, comb: | daily use, travel, a guest bathroom
 
 soap dispenser, soap dish: | the bathroom, the kitchen sink, a cloakroom
   | {it} tid[ies|y] up the edge of the sink.
-    // With {this}, the soap looks like part of the room.
+    // With {them}, the soap looks like part of the room.
   | Rinse it out now and then, before soap builds up.
   | bathroom accessory, sink accessory
   | Used many times a day, {it} {is} worth choosing well.
@@ -1149,7 +1009,7 @@ soap dispenser, soap dish: | the bathroom, the kitchen sink, a cloakroom
   | The basin is looking its best, thanks to {this}.
   | Guests will judge the bathroom. Let them see {this}.
 
-fork, spoon, chopsticks: | everyday meals, guests, a first home
+fork, spoon, chopsticks: | everyday meals, dinner parties, packed lunches
   | {it} will be in your hand at a great many meals.
     // Lay {them} beside a plain plate and the table looks more thought through.
   | Dry straight after washing.
@@ -1159,7 +1019,7 @@ fork, spoon, chopsticks: | everyday meals, guests, a first home
   | Dinner is served, and {this} {is} ready.
   | Even leftovers deserve {this}.
 
-iron, vacuum cleaner, fan, heater: | everyday use, a new home, a student room
+iron, vacuum cleaner, fan, heater: | a family home, a first flat, a student room
   | {it} {is} one of those things that a home is easier to run with.
     // When the old one gives up, {this} {is} ready to take over.
   | Check that the plug and the voltage suit your country.
@@ -1169,7 +1029,7 @@ iron, vacuum cleaner, fan, heater: | everyday use, a new home, a student room
   | The house runs a little more smoothly with {this}.
   | Nobody dreams of buying {this}, and everybody is glad that they did.
 
-fridge magnet, magnet: | the fridge, a noticeboard, a collection
+magnet: | the fridge, a noticeboard, a collection
   | {it} keep[s|] the shopping list where everyone can see it.
     // {it} give[s|] the fridge door a little personality.
   | Keep magnets away from small children.
@@ -1199,7 +1059,7 @@ gift box, hamper: | birthdays, thank-yous, celebrations
   | Someone is about to be very pleased with {this}.
   | Not good at wrapping? Nobody need know, with {this}.
 
-coin, stamp: | a collection, display, a fellow collector
+coin, stamp: | collecting, display, trading
   | {it} could be the one that your collection is missing.
     // {it} {is} a small piece of history to hold.
   | Handle it by the edges, and do not try to clean it.
@@ -1209,7 +1069,7 @@ coin, stamp: | a collection, display, a fellow collector
   | One gap in the collection, and {this} to fill it.
   | The collection is complete, apart from {this}.
 
-cd, dvd, cassette: | a collection, evenings in, a fan
+cd, dvd, cassette: | evenings in, long journeys, slow weekends
   | Unlike a stream, {it} {is} yours to keep, lend and play again.
     // {it} could be the one that is missing from your shelf.
   | Check that you have something to play it on.
@@ -1219,7 +1079,7 @@ cd, dvd, cassette: | a collection, evenings in, a fan
   | Tonight's entertainment is {this}.
   | No subscription is needed for {this}.
 
-mouse pad, mouse mat, phone stand, laptop stand: | your desk, working from home, study
+phone stand, laptop stand: | work, study, days working from home
   | {it} {is} a small change that makes a desk nicer to work at.
     // In view all day, {it} may as well be to your taste.
   | Check the measurements against your desk and your device.
@@ -1229,7 +1089,7 @@ mouse pad, mouse mat, phone stand, laptop stand: | your desk, working from home,
   | The desk is coming together, with {this}.
   | You spend all day at that desk. Give it {this}.
 
-drone, action camera, camcorder: | travel, days out, video projects
+action camera, camcorder: | travel, days out, video projects
   | {it} {is} for the footage that a phone would miss.
     // Take {them} on a trip and come home with a film.
   | Check the local rules on filming before you start.
@@ -1241,7 +1101,7 @@ drone, action camera, camcorder: | travel, days out, video projects
 
 scissors, stapler, ruler, eraser, calculator, clipboard: | school, the office, a home desk
   | {it} {is} one of those things that every desk needs sooner or later.
-    // With {this} to hand, there is no need to go borrowing.
+    // With {them} to hand, there is no need to go borrowing.
   | Put your name on anything that other people like to borrow.
   | desk supplies, office supplies
   | Give {them} a fixed place and you will always know where to look.
@@ -1259,7 +1119,7 @@ paint, paintbrush, paint brush, glue gun: | weekend projects, craft afternoons, 
   | The weekend project starts with {this}.
   | How hard can it be? Find out with {this}.
 
-dog treats, dog food, cat food: | mealtimes, the store cupboard, trips away
+dog treats, dog food, cat food: | mealtimes, busy weeks, trips away
   | Open {them} and someone will be at your feet in seconds.
     // {it} {is} for the member of the family who never misses a meal.
   | Introduce any new food gradually, and follow the label.
@@ -1288,4 +1148,816 @@ water, smoothie, kombucha, energy drink, drink: | lunch, picnics, days out
     // Over ice, {it} feel[s|] like more of an occasion.
   | Take a break, and take {this} with you.
   | Scrolling is thirsty work. Have {this}.
+
+wetsuit: | surfing, open-water swimming, paddling
+  | {it} is for the days when the water is colder than it looks.
+    // Once you own {them}, there is no more hiring a damp one.
+  | Rinse it in fresh water, and dry it in the shade.
+  | water sports, surf gear
+  | Keep {them} in the car, and a good forecast is all the notice you need.
+
+ski suit, snowsuit: | snow days, ski trips, winter holidays
+  | {it} is for a whole day out in the snow.
+    // With {them} on, there is no gap at the waist for snow to find.
+  | Allow room for layers underneath when you check the size.
+  | snow gear, winter wear
+  | Get {them} out in autumn, and the countdown to the first snow begins.
+
+lab coat, hi vis vest, hard hat: | work, training, site visits
+  | {it} is part of getting dressed for the job.
+    // Once you own {them}, there is no need to borrow from the spares.
+  | Check that it meets the rules of your workplace.
+  | workwear, work gear
+  | Keep {them} at work or in the van, where it is needed.
+
+leotard, tutu, pointe shoes: | dance classes, rehearsals, performances
+  | {it} {is} for the studio, and for the day of the show.
+    // Putting {them} on is the moment when practice begins.
+  | Go by your measurements, as dancewear sizes vary.
+  | dancewear, ballet wear
+  | Keep {them} in the dance bag, ready for the next class.
+
+corset: | evenings out, parties, special occasions
+  | {it} gives an outfit its shape from the waist outwards.
+    // Over a shirt or on its own, {it} is what people will notice.
+  | Go by your waist measurement, not your dress size.
+  | corset top, bustier
+  | With jeans or a long skirt, {it} needs little else.
+
+kilt, kurta, abaya: | celebrations, family occasions, everyday wear
+  | {it} makes an occasion of getting dressed.
+    // For a gathering of family or friends, {it} settles what to wear.
+  | Check the length against something that you already wear.
+  | occasion outfit, traditional wear
+  | In the photographs afterwards, you will be glad that you chose {them}.
+
+hijab, turban, bonnet: | everyday wear, work, special occasions
+  | Worn close to the face, {it} sets the tone for the whole outfit.
+    // {it} gives the clothes that you already own something new to go with.
+  | Store it folded, away from anything that could snag it.
+  | headwear, head covering
+  | Keep the rest of the outfit simple, and let {them} lead.
+
+veil, top hat: | weddings, ceremonies, photographs
+  | {it} is the last thing to go on before a big day begins.
+    // With {them} on, nobody has to ask whether it is an occasion.
+  | Try it with your outfit and your hair before the day.
+  | headwear, wedding accessory
+  | Afterwards, {it} is a keepsake of the whole day.
+
+cycling jersey, cycling shoes: | weekend rides, training, club runs
+  | {it} {is} for the rides that you plan the weekend around.
+    // Putting {them} on is the signal that you are really going.
+  | Go by your measurements, as cycling sizes vary a lot.
+  | cycling gear, cycling kit
+  | Lay {them} out the night before, and an early start is easier.
+
+ice skates, ski boots: | lessons, practice, winter holidays
+  | Once you own {them}, there is no queue at the hire desk.
+    // Each outing in {them} starts where the last one left off.
+  | Try them with the socks that you will wear, and dry them after each use.
+  | winter sports, winter sports gear
+  | Keep {them} packed, and you can say yes at short notice.
+
+rosary: | prayer, quiet reflection, pilgrimages
+  | {it} is for the quiet minutes of the day.
+    // Passed through the fingers daily, {it} soon feels like your own.
+  | Keep it in a small pouch, so that it does not tangle.
+  | prayer beads, religious gift
+  | Given to mark an occasion, {it} is likely to be kept for life.
+
+medal, trophy: | a shelf, a cabinet, a collection
+  | {it} stands for something that was worth the effort.
+    // On a shelf or in a cabinet, {it} always gets asked about.
+  | Handle it by the edges, and dust it with a soft cloth.
+  | award, memorabilia
+  | Long after the day itself, {it} brings it back.
+
+belly ring: | summer days, holidays, everyday wear
+  | {it} is a small way to change your look.
+    // With a cropped top or a bikini, {it} is the only detail you need.
+  | Check the length and thickness against a piece that fits you.
+  | navel jewellery, body jewellery
+  | Swap your usual one for {them}, and summer clothes feel different.
+
+drawstring bag, nappy bag, golf bag, cool bag, pannier: | days out, weekends, trips away
+  | {it} keeps everything for the outing in one place.
+    // Left packed by the door, {it} makes setting off quicker.
+  | Check the size against what you need to carry.
+  | kit bag, carry bag
+  | With everything in {them}, there is only one thing to remember.
+
+garment bag: | weddings, business trips, storage
+  | {it} keeps the outfit that matters apart from everything else.
+    // With {them}, clothes can travel on their hanger.
+  | Check the length against your longest garment.
+  | suit carrier, clothes cover
+  | Between occasions, {it} keeps the dust off.
+
+bin: | the kitchen, the bathroom, a home office
+  | Every room runs better with somewhere for the rubbish, and {it} is that place.
+    // In view all day, {it} may as well be one that you chose.
+  | Measure the space, and check which liners fit.
+  | waste bin, rubbish bin
+  | Put {them} where the rubbish already gathers.
+
+bucket, mop, broom, dustpan, sponge, scrubbing brush, toilet brush, spray bottle: | everyday cleaning, spills, spring cleaning
+  | With {them} to hand, a small mess is dealt with on the spot.
+    // {it} is one of those things that every home needs sooner or later.
+  | Let it dry before you put it away.
+  | cleaning supplies, cleaning tool
+  | When the old one is past its best, {it} is ready to take over.
+
+clothes hanger, clothes pegs, clothes airer, ironing board, garment steamer: | laundry days, everyday use, busy mornings
+  | {it} make[s|] looking after your clothes a little simpler.
+    // Between the washing machine and the wardrobe, {it} {has} a job to do.
+  | Deal with clothes soon after washing, and they crease less.
+  | laundry supplies, clothes care
+  | In a first home, you will want {them} sooner than you think.
+
+storage box, storage chest, crate, shoe rack, magazine rack, coat hook, key holder: | the hallway, the living room, the spare room
+  | {it} gives everyday things a place of their own.
+    // {it} gets things off the floor and easy to find again.
+  | Measure the space before you order.
+  | home storage, home organiser
+  | Put {them} where the clutter already gathers.
+
+wine rack, dish rack, knife block, utensil holder, bread bin, spice rack: | the kitchen, the worktop, the pantry
+  | {it} gives one more part of the kitchen a place of its own.
+    // With {them}, what you use most is always in the same spot.
+  | Measure the space before you order.
+  | kitchen storage, kitchen organiser
+  | Out on show all day, {it} is part of how the kitchen looks.
+
+room divider, headboard, dressing table: | the bedroom, the guest room, a first flat
+  | {it} changes how a bedroom works, and how it looks.
+    // One piece can finish a bedroom, and {it} may be that piece.
+  | Measure the room, and allow space to walk past.
+  | bedroom furniture, bedroom decor
+  | With {them} in place, the rest of the room is easier to arrange.
+
+mattress: | the main bedroom, the guest room, a first flat
+  | You spend a third of your life in bed, so {it} deserves some thought.
+    // When the old one has had its day, {it} is ready to take over.
+  | Check the measurements of your bed, as size names vary.
+  | bed mattress, bedroom essentials
+  | With {them} in the spare room, you can say yes to visitors.
+
+console table: | the hallway, the living room, a landing
+  | {it} gives a stretch of wall a purpose.
+    // By the front door, {it} is where keys and post can land.
+  | Check that there is room to walk past it.
+  | hall table, entryway table
+  | With a lamp on top and a picture above, {it} finishes a whole wall.
+
+filing cabinet, safe: | a home office, a small business, a study
+  | {it} keeps what matters where you can find it.
+    // With {them}, important papers have one place to be.
+  | Check the inside measurements against what you need to store.
+  | office storage, document storage
+  | When a form asks for an old document, you will be glad of {them}.
+
+step ladder: | decorating, home repairs, high shelves
+  | {it} puts the top shelf and the light fitting within reach.
+    // With {them} in the house, nobody has to stand on a chair.
+  | Stand it on level ground, and check its weight limit.
+  | stepladder, household ladder
+  | Owning {them} saves asking the neighbour again.
+
+deckchair, parasol: | the garden, the terrace, the beach
+  | {it} is for the afternoons when the only plan is to be outside.
+    // Set up {this}, and summer has started.
+  | Let it dry fully before you put it away for the winter.
+  | garden furniture, outdoor living
+  | Add a book and a cold drink to {them}, and the day is planned.
+
+window blind: | the bedroom, the kitchen, a home office
+  | {it} lets you decide how much of the day comes in.
+    // {it} finishes a window without taking up any wall.
+  | Measure the recess at the top, the middle and the bottom.
+  | window shade, window covering
+  | In a new home, {it} is needed from the first night.
+
+door handle, door knocker, drawer knob, letterbox, tap, shower head, sink, toilet seat,
+  doorbell, light fixture: | renovations, repairs, quick updates
+  | {it} is a small change that you will notice every day.
+    // Swap a tired one for {them}, and what is around it looks newer too.
+  | Check the measurements and the fixings before you order.
+  | home hardware, home fittings
+  | {it} is the kind of detail that makes a home look cared for.
+
+doorstop: | the hallway, the kitchen, the bedroom
+  | {it} keeps a door where you left it.
+    // With {them} on the floor, both hands are free for the shopping.
+  | Keep it out of the way of bare feet.
+  | door stop, door stopper
+  | On a breezy day, {it} spares everyone the slam.
+
+padlock, bike lock: | everyday use, travel, storage
+  | {it} is one more thing between your belongings and a passer-by.
+    // With {them}, locking up takes a moment.
+  | Check that it fits what you want to lock.
+  | lock, security lock
+  | Keep {them} with the thing that it locks, and you will not leave without it.
+
+toilet paper, paper towels, tissues, laundry detergent, cleaning spray, washing up liquid, air
+  freshener, matches, battery, light bulb, nappies, wet wipes, cotton pads, hand sanitiser,
+  mouthwash, plasters: |
+  | {it} {is} the kind of thing that you only think about at the last minute.
+    // With {them} in the cupboard, there is one less thing on the shopping list.
+  | Store {object} somewhere dry, and follow any directions on the pack.
+  | household supplies, household essentials
+  | Keep {them} in reserve, and there is no last-minute trip to the shop.
+
+bathroom scales, thermometer: | everyday use, travel, quick checks
+  | With {them}, you can check instead of guessing.
+    // {it} {is} worth having in the house before the day that you need {object}.
+  | Read the instructions before first use.
+  | home essentials, measuring
+  | Give {them} a fixed place, so that everyone knows where to look.
+
+smoke alarm, fire extinguisher, first aid kit: | a new home, a rented flat, a workshop
+  | {it} is the kind of thing that is best bought before it is needed.
+    // With {them} in place, one more job is off the list.
+  | Check that it meets local rules, and test or inspect it regularly.
+  | home safety, safety equipment
+  | Make sure that everyone in the house knows where to find {them}.
+
+crystal, seashell, bell, ashtray, terrarium: | a shelf, a sideboard, a desk
+  | {it} gives a shelf something to be curious about.
+    // Few visitors can walk past {this} without a closer look.
+  | Dust it with a soft brush, and keep it back from the edge.
+  | shelf decor, decorative object
+  | Set among books and plants, {it} is the piece that gets asked about.
+
+incense sticks, oil burner: | quiet evenings, relaxing, slow Sundays
+  | With {them}, scenting a room becomes a small ritual.
+    // {it} {is} for the part of the day when things slow down.
+  | Use a heatproof surface, and stay in the room.
+  | home fragrance, room scent
+  | Before guests arrive, {it} help[s|] the house to feel ready.
+
+wind chime, birdhouse, bird feeder, gnome, garden gnome: | the garden, the balcony, the porch
+  | {it} gives you one more reason to look out of the window.
+    // A corner outside looks cared for once {it} is there.
+  | Choose a spot out of the worst of the weather.
+  | garden decor, garden gift
+  | Put {them} where you can see it from the kitchen.
+
+flag, bunting, balloons: | parties, celebrations, special days
+  | Put up {this}, and everyone knows that there is something to celebrate.
+    // {it} make[s|] an ordinary room or garden look ready for the day.
+  | Work out how you will hang {object} before the day.
+  | party decor, celebration decor
+  | In the photographs afterwards, {it} will be right there in the background.
+
+wrapping paper, gift bag: | birthdays, celebrations, thank-yous
+  | Half the pleasure of a present is opening it, and {it} sees to that half.
+    // Even a small present looks like an occasion in {them}.
+  | Check the size against the present before you start.
+  | gift wrap, gift wrapping
+  | Keep {them} in the cupboard for the birthday that you nearly forgot.
+
+christmas tree, christmas stocking, advent calendar: | Christmas, December evenings, family traditions
+  | When {this} comes out, Christmas has really started.
+    // {it} is part of what everyone will remember about December.
+  | Choose its spot away from candles and heaters.
+  | christmas decor, festive decor
+  | With {them} in the house, the countdown can begin.
+
+photo album: | holiday photos, wedding photos, family pictures
+  | {it} gets your favourite pictures off your phone and into your hands.
+    // Years from now, {it} is what people will take down from the shelf.
+  | Check the photo size that it takes.
+  | picture album, memory book
+  | Fill the first few pages of {them}, and you have a present nobody else could give.
+
+cardboard box: | moving house, storage, posting
+  | {it} keeps loose things together until they are needed.
+    // Bound for the loft or the post, your things can go in {them}.
+  | Check the inside measurements before you order.
+  | packing box, packaging
+  | Label {them} on the side, where it can be read in a stack.
+
+fridge, washing machine, dishwasher, oven, hob: | a family kitchen, a first home, a rented flat
+  | {it} is one of the things that a household runs on.
+    // When the old one gives up, {it} is ready to take over.
+  | Measure the space and the doorway, and check the connections.
+  | home appliance, large appliance
+  | Once installed, {it} will be in use nearly every day.
+
+slow cooker, rice cooker, pressure cooker, waffle maker, sandwich toaster, food processor,
+  mixer, juicer: | everyday cooking, family meals, busy weeks
+  | {it} takes over one job in the kitchen while you get on with the rest.
+    // Once you know {this}, you will think of more and more to make.
+  | Check that you have room for it, and clean it soon after use.
+  | kitchen appliance, small appliance
+  | Leave {them} out on the worktop, and it will be used far more often.
+
+knife sharpener, garlic press, pizza cutter, ice cream scoop, kitchen timer, can opener: | everyday cooking, weekend cooking, feeding friends
+  | {it} {has} one job in the kitchen, and saves you improvising.
+    // Once you have {them} in the drawer, you will wonder what you used before.
+  | Clean {object} straight after use, and put {object} away dry.
+  | kitchen tool, kitchen gadget
+  | Keep {them} within reach of the worktop, where the need comes up.
+
+cookie cutters, muffin tin: | baking, birthdays, rainy afternoons
+  | With {them} in the kitchen, a wet afternoon can end in something from the oven.
+    // {it} {is} for anyone who likes to bake, or means to start.
+  | Wash {object} soon after use, and dry {object} well.
+  | baking equipment, bakeware
+  | Birthdays come round every year, and {it} will be needed for each.
+
+food container: | leftovers, packed lunches, batch cooking
+  | With {them}, tonight's dinner can be tomorrow's lunch.
+    // {it} keeps a shelf of the fridge in order.
+  | Let food cool before it goes in.
+  | food storage, meal prep box
+  | Cook once, fill {them}, and a busy evening is taken care of.
+
+water filter, ice cube tray: | everyday use, hot days, family meals
+  | With {them} in the kitchen, a cold drink is never far away.
+    // {it} is a small thing that gets used every day.
+  | Wash it regularly, and refill it with fresh water.
+  | kitchen accessory, drinks accessory
+  | Fill {them} at night, and it is ready for the morning.
+
+cocktail shaker, ice bucket, goblet, tankard, drinking straws: | parties, celebrations, evenings with friends
+  | {it} bring[s|] a little ceremony to a drink.
+    // Set out {this} before guests arrive, and the evening has begun.
+  | Rinse {object} soon after use.
+  | barware, drinks accessory
+  | On a tray or a shelf, {it} {is} the start of a home bar.
+
+salt shaker: | everyday meals, dinner parties, Sunday lunches
+  | {it} lets everyone season their own plate.
+    // Left out between meals, {it} is part of how the table looks.
+  | Make sure that it is completely dry before you fill it.
+  | salt pot, salt cellar
+  | With {them} to hand, the packet can stay in the cupboard.
+
+barbecue: | summer evenings, parties, weekend lunches
+  | Light {this}, and dinner moves outside.
+    // {it} is a good reason to ask the neighbours round.
+  | Use it outdoors only, on level ground.
+  | bbq, outdoor grill
+  | With {them} in the garden, a fine forecast is all the notice you need.
+
+air purifier, humidifier, air conditioner, robot vacuum, thermostat: | the bedroom, the living room, a home office
+  | {it} gets on with its job while you get on with yours.
+    // Set up {this} once, and it soon becomes part of how the house runs.
+  | Check that it suits the size of your room, and clean it regularly.
+  | home appliance, household appliance
+  | Try {them} first in the room where you spend the most time.
+
+electric shaver, hair clippers, nail clippers, tweezers: | everyday grooming, travel, busy mornings
+  | With {them} at home, a tidy-up needs no appointment.
+    // {it} {is} for the small jobs at the mirror that make a difference.
+  | Clean {object} after each use, and store {object} dry.
+  | grooming, grooming tool
+  | Keep {them} in your wash bag, and there is one less thing to pack.
+
+massage gun, face roller, eye patches: | quiet evenings, self-care, slow Sundays
+  | {it} {is} a reason to sit still for ten minutes.
+    // With {them}, an ordinary evening has a small ritual in it.
+  | Follow the directions, and go gently at first.
+  | self care, pamper gift
+  | Keep {them} where you unwind, and the habit looks after itself.
+
+false eyelashes, false nails: | parties, weddings, nights out
+  | {it} give[s|] you a different look for the evening, with no appointment.
+    // With {them}, getting ready is part of the fun.
+  | Try {object} once before the day itself.
+  | beauty accessory, party makeup
+  | In close-up photographs, {it} {is} the detail that shows.
+
+makeup sponge: | everyday makeup, touch-ups, evening looks
+  | {it} blends what fingers leave behind.
+    // With {them}, the makeup that you already own goes on your way.
+  | Wash it often, and let it dry in the open.
+  | beauty sponge, makeup tool
+  | Keep {them} as the clean spare, and wash day can wait.
+
+graphics card, motherboard, processor, memory module, circuit board, power supply, computer fan: | upgrades, repairs, new builds
+  | {it} could be the part that your setup is waiting for.
+    // Replacing one part with {them} may save replacing the whole machine.
+  | Check the exact model against your equipment before you order.
+  | computer parts, electronic parts
+  | Keep {them} as a spare, and a fault need not stop you for long.
+
+memory card, extension lead, plug adapter, usb hub, stylus, screen protector, tablet case, ink
+  cartridge, remote control: | everyday use, work, travel
+  | {it} is a small thing that the rest of your equipment depends on.
+    // With {them} as the spare, there is one less thing to hunt for.
+  | Check that it suits your device before you order.
+  | tech accessory, device accessory
+  | Keep {them} where the need comes up, and it is always ready.
+
+soundbar, cd player, cassette player, mp3 player, amplifier: | music, quiet evenings, slow weekends
+  | {it} is a reason to sit down and really listen.
+    // An album that you know by heart is worth hearing again with {them}.
+  | Check the connections against the equipment you have.
+  | audio equipment, home audio
+  | With {them} set up, an evening in needs no other plan.
+
+walkie talkie, telephone: | everyday use, work, keeping in touch
+  | {it} is for talking, with nothing to scroll.
+    // With {them} to hand, someone is only a call away.
+  | Check that it works with your other equipment.
+  | communication, handset
+  | Give {them} a fixed place, and everyone knows where to find it.
+
+security camera: | the front door, the garage, a small business
+  | {it} keeps an eye on one spot while you are somewhere else.
+    // With {them}, you can look instead of wondering.
+  | Check how it connects, and the local rules on filming.
+  | home security, surveillance camera
+  | Put {them} where you most often wish that you could see.
+
+sat nav, dash cam: | commuting, road trips, everyday driving
+  | Set up {this} once, and it comes along on every journey.
+    // With {them} in the car, your phone can stay in your pocket.
+  | Fit it where it does not block your view.
+  | car accessory, car electronics
+  | On an unfamiliar road, you will be glad of {them}.
+
+joystick, handheld console, game cartridge, console, vr headset: | gaming, evenings in, rainy weekends
+  | With {them} in the house, a night in needs no planning.
+    // For ten spare minutes or a whole weekend, {it} is ready to play.
+  | Check that it works with what you already have.
+  | gaming, gamer gift
+  | Get {them} out when friends come round, and everyone wants a turn.
+
+graphics tablet, scanner, 3d printer: | creative projects, study, work
+  | {it} is for the project that you have been meaning to start.
+    // The more you use {this}, the more you will think of to do with it.
+  | Check that it works with your computer and your software.
+  | computer equipment, creative tools
+  | With {them} on the desk, an idea can be tried the same day.
+
+selfie stick, ring light, camera film, camera strap, camera flash: | portraits, travel, days out
+  | {it} is a small addition that changes how you take pictures.
+    // With {them} in the bag, there is one more picture that you can get.
+  | Check that it suits your camera or phone before you order.
+  | camera accessory, photo accessory
+  | Try {them} at home first, so that you are ready when it counts.
+
+microscope, magnifying glass: | study, hobbies, close work
+  | {it} shows you what your eyes alone would miss.
+    // Under {them}, the most ordinary things are worth a second look.
+  | Keep the lens clean, and out of direct sun.
+  | magnifier, optics
+  | One look through {them}, and everyone wants a turn.
+
+pocket watch: | weddings, special occasions, everyday wear
+  | {it} makes a small ceremony of checking the time.
+    // With a waistcoat or a good coat, {it} is the detail that gets asked about.
+  | Give it a pocket of its own, away from keys and coins.
+  | fob watch, timepiece
+  | Given to mark a day, {it} is the kind of thing that gets handed down.
+
+stopwatch, whistle: | training, coaching, match days
+  | {it} is part of the kit for whoever runs the session.
+    // With {them} in hand, everyone knows when to start and when to stop.
+  | Keep it in the kit bag, so that it is never left at home.
+  | coaching equipment, sports accessory
+  | At practice or on sports day, {it} puts you in charge.
+
+solar panel: | camping, sheds, off-grid projects
+  | {it} puts a sunny day to work.
+    // With {them}, power need not come from a socket.
+  | Check its output against what you want to run.
+  | solar power, solar charger
+  | Turn {them} to face the sun, and it gets on with the job.
+
+golf ball, bowling ball, hockey stick, table tennis bat, shuttlecock, archery bow, paddle: | practice, lessons, friendly games
+  | {it} is for the player who wants kit of their own.
+    // With {them} in the bag, there is no need to borrow.
+  | Wipe it down after use, and store it somewhere dry.
+  | sports equipment, sports gift
+  | Play with {them} every week, and you get to know exactly how it behaves.
+
+exercise ball, barbell, weight plate, treadmill, exercise bike, punching bag: | home workouts, training, rainy days
+  | {it} brings a piece of the gym home.
+    // With {them} in the house, bad weather is no reason to skip a session.
+  | Check that you have the space, and build up gradually.
+  | home gym, fitness equipment
+  | Keep {them} in sight, and a spare twenty minutes becomes a workout.
+
+dartboard: | game nights, parties, rainy afternoons
+  | With {them} on the wall, there is always time for one more game.
+    // {it} gives visitors something to do besides sit down.
+  | Hang it well clear of doors and walkways.
+  | darts, pub game
+  | A few minutes with {them} each day is how the aim improves.
+
+frisbee, hula hoop, sledge, trampoline, tricycle, water pistol: | days outside, school holidays, weekends
+  | {it} is a reason to get everyone outside.
+    // Bring out {this}, and the screens are forgotten for a while.
+  | Check the age guidance, and find plenty of space.
+  | outdoor toy, outdoor play
+  | Grown-ups tend to want a turn with {them} as well.
+
+puzzle cube, marbles, fidget spinner, spinning top, yo yo: | playtime, long journeys, rainy afternoons
+  | {it} keep[s|] hands busy and screens off.
+    // Pick up {this} for a minute, and a quarter of an hour goes by.
+  | Check the age guidance if there are young children about.
+  | pocket toy, desk toy
+  | Leave {them} on the table, and see who can resist.
+
+play kitchen, robot: | pretend play, playtime, rainy afternoons
+  | {it} leaves plenty of room for a child's own ideas.
+    // The story changes every time that {this} is in it.
+  | Check the age guidance before you order.
+  | imaginative play, kids toy
+  | Bring {them} out on a wet afternoon, and the day has a plan.
+
+fishing reel, fishing lure: | fishing trips, early mornings, weekends by the water
+  | {it} is a reason to spend more time by the water.
+    // Every tackle box has room for something like {this}.
+  | Rinse it in fresh water, and dry it before you put it away.
+  | fishing tackle, fishing gear
+  | With {them} along, there is one more thing to try when nothing is biting.
+
+carabiner, rope, life jacket, snorkel, flippers, knee pads, horse saddle, compass, hiking pole: | days outdoors, trips away, weekends
+  | {it} {is} part of the kit that is best sorted out before you leave.
+    // Once you own {them}, there is no need to hire or borrow.
+  | Check that the size and rating suit your activity, and look {object} over before each use.
+  | outdoor kit, activity gear
+  | Keep {them} with the rest of your gear, and packing takes minutes.
+
+bike saddle, bike pump: | commuting, weekend rides, everyday cycling
+  | {it} is one of the small things that keep a bike in use.
+    // With {them} sorted, there is one less reason to leave the bike at home.
+  | Check that it suits your bike before you order.
+  | bike accessory, cycling gear
+  | You will be glad of {them} on the first fine morning.
+
+cello, banjo, mandolin, accordion, clarinet, tambourine, xylophone: | practice, lessons, playing with friends
+  | {it} is ready for a first lesson or a return to playing.
+    // Kept within reach, {it} will be played far more often.
+  | Ten minutes a day does more than an hour a week.
+  | musical instrument, musician gift
+  | Half an hour with {them} is a good way to end a working day.
+
+guitar pedal, guitar picks, dj controller: | practice, rehearsals, gigs
+  | {it} give[s|] you something new to try with the music that you already play.
+    // An hour goes quickly once you start experimenting with {them}.
+  | Try {object} at home before the night that matters.
+  | music gear, musician gift
+  | Keep {them} with the rest of your gear, ready for the next session.
+
+aquarium, bird cage: | the living room, a study, a quiet corner
+  | {it} gives a small companion a home of their own.
+    // Set up {this} where the household spends its time, and everyone has company.
+  | Check that the size suits your pet, and keep it out of direct sun.
+  | pet home, pet habitat
+  | Get {them} ready a few days before the new arrival.
+
+pet carrier: | vet visits, travel, moving house
+  | {it} is for the journeys that your pet has to make.
+    // With {them} at home, an urgent trip to the vet is one problem smaller.
+  | Measure your pet standing up and lying down.
+  | pet travel, cat carrier
+  | Leave {them} open at home for a few days, so that it smells familiar.
+
+spirit level, angle grinder, soldering iron, multimeter, clamp, vice, socket set, hex keys,
+  drill bits, utility knife, paint roller: | home repairs, DIY jobs, weekend projects
+  | With {them} to hand, a job gets done the day that you notice it.
+    // The right tool makes a job shorter, and for some jobs that is {this}.
+  | Read any safety advice first, and store your tools somewhere dry.
+  | workshop tool, diy tool
+  | Owning {them} saves asking the neighbour again.
+
+screws, bolts, hinge, duct tape, spray paint: | home repairs, DIY jobs, weekend projects
+  | With {them} in the house, a small job need not wait for a trip to the shop.
+    // Many a half-finished project is only waiting for something like {this}.
+  | Check that the size and type suit the job.
+  | hardware, diy supplies
+  | Keep {them} in the toolbox, ready for the next free weekend.
+
+toolbox: | home repairs, DIY jobs, work
+  | {it} gives every tool one place to come back to.
+    // With everything in {them}, a job starts with doing and not with looking.
+  | Check the length against your longest tool.
+  | tool box, tool storage
+  | Carry {them} to the job, and there is no going back for things.
+
+axe, spade, rake, lawn mower, chainsaw, pressure washer: | garden jobs, weekend work, seasonal tidy-ups
+  | {it} is for the outdoor jobs that keep being put off.
+    // With {them} in the shed, a free morning is enough to make a difference.
+  | Read any safety advice first, and put it away clean and dry.
+  | garden tool, garden equipment
+  | Owning {them} means doing the job when the weather is right.
+
+tyre, car wheel, steering wheel, headlight, car battery, motor oil, spark plug, brake disc: |
+  | {it} could be just what your vehicle is waiting for.
+    // With {them} ready, the job can be done on the next free morning.
+  | Check the exact specification against your vehicle before you order.
+  | car parts, spare parts
+  | {it} {is} one of those things that are best seen to before a long trip.
+
+car, motorcycle: | commuting, weekends away, everyday journeys
+  | With {them}, you leave when you are ready and not when the timetable says.
+    // {it} brings places that were too far within reach.
+  | Ask about its history and paperwork before you decide.
+  | vehicle, vehicle for sale
+  | On a free Sunday, {it} is a plan in itself.
+
+child car seat, high chair, crib, cot: | everyday use, family visits, holidays
+  | In a house with a small child, {it} will soon be part of the routine.
+    // {it} is one of the things that is best sorted out in good time.
+  | Check the age and weight guidance, and that it meets current safety rules.
+  | baby equipment, baby gear
+  | Kept at the grandparents', {it} is one less thing to load into the car.
+
+pacifier, dummy, teether, baby bottle, baby toy: | everyday use, days out, family visits
+  | In a house with a baby, {it} will soon be part of the routine.
+    // Keep {this} in the changing bag as the spare that saves the day.
+  | Check the age guidance, and clean it before first use.
+  | baby essentials, baby accessory
+  | Small things go missing, so there is always room for {them}.
+
+baby hat, baby dress: | first photos, family visits, days out
+  | {it} is for the smallest wardrobe in the house.
+    // Long after it is outgrown, {it} is the kind of thing that gets kept.
+  | If in doubt, go up a size, as babies soon catch up.
+  | baby clothes, baby outfit
+  | In the photographs, {it} will show just how small they once were.
+
+walking stick, wheelchair: | everyday use, days out, travel
+  | {it} is for getting out and about on your own terms.
+    // With {them}, more of the day is within reach.
+  | Check that the size and weight limit suit the person who will use it.
+  | mobility aid, daily living aid
+  | Keep {them} by the door, ready for the next outing.
+
+envelopes, hole punch, paper clips, sticky tape, glue, pencil sharpener: | the office, school, a home desk
+  | Every desk needs something like {this} sooner or later.
+    // With {them} in the drawer, there is no need to go borrowing.
+  | Give {object} a fixed place, and you will always know where to look.
+  | desk supplies, office supplies
+  | At the start of term, {it} {is} one more thing off the list.
+
+rubber stamp, ink, chalk, easel, watercolour set: | art projects, creative afternoons, trying something new
+  | {it} is for anyone with a picture in their head.
+    // A blank surface is less daunting with {them} to hand.
+  | Cover the table, and try things out on a scrap first.
+  | art supplies, creative gift
+  | Leave {them} out, and a spare half-hour gets used.
+
+chalkboard: | lists, menus, messages
+  | {it} puts today's message where everyone will see it.
+    // Wipe {this} clean, and it is ready for tomorrow.
+  | A damp cloth will clear what a dry one leaves behind.
+  | blackboard, message board
+  | In a kitchen or a café, {it} is both a notice and a decoration.
+
+buttons, zip, embroidered patch, embroidery hoop: | sewing, mending, making presents
+  | {it} {is} for anyone who would rather make it or mend it than buy it.
+    // The project that you have been putting off could start with {them}.
+  | Check the size against your project.
+  | sewing supplies, haberdashery
+  | Whatever you make with {them}, nobody else will have one quite the same.
+
+typewriter: | letters, stories, display
+  | {it} lets you write with nothing popping up to distract you.
+    // Every page from {them} is finished the moment that it is typed.
+  | Check which ribbon it takes.
+  | writing machine, writer gift
+  | Between letters, {it} is worth keeping on show.
+
+gift card: | birthdays, thank-yous, celebrations
+  | {it} leaves the choosing to the person who knows best.
+    // When you are not sure of the size or the colour, there is {this}.
+  | Check where and until when it can be used.
+  | gift voucher, last minute gift
+  | Add a few words of your own, and {it} is personal too.
+
+tarot cards: | readings, quiet evenings, evenings with friends
+  | {it} are an invitation to stop and think.
+    // Turn over one of {them} each morning, and you will soon know them all.
+  | Keep them boxed or wrapped between readings.
+  | tarot deck, card deck
+  | Bring {them} out after dinner, and everyone wants a turn.
+
+vitamins, protein powder: | daily use, travel, busy weeks
+  | Keep {this} where you will see {object}, and the habit is easier to keep.
+    // With {them} in the cupboard, there is one less thing on the shopping list.
+  | Follow the label, and ask a pharmacist if you are unsure.
+  | supplements, food supplement
+  | Pack {them} when you travel, and your routine comes too.
+
+stethoscope: | work, training, placements
+  | {it} is one of the few tools that go everywhere on a shift.
+    // Once you own {them}, there is no need to borrow on the ward.
+  | Clean it between uses, and put your name on it.
+  | medical equipment, student kit
+  | Given at the start of training, {it} will be remembered.
+
+popcorn, pretzels, snack bar, dried fruit: | snacking, film nights, long journeys
+  | {it} {is} good to have in for the gap between meals.
+    // Open {this}, and see how quickly you have company.
+  | Check the label for allergens, and keep {object} somewhere cool and dry.
+  | snacks, snack food
+  | Keep {them} in your bag or your desk drawer for the middle of the afternoon.
+
+marshmallows, ice cream, fudge, lollipop, dessert: | sharing, film nights, small celebrations
+  | {it} turn[s|] an ordinary evening into a treat.
+    // There does not have to be an occasion for {them}.
+  | Check the label for allergens and for how to store {object}.
+  | sweet treat, something sweet
+  | Bring out {them}, and everyone finds a little room.
+
+chewing gum: | the car, your bag, your desk
+  | {it} is a small thing that is good to have with you.
+    // Offer {this} round, and see how many takers there are.
+  | Wrap it before it goes in the bin.
+  | gum, confectionery
+  | With {them} in a pocket, there is one less thing to buy at the till.
+
+lentils, beans, oats, sugar, noodles, canned food, flour, salt, vinegar, butter, eggs, milk: | everyday cooking, family meals, batch cooking
+  | With {them} in the kitchen, you are never far from a meal.
+    // Plenty of recipes start by assuming that you have {them}.
+  | Check the label for how to store {object} once opened.
+  | pantry staple, cooking ingredients
+  | Keep {them} in, and there is one less trip to the shop.
+
+yoghurt, chocolate spread, syrup, peanut butter: | breakfast, snacks, quick lunches
+  | A spoonful of {them} makes something of the plainest food.
+    // With {them} in the kitchen, a snack takes a minute.
+  | Use a clean spoon, and check the label for how to store it.
+  | pantry staple, kitchen staple
+  | Put {them} on the table, and let everyone decide how much.
+
+mustard, mayonnaise: | sandwiches, barbecues, dressings
+  | A spoonful of {them} gives a sandwich something to say.
+    // With {them} in the kitchen, leftovers have a second chance.
+  | Use a clean spoon, and check the label for how to store it.
+  | condiment, table sauce
+  | Put {them} on the table, and let everyone decide how much.
+
+sausages, ham, steak, fish: | weeknight dinners, weekend lunches, feeding friends
+  | With {them} in the fridge, the main part of the meal is settled.
+    // Add something green to {them}, and dinner is planned.
+  | Keep {object} chilled, and follow the date and any cooking advice on the label.
+  | fresh food, dinner ideas
+  | When friends are coming, {it} {is} a good place to start.
+
+soup, burger, sushi, salad, bagel, pizza, sandwich: | lunch, busy days, evenings in
+  | {it} is the answer on the days when you would rather not cook.
+    // With {them}, the question of what to eat is settled.
+  | If you have an allergy, ask about the ingredients before ordering.
+  | lunch ideas, quick meal
+  | Sit down with {them}, and make a proper break of it.
+
+oranges, melon, mango, kiwi fruit, raspberries, plums, coconut: | breakfast, snacking, desserts
+  | {it} need[s|] no recipe, only a moment to enjoy.
+    // Add {them} to a fruit salad, or serve {object} with a little yoghurt.
+  | Keep an eye on ripeness, and use the ripest first.
+  | fresh fruit, produce
+  | After a big meal, {it} {is} all the dessert you need.
+
+carrots, potatoes, onions, garlic, peppers, mushrooms, pumpkin, herbs, vegetables, tomatoes,
+  lemon, avocado: | everyday cooking, family meals, weekend recipes
+  | A great many dinners are better for {them}.
+    // With {them} in the kitchen, the next meal has somewhere to start.
+  | Keep {object} somewhere cool, and use {object} while fresh.
+  | fresh produce, cooking ingredients
+  | Whatever else is in the fridge, {it} will find something to go with.
+
+pocket knife, lighter, hip flask: | camping, picnics, days outdoors
+  | {it} is a small thing that is good to have along.
+    // Kept for years, {it} picks up a few stories.
+  | Keep it away from children, and check the rules before you travel with it.
+  | pocket accessory, outdoor accessory
+  | Sooner or later someone will ask whether anyone has one, and you will have {them}.
+
+hand fan: | summer days, weddings, festivals
+  | {it} brings its own breeze.
+    // On a hot train or at a summer wedding, everyone will want to borrow {this}.
+  | Put it away gently, and keep it dry.
+  | handheld fan, summer accessory
+  | Between hot days, {it} is worth keeping on show.
+
+night light: | the bedroom, the nursery, the landing
+  | {it} takes the edge off a dark room.
+    // With {them} on, a trip across the landing needs no big light.
+  | Check how it is powered before you choose its spot.
+  | bedside light, nursery light
+  | In a strange room, {it} is something familiar.
+
+seeds: | the garden, the balcony, a windowsill
+  | {it} are the start of something to look forward to.
+    // Sow {this}, and you have a reason to look outside every morning.
+  | Check the packet for when and how deep to sow.
+  | garden seeds, grow your own
+  | Flat enough to post, {it} turn a card into a present.
+
+plant stand: | the living room, the hallway, a bright corner
+  | {it} lifts a plant to where it can be seen.
+    // With {them}, a bare corner becomes a small garden.
+  | Check the size and the weight of your pot.
+  | plant holder, plant display
+  | Among plants on the floor, {it} adds a change of height.
 `;

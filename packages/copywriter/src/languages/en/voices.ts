@@ -1,21 +1,21 @@
 import type { LanguagePack } from '../../grammar/pack';
 
-/* A use may be a place, an occasion or a thing, so each frame has to read well with all three. */
+/* A row's uses may be places, occasions or things, so each frame has to read well with all three. */
 export const voices: LanguagePack['voices'] = {
   plain: {
     intros: [
       'A closer look at {this}.',
       'In the shop now: {this}.',
       'Have a look at {this}.',
-      'Today we are showing you {this}.',
+      'From the shop today: {this}.',
     ],
     pitches: [
-      'Choose {them} for {use}, {use2} or {use3}.',
-      '{it} {is} ideal for {use} and {use2}.',
-      '{it} {is} well suited to {use}, {use2} and {use3}.',
-      '{it} {is} right for {use}, {use2} and {use3}.',
-      '{it} {is} good for {use} and {use2}.',
-      'We recommend {them} for {use} and {use2}.',
+      '{it} {is} as good for {use} as for {use2}.',
+      '{it} suit[s|] {use} and {use2} alike.',
+      'Choose {them} for {use}, or for {use2}.',
+      'We like {them} best for {use} and {use2}.',
+      '{it} {is} a natural choice for {use} and {use2}.',
+      '{it} {is} good for {use}, {use2} or {use3}.',
     ],
     captions: [
       'In the shop now: {this}, for {use} and {use2}.',
@@ -24,11 +24,10 @@ export const voices: LanguagePack['voices'] = {
       'Have a look at {this}, ideal for {use}.',
     ],
     listHeads: [
-      'Three ideas for {this}:',
-      'What {this} {is} good for:',
+      '{this} {is} just right for:',
       'Keep {this} in mind for:',
-      '{this}, ready for:',
-      'We suggest {this} for:',
+      '{this} {is} ideal for:',
+      'We like {this} for:',
     ],
     closers: [],
     linkCalls: [
@@ -67,22 +66,17 @@ export const voices: LanguagePack['voices'] = {
       'We have a soft spot for {this}, especially for {use}.',
       'One of our favourites for {use}: {this}.',
       'Say hello to {this}, which we love for {use} and {use2}.',
-      'We have been looking forward to showing you {this}.',
       'Here is something lovely for {use}: {this}.',
     ],
     listHeads: [
       'We love {this} for:',
       '{this} would be lovely for:',
-      'A few of our favourite ideas for {this}:',
+      'We are especially fond of {this} for:',
       'We think you will enjoy {this} for:',
     ],
-    closers: [
-      'With love from {shop}.',
-      'Thank you for visiting {shop}.',
-      'Everyone at {shop} hopes that you enjoy {object}.',
-    ],
+    closers: ['With love from {shop}.', 'Thank you for visiting {shop}.'],
     linkCalls: [
-      'Come and have a look through the link in our bio.',
+      'Do drop by. The link is in our bio.',
       'Whenever you are ready, the link is in our bio.',
       'There is more to see at the link in our bio.',
       'Come and see us at {shop}, link in bio.',
@@ -92,7 +86,7 @@ export const voices: LanguagePack['voices'] = {
       'We would love to hear from you, so leave a comment or send us a message.',
       'Tell us below. We love reading your answers.',
       'Do tell us, and send a message if we can help with anything.',
-      'Tell us below. We read every answer here at {shop}.',
+      'Tell us below. We always enjoy hearing from you at {shop}.',
       'We would love to know, and {shop} is only a message away.',
     ],
   },
@@ -104,9 +98,9 @@ export const voices: LanguagePack['voices'] = {
       'We interrupt your scrolling to bring you {this}.',
     ],
     pitches: [
-      'Need an excuse for {them}? We have three: {use}, {use2} and {use3}.',
+      'Need an excuse for {them}? Take your pick: {use}, {use2} or {use3}.',
       'If anyone asks, you needed {them} for {use}. And {use2}. And {use3}.',
-      '{it} {has} already volunteered for {use} and {use2}.',
+      'Officially, {it} {is} for {use}. Unofficially, for {use2} too.',
       'Tell yourself that {it} {is} for {use}. We will back you up.',
       'Perfectly good reasons to own {them} include {use}, {use2} and {use3}.',
     ],
@@ -126,7 +120,7 @@ export const voices: LanguagePack['voices'] = {
       'Go on, you know you want to.',
       'We will not tell if you keep {object} for yourself.',
       'Consider this your sign.',
-      'You are picturing it already.',
+      'Admit it, you are tempted.',
       'Consider this your sign, from {shop}.',
       '{shop} accepts no blame for love at first sight.',
     ],
@@ -156,10 +150,10 @@ export const voices: LanguagePack['voices'] = {
       '{it} lend[s|] [itself|themselves] beautifully to {use} and {use2}.',
       'We recommend {them} above all for {use}.',
       '{it} {is} beautifully suited to {use}, {use2} and {use3}.',
-      'Choose {them} with {use} in mind.',
+      'For {use}, {it} {is} a quietly assured choice.',
     ],
     captions: [
-      '{this}, with {use} in mind.',
+      'Our recommendation for {use}: {this}.',
       'May we suggest {this} for {use}?',
       'Presenting {this}, for {use} and {use2}.',
       'For {use}, we propose {this}.',
@@ -172,7 +166,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     closers: [
       'Presented with care by {shop}.',
-      'With the compliments of {shop}.',
+      'Chosen for you by {shop}.',
       '{shop} would be delighted to advise you.',
     ],
     linkCalls: [

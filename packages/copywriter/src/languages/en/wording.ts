@@ -31,6 +31,7 @@ export const grammar: Grammar = {
       '<{quality} ><{brand} >{name}< {titleUse}><, {colourName}><, {material}><, {blend}><, {size}>',
     titleUse: 'for {use}',
     hashtag: '{colour} {noun}',
+    buyQuery: '{noun} for sale',
     giftQuery: '{noun} gift',
     termQuery: '{colour} {term}',
     and: 'and',
@@ -39,9 +40,14 @@ export const grammar: Grammar = {
   polish: [[/\ba (?=[aeio]|um)/g, 'an ']],
   informal: [
     [/\bwill not\b/g, "won't"],
-    [/\b(do|does|would) not\b/gi, "$1n't"],
+    [/\b(do|does|did|would) not\b/gi, "$1n't"],
     [/\bcannot\b/g, "can't"],
-    [/\b(it|there|here|that) is (?!to\b)(?=\w)/gi, "$1's "],
+    // In "each picture from it is", the subject is not "it".
+    [
+      /(?<!\b(?:of|from|with|in|on|for|to|into|at|after|through|under|beside|\w+ing) )\b(it|there|that) is (?!to\b|not\b)(?=\w)/gi,
+      "$1's ",
+    ],
+    [/(?<=\b(?:it|that) )is not\b/gi, "isn't"],
     [/\b(they|you|we) are (?=\w)/gi, "$1're "],
     [/\b(you|we) will (?=\w)/gi, "$1'll "],
     [/\b(we) would (?=\w)/gi, "$1'd "],
@@ -70,6 +76,7 @@ export const wording: Wording = {
   holds: '{it} hold[s|] {size}.',
   leadIns: { flaw: 'Please note' },
   seeCondition: 'Please read the condition notes in the listing.',
+  goodFor: 'Ideal for {use}, {use2} and {use3}.',
   listItem: '{use}',
   signs: { degrees: 'degrees', about: 'about' },
   colours,
@@ -123,6 +130,9 @@ export const wording: Wording = {
     "not working|(?:does|will|would) not (?:work|run|start|charge|(?:turn|power|switch) on)(?! (?:with|on|in))|(?:doesn|won)['’]?t (?:work|run|start|charge|(?:turn|power|switch) on)(?! (?:with|on|in))|for (?:parts|spares|repair)|spares (?:or|and) repairs?|faulty|untested",
   childWords:
     "(?:kid|child|children|toddler|boy|girl)['’]?s['’]?|toddler|age[sd]? \\d{1,2}|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:years|yrs|y|months|mths)",
+  giftWords: 'presents?|gifts?|to give|thank-you',
+  promises:
+    'sturdy|robust|rugged|built to last|well[ -]made|craftsmanship|crafted|premium|comfortable|comfortably|comfy|ergonomic|true to size|fits? (?:well|perfectly)|(?:great|excellent|good|perfect|mint|pristine) condition|brand[ -]new|like new|adjustable|padded|cushioned|lined|zip(?:ped|per)?s?|compartments?|spacious|roomy|lightweight|insulated|non-slip|wireless|rechargeable|easy to clean',
   filler:
     'elevate your|must-have|game[ -]changer|next level|look no further|unleash|perfect for any occasion|an easy choice|a good choice|just the thing',
 };

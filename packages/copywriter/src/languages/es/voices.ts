@@ -3,28 +3,28 @@ import type { LanguagePack } from '../../grammar/pack';
 export const voices: LanguagePack['voices'] = {
   plain: {
     intros: [
-      'Aquí tienes {this}.',
+      'Te presentamos {this}.',
       'Hoy te enseñamos {this}.',
       'Ahora en la tienda: {this}.',
       'Mira de cerca {this}.',
     ],
     pitches: [
-      'Para {use}, {use2} o {use3}, {it} cumple{n} de sobra.',
+      'Para {use} o para {use2}, {it} {es} una buena opción.',
       '{it} te servirá{n} para {use}, y también para {use2}.',
-      '{it} va{n} muy bien para {use} y {use2}.',
-      '{it} viene{n} bien para {use}, {use2} o {use3}.',
+      '{it} va{n} muy bien para {use} y para {use2}.',
+      '{it} viene{n} bien para {use} o para {use2}.',
     ],
     captions: [
-      '{a} para {use} y {use2}.',
+      '{a} para {use} y para {use2}.',
       'Nuestra propuesta para {use}: {this}.',
-      'Ahora en la tienda: {this}, para {use} o {use2}.',
+      'Ahora en la tienda: {this}, para {use} o para {use2}.',
       'Aquí tienes {this}, para {use} y para {use2}.',
     ],
     listHeads: [
-      '{it} va{n} bien para:',
-      'Piensa en {this} para:',
+      '{it} {es} ideal[|es]:',
+      'Apunta {this}:',
       'Tres ideas para {this}:',
-      'Te recomendamos {this} para:',
+      'Te recomendamos {this}:',
     ],
     closers: [],
     linkCalls: [
@@ -51,20 +51,20 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       '{it} nos encanta{n} para {use}, y también para {use2}.',
-      '{it} sería{n} una idea preciosa para {use} o {use2}.',
+      '{it} sería{n} una idea preciosa para {use} o para {use2}.',
       '{it} nos gusta{n} sobre todo para {use}.',
-      'Creemos que {it} te va{n} a gustar para {use} y {use2}.',
+      'Creemos que {it} te va{n} a gustar para {use} y para {use2}.',
     ],
     captions: [
       'Tenemos debilidad por {this}, sobre todo para {use}.',
       'Nuestro flechazo para {use}: {this}.',
-      'Algo bonito para {use} o {use2}: {this}.',
+      'Algo bonito para {use} o para {use2}: {this}.',
       'Teníamos muchas ganas de enseñarte {this}, que nos encanta{n} para {use}.',
     ],
     listHeads: [
-      'Nos encanta{n} {this} para:',
+      'Nos encanta{n} {this}:',
       'Nuestras ideas favoritas para {this}:',
-      'Hemos pensado en {this} para:',
+      'Hemos pensado en {this}:',
     ],
     closers: ['Con cariño, el equipo de {shop}.', 'Gracias por pasarte por {shop}.'],
     linkCalls: [
@@ -89,7 +89,7 @@ export const voices: LanguagePack['voices'] = {
       'Interrumpimos tu scroll para enseñarte {this}.',
     ],
     pitches: [
-      '¿Necesitas una excusa? {it} trae{n} tres: {use}, {use2} y {use3}.',
+      '¿Necesitas una excusa para llevarte {this}? Aquí van tres: {use}, {use2} y {use3}.',
       'Si alguien pregunta, {it} {es} para {use}. Y para {use2}. Y para {use3}.',
     ],
     captions: [
@@ -100,8 +100,8 @@ export const voices: LanguagePack['voices'] = {
     ],
     listHeads: [
       'Nuestras excusas para llevarnos {this}:',
-      'POV: encuentras {this} y ya estás pensando en:',
-      '{it} se presenta{n} para:',
+      'POV: encuentras {this} y ya tienes planes:',
+      '{it} se ofrece{n} voluntari{o}:',
       'Motivos muy serios para llevarte {this}:',
     ],
     closers: [
@@ -134,16 +134,16 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       'Para {use} o para {use2}, {it} aporta{n} un punto de distinción.',
-      '{it} {es} especialmente apropiad{o} para {use} y {use2}.',
+      '{it} {es} especialmente apropiad{o} para {use} y para {use2}.',
       '{it} resulta{n} idóne{o} para {use}.',
     ],
     captions: [
       'Para {use}, proponemos {this}.',
       '¿Nos permites sugerirte {this} para {use}?',
-      'Presentamos {this}, para {use} y {use2}.',
+      'Presentamos {this}, para {use} y para {use2}.',
       'Nuestra recomendación para {use}: {this}.',
     ],
-    listHeads: ['Recomendamos {this} para:', 'Descubre {this}, para:', 'Presentamos {this}, para:'],
+    listHeads: ['Recomendamos {this}:', 'Descubre {this}:', 'Presentamos {this}:'],
     closers: ['Una selección de {shop}.', 'En {shop} será un placer asesorarte.'],
     linkCalls: [
       'Descubre más en el enlace de nuestro perfil.',
@@ -167,7 +167,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       'Para {use}. Para {use2}. {it} no falla{n}.',
-      '{use}. {use2}. {use3}. {it} puede{n} con todo.',
+      '{use}. {use2}. {use3}. {it} se apunta{n} a todo.',
       '¿{use}? Sí. ¿{use2}? También. {it} está{n} para eso.',
     ],
     captions: [
@@ -176,7 +176,7 @@ export const voices: LanguagePack['voices'] = {
       'Quieres algo para {use}. Quieres {this}.',
       'Paso a {this}. Para {use} y para más.',
     ],
-    listHeads: ['{this}. A punto para:', 'Alto ahí. Elige {this} para:', '{this}. Tres razones:'],
+    listHeads: ['{this}. A punto:', 'Alto ahí. Elige {this}:', '{this}. Tres razones:'],
     closers: [
       'Haz{lo} tuy{o}.',
       'Te toca.',

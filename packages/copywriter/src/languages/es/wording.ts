@@ -29,6 +29,7 @@ export const grammar: Grammar = {
     secondHand: 'de segunda mano',
     qualityQuery: '{noun} {quality}',
     blendOf: 'mezcla de {part}',
+    buyQuery: 'comprar {noun}',
     giftQuery: '{noun} para regalar',
     and: 'y',
     share: '{amount} {part}',
@@ -62,7 +63,8 @@ export const wording: Wording = {
   holds: '{it} tiene{n} una capacidad de {size}.',
   leadIns: { flaw: 'A tener en cuenta' },
   seeCondition: 'Consulta los detalles del estado en el anuncio.',
-  listItem: '{use}',
+  goodFor: 'Ideal[|es] para {use} y para {use2}.',
+  listItem: 'para {use}',
   signs: { degrees: 'grados', about: 'aprox' },
   colours: {
     black: [
@@ -260,5 +262,8 @@ export const wording: Wording = {
     'no (?:funciona|enciende|arranca|carga)n?(?! (?:con|en))|para (?:piezas|reparar|repuestos)|averiad[oa]s?|sin probar',
   childWords:
     '(?:para|de) niñ[oa]s?|infantil|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:años|meses)|^\\d{1,2} años$',
+  giftWords: 'regalos?|regalar',
+  promises:
+    'robust[oa]s?|cómod[oa]s?|ergonómic[oa]s?|(?:excelente|perfecto|buen) estado|como nuev[oa]s?|ajustables?|acolchad[oa]s?|forrad[oa]s?|cremalleras?|compartimentos?|espacios[oa]s?|antideslizantes?|inalámbric[oa]s?|recargables?',
   filler: 'eleva tu|no busques más|must-have',
 };

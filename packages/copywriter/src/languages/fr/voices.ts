@@ -3,21 +3,21 @@ import type { LanguagePack } from '../../grammar/pack';
 export const voices: LanguagePack['voices'] = {
   plain: {
     intros: [
-      'Voici {this}.',
+      'Découvrez {this}.',
       "Aujourd'hui, gros plan sur {this}.",
       'En boutique en ce moment : {this}.',
       'Nous vous présentons {this}.',
     ],
     pitches: [
-      'Pour {use}, {use2} ou {use3}, {it} [a|ont] toute [sa|leur] place.',
-      '{it} [convient|conviennent] pour {use}, {use2} et {use3}.',
-      'Pour {use} ou {use2}, {it} {est} tout indiqué{e}.',
-      '{it} vous [servira|serviront] pour {use} et {use2}.',
+      'Pour {use} ou pour {use2}, {it} [a|ont] toute [sa|leur] place.',
+      '{it} {est} un bon choix pour {use} et pour {use2}.',
+      'Pour {use} ou pour {use2}, {it} {est} tout indiqué{e}.',
+      '{it} vous [servira|serviront] pour {use} et pour {use2}.',
     ],
     captions: [
-      '{a} pour {use} et {use2}.',
+      '{a} pour {use} et pour {use2}.',
       'Notre suggestion pour {use} : {this}.',
-      'En boutique en ce moment : {this}, pour {use} ou {use2}.',
+      'En boutique en ce moment : {this}, pour {use} ou pour {use2}.',
     ],
     listHeads: [
       'Pensez à {this} pour :',
@@ -50,13 +50,13 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       "C'est surtout pour {use} que {it} nous [plaît|plaisent].",
-      '{it} nous [plaît|plaisent] beaucoup pour {use} et {use2}.',
-      'Pour {use} ou {use2}, {it} [sera|seront] vite adopté{e}.',
+      '{it} nous [plaît|plaisent] beaucoup pour {use} et pour {use2}.',
+      'Pour {use} ou pour {use2}, {it} [sera|seront] vite adopté{e}.',
     ],
     captions: [
       'Nous avons un faible pour {this}, surtout pour {use}.',
       'Notre coup de cœur pour {use} : {this}.',
-      'Une jolie idée pour {use} ou {use2} : {this}.',
+      'Une jolie idée pour {use} ou pour {use2} : {this}.',
       'Nous avions hâte de vous montrer {this}, que nous aimons pour {use}.',
     ],
     listHeads: [
@@ -89,7 +89,7 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       "{it} vous [fait|font] de l'œil ? Voici trois excuses : {use}, {use2} et {use3}.",
-      '{it} {est} déjà volontaire{s} pour {use} et {use2}.',
+      '{it} {est} déjà volontaire{s} pour {use} et pour {use2}.',
       'Si on vous demande, {it} {est} pour {use}. Et pour {use2}. Et pour {use3}.',
     ],
     captions: [
@@ -133,8 +133,8 @@ export const voices: LanguagePack['voices'] = {
       'Regard sur {this}.',
     ],
     pitches: [
-      "{it} [s'impose|s'imposent] avec naturel pour {use} et {use2}.",
-      'Pour {use} ou {use2}, {it} [apporte|apportent] une note de raffinement.',
+      "{it} [s'impose|s'imposent] avec naturel pour {use} et pour {use2}.",
+      'Pour {use} ou pour {use2}, {it} [apporte|apportent] une note de raffinement.',
       "{it} [s'apprécie|s'apprécient] tout particulièrement pour {use}.",
     ],
     captions: [

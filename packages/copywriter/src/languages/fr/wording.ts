@@ -27,6 +27,7 @@ export const grammar: Grammar = {
     vintage: 'vintage',
     secondHand: "d'occasion",
     qualityQuery: '{noun} {quality}',
+    buyQuery: 'acheter {noun}',
     giftQuery: '{noun} à offrir',
     and: 'et',
     share: '{amount} {part}',
@@ -63,6 +64,7 @@ export const wording: Wording = {
   holds: '{it} [a|ont] une contenance de {size}.',
   leadIns: { flaw: 'À noter' },
   seeCondition: "Merci de lire l'état détaillé dans l'annonce.",
+  goodFor: '[Idéal|Idéale|Idéaux|Idéales] pour {use} comme pour {use2}.',
   listItem: '{use}',
   signs: { degrees: 'degrés', about: 'environ' },
   colours: {
@@ -264,5 +266,8 @@ export const wording: Wording = {
     "ne (?:fonctionne|marche|s['’]allume|démarre|charge)(?:nt)? (?:pas|plus)(?! (?:avec|sur))|pour pièces|en panne|hors service|à réparer|non testée?s?",
   childWords:
     '(?:pour|taille) (?:enfant|fille|garçon)s?|fillette|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:ans|mois)|^\\d{1,2} ans$',
+  giftWords: 'cadeaux?|à offrir',
+  promises:
+    'robustes?|solides?|confortables?|ergonomiques?|(?:excellent|parfait|bon) état|comme neu(?:f|ve)s?|réglables?|rembourrée?s?|doublée?s?|zippée?s?|compartiments?|spacieu(?:x|ses?)|isothermes?|antidérapante?s?|sans fil|rechargeables?',
   filler: 'sublimez votre|incontournable|must-have|ne cherchez plus',
 };

@@ -3,27 +3,27 @@ import type { LanguagePack } from '../../grammar/pack';
 export const voices: LanguagePack['voices'] = {
   plain: {
     intros: [
-      'Ecco {this}.',
+      'Ti presentiamo {this}.',
       'Oggi ti mostriamo {this}.',
       'Ora in negozio: {this}.',
       'Guarda da vicino {this}.',
     ],
     pitches: [
-      'Per {use}, {use2} o {use3}, {it} [fa|fanno] al caso tuo.',
-      '{it} [va|vanno] bene per {use} e {use2}.',
-      '{it} {is} adatt{o} per {use}, {use2} o {use3}.',
-      '{it} ti [servirà|serviranno] per {use} e {use2}.',
+      'Per {use} o per {use2}, {it} [fa|fanno] al caso tuo.',
+      '{it} {is} una buona scelta per {use} e per {use2}.',
+      '{it} {is} adatt{o} per {use} o per {use2}.',
+      '{it} ti [servirà|serviranno] per {use} e per {use2}.',
     ],
     captions: [
-      '{a} per {use} e {use2}.',
+      '{a} per {use} e per {use2}.',
       'La nostra proposta per {use}: {this}.',
-      'Ora in negozio: {this}, per {use} o {use2}.',
+      'Ora in negozio: {this}, per {use} o per {use2}.',
     ],
     listHeads: [
-      '{it} [va|vanno] bene per:',
-      'Tieni a mente {this} per:',
+      '{it} {is} [ideale|ideali]:',
+      'Tieni a mente {this}:',
       'Tre idee per {this}:',
-      'Consigliamo {this} per:',
+      'Consigliamo {this}:',
     ],
     closers: [],
     linkCalls: [
@@ -49,20 +49,20 @@ export const voices: LanguagePack['voices'] = {
       'Lascia che ti presentiamo {this}.',
     ],
     pitches: [
-      '{it} [sarebbe|sarebbero] una bella idea per {use} o {use2}.',
+      '{it} [sarebbe|sarebbero] una bella idea per {use} o per {use2}.',
       '{it} ci [piace|piacciono] soprattutto per {use}.',
-      '{it} ci [piace|piacciono] molto per {use} e {use2}.',
+      '{it} ci [piace|piacciono] molto per {use} e per {use2}.',
     ],
     captions: [
       'Abbiamo un debole per {this}, soprattutto per {use}.',
       'La nostra scelta del cuore per {use}: {this}.',
-      'Una bella idea per {use} o {use2}: {this}.',
+      'Una bella idea per {use} o per {use2}: {this}.',
       "Non vedevamo l'ora di mostrarti {this}, che amiamo per {use}.",
     ],
     listHeads: [
-      'Amiamo {this} per:',
+      'Amiamo {this}:',
       'Le nostre idee preferite per {this}:',
-      'Abbiamo pensato a {this} per:',
+      'Abbiamo pensato a {this}:',
     ],
     closers: ['Con affetto, tutti noi di {shop}.', 'Grazie della visita da {shop}.'],
     linkCalls: [
@@ -98,8 +98,8 @@ export const voices: LanguagePack['voices'] = {
     ],
     listHeads: [
       'Le nostre scuse per prendere {this}:',
-      'POV: trovi {this} e hai già in mente:',
-      '{it} si [candida|candidano] per:',
+      'POV: trovi {this} e hai già dei piani:',
+      '{it} si [candida|candidano]:',
       'Motivi serissimi per prendere {this}:',
     ],
     closers: [
@@ -131,17 +131,17 @@ export const voices: LanguagePack['voices'] = {
       'Scopri {this}.',
     ],
     pitches: [
-      'Per {use} o {use2}, {it} [aggiunge|aggiungono] una nota raffinata.',
-      '{it} {is} particolarmente indicat{o} per {use} e {use2}.',
+      'Per {use} o per {use2}, {it} [aggiunge|aggiungono] una nota raffinata.',
+      '{it} {is} particolarmente indicat{o} per {use} e per {use2}.',
       '{it} si [fa|fanno] apprezzare soprattutto per {use}.',
     ],
     captions: [
       'Per {use}, proponiamo {this}.',
       'Possiamo suggerirti {this} per {use}?',
-      'Presentiamo {this}, per {use} e {use2}.',
+      'Presentiamo {this}, per {use} e per {use2}.',
       'Il nostro consiglio per {use}: {this}.',
     ],
-    listHeads: ['Consigliamo {this} per:', 'Scopri {this}, per:', 'Presentiamo {this}, per:'],
+    listHeads: ['Consigliamo {this}:', 'Scopri {this}:', 'Presentiamo {this}:'],
     closers: ['Una selezione firmata {shop}.', 'Da {shop} saremo lieti di consigliarti.'],
     linkCalls: [
       'Scopri di più dal link nel nostro profilo.',
@@ -174,7 +174,7 @@ export const voices: LanguagePack['voices'] = {
       'Vuoi qualcosa per {use}. Vuoi {this}.',
       'Largo a {this}. Per {use} e non solo.',
     ],
-    listHeads: ['{this}. Pront{o} per:', 'Stop. Scegli {this} per:', '{this}. Tre motivi:'],
+    listHeads: ['{this}. Pront{o}:', 'Stop. Scegli {this}:', '{this}. Tre motivi:'],
     closers: [
       'Prendi{lo}.',
       'Tocca a te.',

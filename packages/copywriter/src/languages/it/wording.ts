@@ -27,6 +27,7 @@ export const grammar: Grammar = {
     secondHand: 'usat{o}',
     qualityQuery: '{noun} {quality}',
     blendOf: 'misto {part}',
+    buyQuery: '{noun} in vendita',
     giftQuery: '{noun} da regalare',
     and: 'e',
     share: '{amount} {part}',
@@ -61,7 +62,8 @@ export const wording: Wording = {
   holds: '{it} [ha|hanno] una capacità di {size}.',
   leadIns: { flaw: 'Da segnalare' },
   seeCondition: "Leggi i dettagli sulle condizioni nell'annuncio.",
-  listItem: '{use}',
+  goodFor: '[Ideale|Ideali] per {use} e per {use2}.',
+  listItem: 'per {use}',
   signs: { degrees: 'gradi', about: 'circa' },
   colours: {
     black: [
@@ -259,5 +261,8 @@ export const wording: Wording = {
     'non (?:funziona|si accende|parte|carica)(?:no)?(?! (?:con|su))|non funzionant[ei]|per (?:ricambi|pezzi)|da riparare|guast[oaie]|non testat[oaie]',
   childWords:
     '(?:per|da) (?:bambin|bimb)[oaie]|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:anni|mesi)|^\\d{1,2} anni$',
+  giftWords: 'regal[oi]|regalare',
+  promises:
+    'robust[oaie]|comod[oaie]|ergonomic(?:[oai]|he)|(?:ottime|perfette|buone) condizioni|come nuov[oaie]|regolabil[ei]|imbottit[oaie]|foderat[oaie]|cernier[ae]|scompart[oi]|capient[ei]|antiscivolo|senza fili|ricaricabil[ei]',
   filler: 'eleva il tuo|must-have|non cercare oltre',
 };

@@ -1,11 +1,9 @@
 export const relatives = `
-passport holder, passport cover: porta-passaporte m
 luggage tag: tag de mala f
 packing cube: organizador de mala m
 travel pillow: almofada de viagem f
 camera bag: bolsa para câmera f
 garment bag: porta-terno m
-laptop sleeve: capa para notebook f
 money clip: prendedor de notas m
 lanyard: cordão de crachá m
 glasses case: estojo de óculos m
@@ -13,7 +11,6 @@ key holder: porta-chaves m
 pocket knife: canivete m
 lighter: isqueiro m
 hip flask: cantil de bolso m
-sleeping bag: saco de dormir m
 hammock: rede de descanso f
 camping stove: fogareiro m
 camping chair: cadeira de camping f
@@ -45,11 +42,9 @@ cricket bat: taco de críquete m
 baseball glove: luva de beisebol f
 badminton racket: raquete de badminton f
 swimming goggles: óculos de natação mp
-football boots: chuteira f
 cleats: chuteira f
 shin guards: caneleiras fp
 jersey: camisa esportiva f
-charm: berloque m
 tiara: tiara f
 nose ring: piercing de nariz m
 toe ring: anel de pé m
@@ -58,24 +53,18 @@ tie clip: prendedor de gravata m
 jewellery, jewelry: peça f
 poncho: poncho m
 cape: capa f
-kimono: quimono m
-gilet: colete m
-fleece: fleece m
 shrug: bolero m
 overshirt: sobrecamisa f
 kaftan: kaftan m
-dungarees, overalls: jardineira f
 romper: macaquinho m
 sari: sári m
 nightdress, nightgown: camisola f
-tracksuit: agasalho m
-sleep mask, eye mask: máscara de dormir f
+eye mask: máscara de dormir f
 hot water bottle: bolsa de água quente f
 briefs: roupa íntima f*
 knickers, panties: calcinha f
 underwear: roupa íntima f*
 lingerie: lingerie f
-tights: meia-calça f
 stockings: meias fp
 sarong: canga f
 cover up: saída de praia f
@@ -84,11 +73,8 @@ balaclava: balaclava f
 leg warmers: polainas fp
 beret: boina f
 visor: viseira f
-shawl: xale m
 braces, suspenders: suspensório m
 pocket square: lenço de bolso m
-watch strap, watch band: pulseira de relógio f
-hair bow: laço de cabelo m
 hand fan: leque m
 pacifier, dummy: chupeta f
 teether: mordedor m
@@ -97,15 +83,12 @@ baby hat: touca de bebê f
 baby carrier: canguru m
 baby dress: vestido de bebê m
 baby toy: brinquedo de bebê m
-stroller, pram, pushchair: carrinho de bebê m
 high chair: cadeira de alimentação f
 crib, cot: berço m
-toner: tônico facial m
 face oil: óleo facial m
 eye cream: creme para os olhos m
 hair spray, hairspray: spray de cabelo m
 beard oil: óleo para barba m
-body scrub: esfoliante corporal m
 body butter: manteiga corporal f
 bath salts: sais de banho mp
 toothbrush: escova de dentes f
@@ -114,13 +97,10 @@ comb: pente m
 shaving brush: pincel de barba m
 shaving cream: creme de barbear m
 aftershave: pós-barba m
-hair straightener: chapinha f
 curling iron: modelador de cachos m
 concealer: corretivo m
-blush, blusher: blush m
 bronzer: bronzer m
 highlighter: iluminador m
-eyeliner: delineador m
 lip liner: lápis de boca m
 face powder: pó facial m
 makeup sponge: esponja de maquiagem f
@@ -136,9 +116,7 @@ saucer: pires m
 coffee pot: bule de café m
 napkin: guardanapo m
 napkin ring: anel de guardanapo m
-placemat: jogo americano m
 table runner: caminho de mesa m
-cake stand: boleira f
 butter dish: manteigueira f
 egg cup: porta-ovo m
 gravy boat: molheira f
@@ -172,9 +150,7 @@ bottle opener: abridor de garrafas m
 can opener: abridor de latas m
 peeler: descascador m
 tongs: pegador m
-stand mixer: batedeira f
 mixer: batedeira f
-air fryer: air fryer f
 microwave: micro-ondas m
 juicer: espremedor m
 bread bin: porta-pão m
@@ -188,25 +164,20 @@ hourglass: ampulheta f
 music box: caixinha de música f
 piggy bank: cofrinho m
 terrarium: terrário m
-doormat: capacho m
 wall shelf: prateleira f
 dreamcatcher: filtro dos sonhos m
 map: mapa m
 sign: placa decorativa f
-curtains: cortina f
 bedspread: colcha f
 duvet, comforter: edredom m
 pillowcase: fronha f
 bed sheet: lençol m
 bath mat: tapete de banheiro m
 shower curtain: cortina de box f
-bed: cama f
-bed frame: estrutura de cama f
 bench: banco m
 ottoman, pouf, pouffe: pufe m
 footstool: apoio de pés m
 cabinet: armário m
-sideboard: aparador m
 wardrobe: guarda-roupa m
 shelf: prateleira f
 tv stand: rack de TV m
@@ -214,10 +185,8 @@ coat rack: cabideiro m
 bean bag: pufe pera m
 console table: aparador m
 dressing table: penteadeira f
-lampshade, lamp shade: cúpula de abajur f
 wall light, wall lamp, sconce: arandela f
 night light: luz noturna f
-string lights, fairy lights: cordão de luzes m
 light bulb: lâmpada f
 orchid: orquídea f
 bonsai: bonsai m
@@ -251,19 +220,15 @@ magazine: revista f
 comic: gibi m
 invitation: convite m
 cable: cabo m
-monitor: monitor m
-television, tv: TV f
 router: roteador m
 webcam: webcam f
 printer: impressora f
 projector: projetor m
-hard drive: HD m
 usb drive: pen drive m
 e reader: leitor digital m
 console: console m
 remote control: controle remoto m
 computer: computador m
-drone: drone m
 radio: rádio m
 vr headset: óculos de realidade virtual mp
 tripod: tripé m
@@ -300,7 +265,6 @@ dominoes: dominó m
 backgammon set: jogo de gamão m
 dog coat: casaco para cachorro m
 dog sweater: suéter para cachorro m
-dog harness: peitoral para cachorro m
 harness: peitoral m
 dog treats: petiscos para cachorro mp
 dog food: ração para cachorro f*
@@ -369,23 +333,17 @@ sander: lixadeira f
 paintbrush, paint brush: pincel m
 paint: tinta f
 glue gun: pistola de cola quente f
-sewing machine: máquina de costura f
 knitting needles: agulhas de tricô fp
 crochet hook: agulha de crochê f
 thread: linha f
 fabric: tecido m
 beads: miçangas fp
 ribbon: fita f
-wedding dress: vestido de noiva m
 costume: fantasia f
-football shirt: camisa de futebol f
-wig: peruca f
 hair extensions: aplique de cabelo m
 soap dispenser: porta-sabonete líquido m
 soap dish: saboneteira f
-fridge magnet: ímã de geladeira m
 magnet: ímã m
-mouse pad, mouse mat: mouse pad m
 phone stand: suporte de celular m
 laptop stand: suporte de notebook m
 iron: ferro de passar m
@@ -410,4 +368,338 @@ typewriter: máquina de escrever f
 hard hat: capacete de segurança m
 gnome, garden gnome: anão de jardim m
 light fixture: luminária f
+wetsuit: roupa de mergulho f
+ski suit: macacão de esqui m
+snowsuit: macacão de neve m
+lab coat: jaleco m
+hi vis vest: colete de sinalização m
+leotard: collant de dança m
+tutu: tutu m
+pointe shoes: sapatilha de ponta f
+corset: corselet m
+kilt: kilt m
+kurta: kurta f
+abaya: abaya f
+hijab: hijab m
+turban: turbante m
+bonnet: touca f
+veil: véu m
+top hat: cartola f
+cycling jersey: camisa de ciclismo f
+cycling shoes: sapatilha de ciclismo f
+ice skates: patins de gelo mp
+ski boots: bota de esqui f
+rosary: terço m
+medal: medalha f
+trophy: troféu m
+belly ring: piercing de umbigo m
+drawstring bag: sacochila f
+nappy bag: bolsa maternidade f
+golf bag: bolsa de golfe f
+cool bag: bolsa térmica f
+pannier: alforje m
+bin: lixeira f
+bucket: balde m
+mop: esfregão m
+broom: vassoura f
+dustpan: pá de lixo f
+sponge: esponja f
+scrubbing brush: escova de limpeza f
+toilet brush: escova sanitária f
+spray bottle: borrifador m
+clothes hanger: cabide m
+clothes pegs: prendedores de roupa mp
+clothes airer: varal de chão m
+ironing board: tábua de passar f
+garment steamer: vaporizador de roupas m
+storage box: caixa organizadora f
+storage chest: baú m
+crate: caixote m
+shoe rack: sapateira f
+magazine rack: revisteiro m
+coat hook: gancho de parede m
+wine rack: porta-vinhos m
+dish rack: escorredor de louça m
+knife block: cepo de facas m
+utensil holder: porta-utensílios m
+room divider: biombo m
+headboard: cabeceira f
+mattress: colchão m
+filing cabinet: arquivo de escritório m
+safe: cofre m
+step ladder: escada doméstica f
+deckchair: espreguiçadeira f
+parasol: guarda-sol m
+window blind: persiana f
+door handle: maçaneta f
+door knocker: aldrava f
+drawer knob: puxador m
+letterbox: caixa de correio f
+tap: torneira f
+shower head: ducha f
+sink: pia f
+toilet seat: assento sanitário m
+doorbell: campainha f
+doorstop: peso de porta m
+padlock: cadeado m
+bike lock: trava de bicicleta f
+toilet paper: papel higiênico m
+paper towels: papel-toalha m
+tissues: lenços mp
+laundry detergent: sabão para roupas m
+cleaning spray: limpador em spray m
+washing up liquid: detergente m
+air freshener: aromatizador m
+matches: fósforos mp
+battery: pilha f
+nappies: fraldas fp
+wet wipes: lenços umedecidos mp
+cotton pads: discos demaquilantes mp
+hand sanitiser: álcool em gel m
+mouthwash: enxaguante bucal m
+plasters: curativos mp
+bathroom scales: balança de banheiro f
+thermometer: termômetro m
+smoke alarm: detector de fumaça m
+fire extinguisher: extintor m
+first aid kit: kit de primeiros socorros m
+crystal: cristal m
+seashell: concha f
+bell: sino m
+ashtray: cinzeiro m
+incense sticks: incensos mp
+oil burner: réchaud aromatizador m
+wind chime: sino dos ventos m
+birdhouse: casinha de passarinho f
+bird feeder: comedouro para pássaros m
+flag: bandeira f
+bunting: varal de bandeirolas m
+balloons: balões mp
+wrapping paper: papel de presente m
+gift bag: sacola de presente f
+christmas tree: árvore de Natal f
+christmas stocking: meia de Natal f
+advent calendar: calendário do Advento m
+photo album: álbum de fotos m
+cardboard box: caixa de papelão f
+fridge: geladeira f
+washing machine: máquina de lavar f
+dishwasher: lava-louças f
+oven: forno m
+hob: cooktop m
+slow cooker: panela de cozimento lento f
+rice cooker: panela de arroz f
+pressure cooker: panela de pressão f
+waffle maker: máquina de waffle f
+sandwich toaster: sanduicheira f
+food processor: processador de alimentos m
+knife sharpener: afiador de facas m
+garlic press: espremedor de alho m
+pizza cutter: cortador de pizza m
+ice cream scoop: colher de sorvete f
+kitchen timer: timer de cozinha m
+cookie cutters: cortadores de biscoito mp
+muffin tin: forma de muffin f
+food container: pote para alimentos m
+water filter: filtro de água m
+ice cube tray: forma de gelo f
+cocktail shaker: coqueteleira f
+ice bucket: balde de gelo m
+goblet: cálice m
+tankard: caneca de chope f
+drinking straws: canudos mp
+barbecue: churrasqueira f
+air purifier: purificador de ar m
+humidifier: umidificador m
+air conditioner: ar-condicionado m
+robot vacuum: robô aspirador m
+thermostat: termostato m
+electric shaver: barbeador elétrico m
+hair clippers: máquina de cortar cabelo f
+nail clippers: cortador de unhas m
+tweezers: pinça f
+massage gun: pistola de massagem f
+face roller: rolo facial m
+eye patches: adesivos para os olhos mp
+false eyelashes: cílios postiços mp
+false nails: unhas postiças fp
+graphics card: placa de vídeo f
+motherboard: placa-mãe f
+processor: processador m
+memory module: pente de memória m
+circuit board: placa de circuito f
+power supply: fonte de alimentação f
+computer fan: ventoinha f
+memory card: cartão de memória m
+extension lead: extensão elétrica f
+plug adapter: adaptador de tomada m
+usb hub: hub USB m
+stylus: caneta para tela f
+screen protector: película de tela f
+tablet case: capa para tablet f
+ink cartridge: cartucho de tinta m
+soundbar: soundbar f
+cd player: tocador de CD m
+cassette player: toca-fitas m
+mp3 player: tocador de MP3 m
+walkie talkie: rádio comunicador m
+telephone: telefone fixo m
+security camera: câmera de segurança f
+sat nav: GPS m
+dash cam: câmera veicular f
+joystick: joystick m
+handheld console: console portátil m
+game cartridge: cartucho de jogo m
+graphics tablet: mesa digitalizadora f
+scanner: scanner m
+3d printer: impressora 3D f
+selfie stick: bastão de selfie m
+ring light: ring light m
+camera film: filme fotográfico m
+microscope: microscópio m
+magnifying glass: lupa f
+pocket watch: relógio de bolso m
+stopwatch: cronômetro m
+whistle: apito m
+solar panel: painel solar m
+golf ball: bola de golfe f
+bowling ball: bola de boliche f
+hockey stick: taco de hóquei m
+table tennis bat: raquete de tênis de mesa f
+shuttlecock: peteca de badminton f
+archery bow: arco m
+exercise ball: bola de pilates f
+barbell: barra de musculação f
+weight plate: anilha f
+treadmill: esteira f
+exercise bike: bicicleta ergométrica f
+dartboard: alvo de dardos m
+frisbee: frisbee m
+hula hoop: bambolê m
+sledge: trenó m
+trampoline: cama elástica f
+tricycle: triciclo m
+water pistol: pistola d'água f
+puzzle cube: cubo mágico m
+marbles: bolinhas de gude fp
+fidget spinner: spinner m
+play kitchen: cozinha de brinquedo f
+fishing reel: molinete m
+fishing lure: isca artificial f
+carabiner: mosquetão m
+rope: corda f
+life jacket: colete salva-vidas m
+snorkel: snorkel m
+flippers: nadadeiras fp
+knee pads: joelheiras fp
+horse saddle: sela f
+bike saddle: selim m
+bike pump: bomba de bicicleta f
+cello: violoncelo m
+banjo: banjo m
+mandolin: bandolim m
+accordion: acordeão m
+clarinet: clarinete m
+tambourine: pandeiro m
+xylophone: xilofone m
+guitar pedal: pedal de guitarra m
+guitar picks: palhetas fp
+dj controller: controladora de DJ f
+aquarium: aquário m
+spirit level: nível de bolha m
+angle grinder: esmerilhadeira f
+soldering iron: ferro de solda m
+multimeter: multímetro m
+clamp: grampo sargento m
+vice: morsa f
+socket set: jogo de soquetes m
+hex keys: chaves hexagonais fp
+drill bits: brocas fp
+utility knife: estilete m
+paint roller: rolo de pintura m
+screws: parafusos mp
+bolts: parafusos com porca mp
+hinge: dobradiça f
+duct tape: fita adesiva reforçada f
+spray paint: tinta spray f
+axe: machado m
+spade: pá f
+rake: ancinho m
+lawn mower: cortador de grama m
+chainsaw: motosserra f
+pressure washer: lavadora de alta pressão f
+tyre: pneu m
+car wheel: roda de carro f
+steering wheel: volante m
+headlight: farol m
+car battery: bateria de carro f
+motor oil: óleo de motor m
+spark plug: vela de ignição f
+brake disc: disco de freio m
+car: carro m
+motorcycle: moto f
+child car seat: cadeirinha de carro f
+walking stick: bengala f
+wheelchair: cadeira de rodas f
+envelopes: envelopes mp
+hole punch: furador de papel m
+paper clips: clipes mp
+sticky tape: fita adesiva f
+glue: cola f
+pencil sharpener: apontador m
+rubber stamp: carimbo m
+ink: tinta f
+chalk: giz m
+easel: cavalete m
+watercolour set: estojo de aquarela m
+chalkboard: lousa f
+buttons: botões mp
+zip: zíper m
+embroidered patch: patch bordado m
+embroidery hoop: bastidor de bordado m
+gift card: vale-presente m
+tarot cards: cartas de tarô fp
+vitamins: vitaminas fp
+protein powder: proteína em pó f
+stethoscope: estetoscópio m
+popcorn: pipoca f
+pretzels: pretzels mp
+snack bar: barrinha f
+dried fruit: frutas secas fp
+marshmallows: marshmallows mp
+chewing gum: chiclete m
+lentils: lentilha f
+beans: feijão m
+oats: aveia f
+sugar: açúcar m
+noodles: macarrão m
+canned food: enlatado m
+yoghurt: iogurte m
+chocolate spread: creme de chocolate m
+mustard: mostarda f
+mayonnaise: maionese f
+sausages: linguiças fp
+ham: presunto m
+steak: bife m
+fish: peixe m
+soup: sopa f
+burger: hambúrguer m
+sushi: sushi m
+salad: salada f
+bagel: bagel m
+oranges: laranjas fp
+melon: melão m
+mango: manga f
+kiwi fruit: kiwi m
+raspberries: framboesas fp
+plums: ameixas fp
+coconut: coco m
+carrots: cenouras fp
+potatoes: batatas fp
+onions: cebolas fp
+garlic: alho m
+peppers: pimentões mp
+mushrooms: cogumelos mp
+pumpkin: abóbora f
+herbs: ervas fp
 `;

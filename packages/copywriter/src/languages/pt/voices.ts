@@ -9,22 +9,22 @@ export const voices: LanguagePack['voices'] = {
       'Veja de perto {this}.',
     ],
     pitches: [
-      'Para {use}, {use2} ou {use3}, {it} [dá|dão] conta do recado.',
+      'Para {use} ou para {use2}, {it} {is} uma boa pedida.',
       '{it} funciona{m} bem para {use} e também para {use2}.',
-      '{it} [vai|vão] bem para {use}, {use2} e {use3}.',
-      '{it} serve{m} para {use} e {use2}.',
+      '{it} [vai|vão] bem para {use} e para {use2}.',
+      '{it} {is} ótim{o} para {use} e para {use2}.',
     ],
     captions: [
-      '{a} para {use} e {use2}.',
+      '{a} para {use} e para {use2}.',
       'Nossa sugestão para {use}: {this}.',
-      'Agora na loja: {this}, para {use} ou {use2}.',
+      'Agora na loja: {this}, para {use} ou para {use2}.',
       'Conheça {this}, para {use} e para {use2}.',
     ],
     listHeads: [
-      '{it} [vai|vão] bem para:',
-      'Pense em {this} para:',
+      '{it} {is} [ideal|ideais]:',
+      'Anote {this} na lista:',
       'Três ideias para {this}:',
-      'A gente indica {this} para:',
+      'A gente indica {this}:',
     ],
     closers: [],
     linkCalls: [
@@ -50,20 +50,20 @@ export const voices: LanguagePack['voices'] = {
       'Com carinho, apresentamos {this}.',
     ],
     pitches: [
-      '{it} {is} um amor para {use}, e também para {use2}.',
-      '{it} seria{m} uma ideia linda para {use} ou {use2}.',
+      '{it} fica{m} ótim{o} para {use}, e também para {use2}.',
+      '{it} seria{m} uma ideia linda para {use} ou para {use2}.',
       '{it} nos conquist[ou|aram] principalmente para {use}.',
     ],
     captions: [
       'Temos um carinho especial por {this}, principalmente para {use}.',
       'Nosso xodó para {use}: {this}.',
-      'Uma ideia linda para {use} ou {use2}: {this}.',
+      'Uma ideia linda para {use} ou para {use2}: {this}.',
       'Não víamos a hora de mostrar {this}, que a gente ama para {use}.',
     ],
     listHeads: [
-      'A gente ama {this} para:',
+      'A gente ama {this}:',
       'Nossas ideias favoritas para {this}:',
-      'Pensamos em {this} para:',
+      'Pensamos em {this}:',
     ],
     closers: ['Com carinho, equipe {shop}.', 'Que bom ter você na loja {shop}.'],
     linkCalls: [
@@ -99,8 +99,8 @@ export const voices: LanguagePack['voices'] = {
     ],
     listHeads: [
       'Nossas desculpas para levar {this}:',
-      'POV: você encontra {this} e já pensa em tudo isto:',
-      '{it} se candidata{m} para:',
+      'POV: você encontra {this} e já faz planos:',
+      '{it} se candidata{m}:',
       'Motivos seríssimos para levar {this}:',
     ],
     closers: [
@@ -133,20 +133,16 @@ export const voices: LanguagePack['voices'] = {
     ],
     pitches: [
       'Para {use} ou para {use2}, {it} [traz|trazem] um toque de distinção.',
-      '{it} {is} especialmente indicad{o} para {use} e {use2}.',
+      '{it} {is} especialmente indicad{o} para {use} e para {use2}.',
       '{it} [cai|caem] muito bem para {use}.',
     ],
     captions: [
       'Para {use}, sugerimos {this}.',
       'Podemos sugerir {this} para {use}?',
-      'Apresentamos {this}, para {use} e {use2}.',
+      'Apresentamos {this}, para {use} e para {use2}.',
       'Nossa recomendação para {use}: {this}.',
     ],
-    listHeads: [
-      'Recomendamos {this} para:',
-      'Descubra {this}, para:',
-      'Apresentamos {this}, para:',
-    ],
+    listHeads: ['Recomendamos {this}:', 'Descubra {this}:', 'Apresentamos {this}:'],
     closers: ['Uma seleção {shop}.', 'A equipe {shop} terá prazer em atender você.'],
     linkCalls: [
       'Descubra mais no link do nosso perfil.',
@@ -179,7 +175,7 @@ export const voices: LanguagePack['voices'] = {
       'Você quer algo para {use}. Você quer {this}.',
       'Abra espaço para {this}. Para {use} e muito mais.',
     ],
-    listHeads: ['{this}. Pront{o} para:', 'Pare tudo. Leve {this} para:', '{this}. Três motivos:'],
+    listHeads: ['{this}. Pront{o}:', 'Pare tudo. Leve {this}:', '{this}. Três motivos:'],
     closers: [
       'Peça já [o seu|a sua|os seus|as suas].',
       'Agora é com você.',

@@ -26,6 +26,7 @@ export const grammar: Grammar = {
     vintage: 'vintage',
     secondHand: 'usad{o}',
     qualityQuery: '{noun} {quality}',
+    buyQuery: 'comprar {noun}',
     giftQuery: '{noun} para presente',
     and: 'e',
     share: '{amount} {part}',
@@ -57,7 +58,8 @@ export const wording: Wording = {
   holds: '{it} [tem|têm] capacidade de {size}.',
   leadIns: { flaw: 'Atenção' },
   seeCondition: 'Leia os detalhes sobre o estado no anúncio.',
-  listItem: '{use}',
+  goodFor: '[Ideal|Ideais] para {use} e para {use2}.',
+  listItem: 'para {use}',
   signs: { degrees: 'graus', about: 'aprox' },
   colours: {
     black: [
@@ -254,5 +256,8 @@ export const wording: Wording = {
     'não (?:funciona|liga|carrega)m?(?! (?:com|em))|para (?:peças|conserto|retirada de peças)|não testad[oa]s?',
   childWords:
     'infantil|para (?:criança|menin[oa])s?|\\d{1,2} ?[-–/] ?\\d{1,2} ?(?:anos|meses)|^\\d{1,2} anos$',
+  giftWords: 'presentes?|presentear',
+  promises:
+    'robust[oa]s?|confortáve(?:l|is)|ergonômic[oa]s?|(?:ótimo|perfeito|bom) estado|como nov[oa]s?|ajustáve(?:l|is)|acolchoad[oa]s?|forrad[oa]s?|zíper|compartimentos?|espaços[oa]s?|antiderrapantes?|sem fio|recarregáve(?:l|is)',
   filler: 'eleve o seu|eleve seu|must-have|não procure mais',
 };

@@ -1,12 +1,12 @@
 export const general = `
 any: item s |
-  | If you have been looking for something like {this}, here {pronoun} {is}.
-    // Take a closer look at {this}.
-  | Questions are welcome before you order.
+  | If {this} {is} what you have been looking for, the search can stop here.
+    // Whether as a first one, a replacement or a spare, {it} {is} worth a look.
+  | Check the details against what you need, and ask us about anything that is missing.
     // If you need a measurement or another photo, send us a message.
   |
-  | Keep {them} for yourself, or pass {object} on to someone who will appreciate {object}.
-    // Zoom in on the photos to see the shape and the finish.
+  | Zoom in on the photos for a closer look at the shape and the finish.
+    // The photos are the best guide to how {pronoun} look[s|], so take your time over them.
 
 any clothing: garment s |
   | {it} bring[s|] something different to the clothes you already own.
@@ -28,7 +28,7 @@ any jewellery: jewellery s* |
 
 any broken: item s |
   | {it} {is} offered in the condition described.
-    // Please read the condition of {this} before you order.
+    // Please read the condition of {them} before you order.
   | If you need another photo of any part, just ask.
   |
   | Look closely at the photos, too.
@@ -36,7 +36,7 @@ any broken: item s |
 
 any child: garment s | everyday wear, days out, family visits, holidays, weekends
   | Children get through a lot of clothes, and {this} {is} a useful addition.
-    // With {this} ready the night before, the morning goes a little more smoothly.
+    // With {them} ready the night before, the morning goes a little more smoothly.
     // Mixed with what they already have, {it} make[s|] several outfits.
     // Pack {them} for a stay with the grandparents, or keep {object} for every day.
   | Ages on labels are only a guide, so go by measurements where you can.

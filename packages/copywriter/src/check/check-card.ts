@@ -14,6 +14,9 @@ import { type Subject, subjectOf } from '../plan/subject';
 import { unsupportedClaims, unsupportedNumbers } from './claims';
 import { fieldProblems, listProblems } from './fields';
 
+/** Follows the words that make the claim. */
+export const UNSUPPORTED = "is a claim that the seller's facts do not support.";
+
 function flawsStated({ facts }: Subject): string[] {
   return present([facts.condition, ...facts.flawNotes]);
 }
@@ -34,26 +37,28 @@ function limitProblems({ type, text }: Card, marketplace: Marketplace, subject: 
   ]);
 }
 
-/** Where a buyer decides, every word of every flaw must appear, in its order. */
-function flawProblems(
-  { type, text }: Card,
-  { facts, lexicon }: Subject,
-  flaws: string[],
-): string[] {
-  if ((type !== 'description' && type !== 'marketplace') || flaws.length === 0) return [];
+/** The flaws of which a text does not have every word, in its order. */
+export function missingFlaws(text: string, subject: Subject): string[] {
+  const flaws = flawsStated(subject);
+  if (flaws.length === 0) return [];
   // Amazon has some signs spelled out, and a long flaw may run over two bullets.
-  const spelledOut = new Set(wordsIn(`${Object.values(lexicon.wording.signs).join(' ')} eur gbp`));
+  const { signs } = subject.lexicon.wording;
+  const spelledOut = new Set(wordsIn(`${Object.values(signs).join(' ')} eur gbp`));
   const letters = (words: string) =>
     wordsIn(words)
       .filter((word) => !spelledOut.has(word))
       .join('');
   const written = letters(text);
-  return flaws
-    .filter((flaw) => !written.includes(letters(flaw)))
-    .map(
-      (flaw) =>
-        `The ${flaw === facts.condition ? 'condition' : 'flaw'} must be given word for word: "${flaw}".`,
-    );
+  return flaws.filter((flaw) => !written.includes(letters(flaw)));
+}
+
+/** Every flaw must appear where a buyer decides. */
+function flawProblems({ type, text }: Card, subject: Subject): string[] {
+  if (type !== 'description' && type !== 'marketplace') return [];
+  return missingFlaws(text, subject).map(
+    (flaw) =>
+      `The ${flaw === subject.facts.condition ? 'condition' : 'flaw'} must be given word for word: "${flaw}".`,
+  );
 }
 
 const blemishes: [RegExp, string][] = [
@@ -128,7 +133,7 @@ function wordingProblems(own: string, request: CopyRequest, subject: Subject): s
     .map(asSentence);
   const typedAlike = (pattern: RegExp) => typed.some((words) => pattern.test(words));
   return present([
-    ...claims.map((words) => `"${words}" is a claim that the seller's facts do not support.`),
+    ...claims.map((words) => `"${words}" ${UNSUPPORTED}`),
     ...unsupportedNumbers(own, stated).map(
       (number) => `The number ${number} is not in the seller's facts.`,
     ),
@@ -149,15 +154,17 @@ export function problemsOf(card: Card, request: CopyRequest, subject: Subject): 
   if (limits.length > 0 && card.text.trim() === '') return limits;
   return [
     ...limits,
-    ...flawProblems(card, subject, flawsStated(subject)),
+    ...flawProblems(card, subject),
     ...wordingProblems(ownWords(card.text.replace(runOnBullet, ' '), subject), request, subject),
   ];
 }
 
-/**
- * What keeps a card from being published, in words; empty when nothing does. Text in a language
- * without a lexicon is held to the limits, the numbers, the flaws and the English claims.
- */
+/** Text in a language without a lexicon is held to the limits, numbers, flaws and English claims. */
+export function subjectToCheck(request: CopyRequest): Subject {
+  return subjectOf(request, findLanguage(request.language) ?? 'en');
+}
+
+/** What keeps a card from being published, in words; empty when nothing does. */
 export function checkCard(card: Card, request: CopyRequest): string[] {
-  return problemsOf(card, request, subjectOf(request, findLanguage(request.language) ?? 'en'));
+  return problemsOf(card, request, subjectToCheck(request));
 }

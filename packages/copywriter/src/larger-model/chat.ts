@@ -21,6 +21,7 @@ export interface Chat<Reply> {
   maxTokens: number;
   maxSeconds: number;
   temperature: number;
+  frequencyPenalty?: number;
   seed: number;
 }
 
@@ -80,6 +81,7 @@ function send(server: LargerModel, chat: Chat<unknown>, signal: AbortSignal): Pr
       stream: true,
       max_tokens: chat.maxTokens,
       temperature: chat.temperature,
+      frequency_penalty: chat.frequencyPenalty,
       seed: Math.abs(chat.seed) % SEED_RANGE,
       // A model that reasons aloud would spend the whole allowance before it answered.
       chat_template_kwargs: { enable_thinking: false },

@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { cardTypes, factsSchema, listingParts, splitTags, type CopyRequest } from '#contract';
+import {
+  cardTypes,
+  type CardType,
+  factsSchema,
+  listingParts,
+  splitTags,
+  type CopyRequest,
+} from '#contract';
 
 import { cardBrief } from '../check/card-brief';
 import { writeCopy } from '../write-copy';
@@ -41,7 +48,11 @@ describe('a model that behaves', () => {
       const listing = listingParts(reply.marketplace);
       const tags = splitTags(listing.tags, marketplace);
       const { server, requests } = await mockModel(
-        answers({ ...reply, marketplace: { ...listing, tags } }),
+        answers({
+          ...reply,
+          keywords: reply.keywords.split(', '),
+          marketplace: { ...listing, tags },
+        }),
       );
 
       expect(await writeWithLargerModel(request, server)).toEqual(cards);
@@ -97,10 +108,54 @@ describe('a model that behaves', () => {
   });
 });
 
+describe('a slip that needs no second try', () => {
+  async function written(type: CardType, field: unknown, changes = {}) {
+    const { server, requests } = await mockModel(answers({ [type]: field }));
+    const [{ text }] = await writeWithLargerModel(
+      requestFor({ types: [type], ...changes }),
+      server,
+    );
+    expect(requests).toHaveLength(1);
+    return text;
+  }
+
+  it('loses hashtags past the limit', async () => {
+    expect(await written('instagram', `${post} #a #b #c #d #e #f #g`)).toBe(
+      `${post} #a #b #c #d #e`,
+    );
+  });
+
+  it('loses keywords that repeat or claim something', async () => {
+    const terms = ['Blue mug', 'ceramic mug', 'sturdy', '#tea, blue mug', '350 ml'];
+    expect(await written('keywords', terms)).toBe('blue mug, tea');
+  });
+
+  it("gains the flaws in the seller's words, and loses a tag that is too long", async () => {
+    const facts = factsSchema.parse({ condition: 'Small chip on the rim' });
+    const listing = {
+      title: 'Blue Mug',
+      bullets: ['For coffee', 'For tea', 'Slightly chipped'],
+      tags: ['blue mug', 'a mug for the first coffee of the day'],
+    };
+    expect(listingParts(await written('marketplace', listing, { facts }))).toMatchObject({
+      bullets: [...listing.bullets, 'Condition: Small chip on the rim'],
+      tags: 'blue mug',
+    });
+    expect(await written('description', post, { facts })).toBe(
+      `${post}\n\nCondition: Small chip on the rim.`,
+    );
+  });
+
+  it('may repeat a quality that the seller gave', async () => {
+    const facts = factsSchema.parse({ notes: 'Sturdy handle' });
+    expect(await written('x', 'A sturdy blue mug.', { facts })).toBe('A sturdy blue mug.');
+  });
+});
+
 describe('text that fails the checks', () => {
   it('is asked for again, alone and with the reason', async () => {
     const { server, requests } = await mockModel(
-      answers({ seoTitle: 'Blue Mug', x: 'A blue porcelain mug.' }),
+      answers({ seoTitle: 'Blue Mug', x: 'A blue porcelain mug that holds 350 ml.' }),
       good,
     );
     expect(await writeWithLargerModel(requestFor({ types: ['x', 'seoTitle'] }), server)).toEqual([
@@ -108,12 +163,25 @@ describe('text that fails the checks', () => {
       { type: 'seoTitle', text: 'Blue Mug' },
     ]);
     expect(requests[1].body.response_format.json_schema.schema.required).toEqual(['x']);
-    expect(recordIn(requests[1]).rejected[0].problems[0]).toContain('porcelain');
+    const [{ problems }] = recordIn(requests[1]).rejected;
+    expect(problems).toEqual([
+      expect.stringMatching(/not in this record/),
+      expect.stringMatching(/350/),
+    ]);
+    expect(JSON.stringify(requests[1].body.messages)).not.toContain('porcelain');
     expect(requests[1].body.seed).not.toBe(requests[0].body.seed);
+  });
+
+  it('may not stand for two cards', async () => {
+    const { server } = await mockModel(answers({ x: post, tiktok: post }));
+    const writing = writeWithLargerModel(requestFor({ types: ['x', 'tiktok'] }), server);
+    await expect(writing).rejects.toThrow('repeats another field');
   });
 
   it.each([
     ['an invented material', 'A blue porcelain mug.', /porcelain/],
+    ['an invented quality', 'A sturdy blue mug.', /sturdy/],
+    ['an invented condition', 'A blue mug, still in great condition.', /great condition/],
     ['an invented size', 'A blue mug that holds 350 ml.', /350/],
     ['too much text', `${post} ${'Tea'.padEnd(300, 'a')}`, /280/],
     ['a loop', 'A blue mug mug mug mug mug mug', /repeats itself/],

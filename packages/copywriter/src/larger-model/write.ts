@@ -1,17 +1,13 @@
 import { z } from 'zod';
 
-import {
-  listingRules,
-  listingText,
-  type Card,
-  type CardType,
-  type CopyRequest,
-  type ListRules,
-} from '#contract';
+import type { Card, CardType, CopyRequest } from '#contract';
 
 import { cardBrief } from '../check/card-brief';
-import { checkCard } from '../check/check-card';
+import { problemsOf, subjectToCheck, UNSUPPORTED } from '../check/check-card';
+import type { Subject } from '../plan/subject';
 import { converse, FailedAttempt, type LargerModel } from './chat';
+import { unstatedPromises } from './promises';
+import { cardText, schemaFor } from './reply';
 import { withOneRetry } from './retry';
 import { productRecord, writingInstructions, type Rejection } from './write-prompt';
 
@@ -19,7 +15,9 @@ import { productRecord, writingInstructions, type Rejection } from './write-prom
 const LOOP = /(\p{L}.{2,200}?)\1{3}/su;
 /** This much of a card's brief in the card shows that the model copied it. */
 const ECHO_LENGTH = 20;
-const TEMPERATURE = 0.7;
+const TEMPERATURE = 0.5;
+/** Without it a small model repeats a few words until its allowance runs out. */
+const FREQUENCY_PENALTY = 0.3;
 /** Two attempts must end before a job is given up, at ten minutes. */
 const MAX_SECONDS = 280;
 
@@ -35,34 +33,15 @@ const tokenAllowance: Record<CardType, number> = {
   marketplace: 700,
 };
 
-type Field = string | { title: string; bullets: string[]; tags: string[] };
-
-function schemaFor(type: CardType, { marketplace }: CopyRequest): z.ZodType<Field> {
-  if (type !== 'marketplace') return z.string();
-  // The counts guide the server but are left to the checks, which can say what is wrong.
-  const list = ({ min, max }: ListRules) =>
-    z.array(z.string()).meta({ minItems: min, maxItems: max });
-  const { bullets, tags } = listingRules[marketplace];
-  return z.object({ title: z.string(), bullets: list(bullets), tags: list(tags) });
-}
-
-function cardText(field: Field, { marketplace }: CopyRequest): string {
-  if (typeof field === 'string') return field.trim();
-  const line = (text: string) => text.replace(/\s+/g, ' ').trim();
-  return listingText({
-    title: line(field.title),
-    bullets: field.bullets.map((bullet) => line(bullet).replace(/^[•*-] /, '')),
-    tags: field.tags.map(line).join(listingRules[marketplace].tagSeparator),
-  });
-}
-
 /** The faults of any card, and then those that only a model has. */
-function problemsOf(card: Card, request: CopyRequest): string[] {
+function faultsOf(card: Card, request: CopyRequest, subject: Subject, passed: Card[]): string[] {
   const brief = cardBrief(card.type, request.marketplace).slice(0, ECHO_LENGTH);
   return [
-    ...checkCard(card, request),
+    ...problemsOf(card, request, subject),
+    ...unstatedPromises(card.text, request, subject).map((words) => `"${words}" ${UNSUPPORTED}`),
     ...(card.text.includes(brief) ? ['It repeats the instructions.'] : []),
     ...(request.avoid?.includes(card.text) ? ['It repeats an earlier version.'] : []),
+    ...(passed.some(({ text }) => text === card.text) ? ['It repeats another field.'] : []),
     ...(LOOP.test(`${card.text} `) ? ['It repeats itself.'] : []),
   ];
 }
@@ -73,24 +52,28 @@ export async function writeWithLargerModel(
   server: LargerModel,
 ): Promise<Card[]> {
   const passed = new Map<CardType, Card>();
+  const subject = subjectToCheck(request);
   let rejected: Rejection[] = [];
 
   await withOneRetry(async (attempt) => {
     const types = request.types.filter((type) => !passed.has(type));
     const reply = await converse(server, {
       system: writingInstructions(request, types),
-      user: productRecord(request, rejected),
-      schema: z.object(Object.fromEntries(types.map((type) => [type, schemaFor(type, request)]))),
+      user: productRecord(request, subject.kind.uses, rejected),
+      schema: z.object(
+        Object.fromEntries(types.map((type) => [type, schemaFor(type, request.marketplace)])),
+      ),
       maxTokens: types.reduce((sum, type) => sum + tokenAllowance[type], 0),
       maxSeconds: MAX_SECONDS,
       temperature: TEMPERATURE,
+      frequencyPenalty: FREQUENCY_PENALTY,
       seed: request.seed + attempt,
     });
     rejected = [];
     for (const type of types) {
-      const card = { type, text: cardText(reply[type], request).normalize('NFC') };
-      const problems = problemsOf(card, request);
-      if (problems.length > 0) rejected.push({ ...card, problems });
+      const card = { type, text: cardText(type, reply[type], request, subject).normalize('NFC') };
+      const problems = faultsOf(card, request, subject, [...passed.values()]);
+      if (problems.length > 0) rejected.push({ type, problems });
       else passed.set(type, card);
     }
     if (rejected.length > 0) {

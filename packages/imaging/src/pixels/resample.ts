@@ -40,27 +40,31 @@ export function resample(source: Plane | Mask, size: Size, view: Box = wholeOf(s
 
 /** The mean over a square of side `2 * radius + 1`, or over the part of it inside the plane. */
 export function boxBlur(source: Plane | Mask, radius: number): Plane {
-  const { width, height, data } = source;
+  const { width, height } = source;
+  // One kind of array, and zeros past the ends, keep every test out of the inner loops.
+  const data = source.data instanceof Float32Array ? source.data : new Float32Array(source.data);
   const result = emptyPlane(source);
   const out = result.data;
-  const columns = new Float64Array(width);
+  const first = radius + 1;
+  const columns = new Float64Array(first + width + radius);
   const span = (at: number, limit: number) =>
     Math.min(at + radius, limit - 1) - Math.max(at - radius, 0) + 1;
-  const perColumn = Float32Array.from(columns, (_, x) => 1 / span(x, width));
+  const perColumn = new Float32Array(width).map((_, x) => 1 / span(x, width));
+  const nothing = new Float32Array(width);
+  const row = (y: number) => data.subarray(y * width, (y + 1) * width);
 
   for (let y = -radius; y < height; y++) {
-    const [entering, leaving] = [(y + radius) * width, (y - radius - 1) * width];
-    if (entering < data.length) for (let x = 0; x < width; x++) columns[x] += data[entering + x];
-    if (leaving >= 0) for (let x = 0; x < width; x++) columns[x] -= data[leaving + x];
+    const entering = y + radius < height ? row(y + radius) : nothing;
+    const leaving = y > radius ? row(y - first) : nothing;
+    for (let x = 0; x < width; x++) columns[first + x] += entering[x] - leaving[x];
     if (y < 0) continue;
 
     const perRow = 1 / span(y, height);
     let sum = 0;
-    for (let x = 0; x < Math.min(radius, width); x++) sum += columns[x];
-    for (let x = 0; x < width; x++) {
-      if (x + radius < width) sum += columns[x + radius];
-      if (x > radius) sum -= columns[x - radius - 1];
-      out[y * width + x] = sum * perRow * perColumn[x];
+    for (let x = first; x < first + radius; x++) sum += columns[x];
+    for (let x = 0, at = y * width; x < width; x++, at++) {
+      sum += columns[x + first + radius] - columns[x];
+      out[at] = sum * perRow * perColumn[x];
     }
   }
   return result;

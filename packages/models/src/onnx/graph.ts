@@ -74,6 +74,24 @@ export class Graph {
     return this.stored(name).shape;
   }
 
+  /** Names the equal parts of a layer's outputs as layers of their own, with no copy. */
+  splitLayer(name: string, count: number): string[] {
+    return Array.from({ length: count }, (_, part) => {
+      for (const kind of ['weight', 'bias']) {
+        const whole = this.stored(`${name}.${kind}`);
+        const [rows, ...rest] = whole.shape;
+        const length = whole.length / count;
+        this.weights?.tensors.set(`${name}.${part}.${kind}`, {
+          ...whole,
+          shape: [rows / count, ...rest],
+          offset: whole.offset + part * length,
+          length,
+        });
+      }
+      return `${name}.${part}`;
+    });
+  }
+
   /** A weight in the type that it was saved in. */
   rawWeight(name: string): Value {
     const { dtype, shape, offset, length } = this.stored(name);

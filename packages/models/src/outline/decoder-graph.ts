@@ -1,5 +1,5 @@
 import type { Graph, Value } from '../onnx/graph';
-import { attention, layerNorm, linear } from '../onnx/layers';
+import { attention, layerNorm, linear, linearInt8 } from '../onnx/layers';
 
 export const CHANNELS = { coarse: 256, middle: 64, fine: 32 };
 export const MASKS_PER_PROMPT = 4;
@@ -45,7 +45,7 @@ function feedForward(graph: Graph, x: Value, name: string): Value {
 /** The prompt's tokens and the picture's attend to each other in turn. */
 function twoWayTransformer(graph: Graph, prompt: Value, start: Value, positions: Value) {
   const attend = (name: string, inputs: Value[]) => {
-    const projected = inputs.map((x, at) => linear(graph, x, `${name}.${'qkv'[at]}_proj`));
+    const projected = inputs.map((x, at) => linearInt8(graph, x, `${name}.${'qkv'[at]}_proj`));
     return linear(graph, attention(graph, projected, HEADS), `${name}.o_proj`);
   };
   const norm = (x: Value, name: string) => layerNorm(graph, x, name, NORM_EPSILON);

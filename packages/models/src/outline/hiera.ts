@@ -14,10 +14,10 @@ import { mlpBranch } from '../onnx/transformer';
 
 const BACKBONE = 'vision_encoder.backbone.';
 const STAGES = [
-  { blocks: 1, width: 96, window: 8 },
-  { blocks: 2, width: 192, window: 4 },
-  { blocks: 7, width: 384, window: 14 },
-  { blocks: 2, width: 768, window: 7 },
+  { blocks: 1, width: 96, window: 8, batches: 7 },
+  { blocks: 2, width: 192, window: 4, batches: 7 },
+  { blocks: 7, width: 384, window: 14, batches: 1 },
+  { blocks: 2, width: 768, window: 7, batches: 1 },
 ];
 const GLOBAL_BLOCKS = [5, 7, 9];
 const HEAD_WIDTH = 96;
@@ -29,6 +29,8 @@ interface Block {
   width: number;
   /** The side of the squares within which tokens attend, or 0 for the whole picture. */
   window: number;
+  /** The windows go through in this many batches, so that each stays in the processor's cache. */
+  batches: number;
   dense: Layer;
 }
 
@@ -57,30 +59,23 @@ function pool(graph: Graph, x: Value, columns: number, width: number): Value {
   return larger(larger(quads, 1), 3);
 }
 
-/** Takes and gives `[rows, columns, width]`. A block that widens also halves both sides. */
-function block(graph: Graph, x: Value, { prefix, inWidth, width, window, dense }: Block): Value {
+/** One block over `[windows, tokens, width]`. A block that widens also halves each window's sides. */
+function transform(graph: Graph, windows: Value, plan: Block): Value {
+  const { prefix, inWidth, width, window, dense } = plan;
   const shrinks = inWidth !== width;
-  const outWindow = shrinks ? window / 2 : window;
   const shrink = (tokens: Value) =>
-    graph.reshape(pool(graph, tokens, window, width), [-1, outWindow ** 2, width]);
-
-  const strips = window ? graph.reshape(x, [0, -1, window, inWidth]) : x;
-  const windows = window
-    ? graph.reshape(graph.transpose(strips, [1, 0, 2, 3]), [-1, window ** 2, inWidth])
-    : graph.reshape(x, [1, -1, inWidth]);
+    graph.reshape(pool(graph, tokens, window, width), [-1, (window / 2) ** 2, width]);
 
   const normed = layerNorm(graph, windows, `${prefix}layer_norm1`);
-  const projected = dense(graph, normed, `${prefix}attn.qkv`);
-  const [query, key, value] = graph.opWithOutputs(3, 'Split', [projected], {
-    axis: 2,
-    num_outputs: 3,
-  });
+  const [query, key, value] = graph
+    .splitLayer(`${prefix}attn.qkv`, 3)
+    .map((name) => dense(graph, normed, name));
   const mixed = attention(graph, [shrinks ? shrink(query) : query, key, value], width / HEAD_WIDTH);
   const attended = graph.add(
     shrinks ? shrink(dense(graph, normed, `${prefix}proj`)) : windows,
     dense(graph, mixed, `${prefix}attn.proj`),
   );
-  const output = graph.add(
+  return graph.add(
     attended,
     mlpBranch(graph, attended, prefix, {
       mlpNorm: 'layer_norm2',
@@ -89,8 +84,29 @@ function block(graph: Graph, x: Value, { prefix, inWidth, width, window, dense }
       dense,
     }),
   );
+}
 
-  if (!window) return graph.op('Reshape', [output, graph.op('Shape', [x])]);
+/** Takes and gives `[rows, columns, width]`. */
+function block(graph: Graph, x: Value, plan: Block): Value {
+  const { inWidth, width, window, batches } = plan;
+  if (!window) {
+    const output = transform(graph, graph.reshape(x, [1, -1, inWidth]), plan);
+    return graph.op('Reshape', [output, graph.op('Shape', [x])]);
+  }
+
+  const strips = graph.reshape(x, [0, -1, window, inWidth]);
+  const windows = graph.reshape(graph.transpose(strips, [1, 0, 2, 3]), [-1, window ** 2, inWidth]);
+  const output =
+    batches === 1
+      ? transform(graph, windows, plan)
+      : graph.concat(
+          graph
+            .opWithOutputs(batches, 'Split', [windows], { num_outputs: batches })
+            .map((batch) => transform(graph, batch, plan)),
+          0,
+        );
+
+  const outWindow = inWidth === width ? window : window / 2;
   const stripShape = graph.concat(
     [sizeAlong(graph, strips, 1), graph.ints([-1, outWindow, width])],
     0,
@@ -111,6 +127,7 @@ export function hiera(graph: Graph): Value[] {
         inWidth: from.width,
         width: stage.width,
         window: GLOBAL_BLOCKS.includes(index) ? 0 : from.window,
+        batches: from.batches,
         // The first block sees the finest detail, and gains little speed from 8 bits.
         dense: index === 0 ? linear : linearInt8,
       });

@@ -5,7 +5,7 @@ import { meanOf, planeOf, quantile, sigmoid, type Plane } from '../../pixels/pla
 import { boxBlur } from '../../pixels/resample';
 import type { Raster } from '../../types';
 import { focusOf } from './focus';
-import { classify } from './ridge';
+import { classify, project } from './ridge';
 import { stretch } from '../view';
 
 const PATCHES = 768;
@@ -38,21 +38,17 @@ export interface Finding {
 
 /** Gives each patch the mean value of the patches that look like it, twice over. */
 function spreader(likeness: Float32Array): (values: Plane) => Plane {
+  const count = Math.sqrt(likeness.length);
   const affinity = new Float32Array(likeness.length);
   for (let at = 0; at < affinity.length; at++) {
     affinity[at] = Math.exp((likeness[at] - 1) / LIKENESS_TEMPERATURE);
   }
-  const once = (values: Plane) =>
-    planeOf(values, (patch) => {
-      const { data } = values;
-      let sum = 0;
-      let total = 0;
-      for (let other = 0, at = patch * data.length; other < data.length; other++, at++) {
-        sum += affinity[at] * data[other];
-        total += affinity[at];
-      }
-      return sum / total;
-    });
+  const samples = { count, depth: count, values: affinity };
+  const totals = project(samples, new Float32Array(count).fill(1));
+  const once = (values: Plane) => {
+    const sums = project(samples, values.data);
+    return planeOf(values, (patch) => sums[patch] / totals[patch]);
+  };
   return (values) => once(once(values));
 }
 

@@ -10,7 +10,7 @@ export interface Samples {
 const STEPS = 8;
 
 /** Each sample's dot product with `vector`. */
-function project({ count, depth, values }: Samples, vector: Float32Array): Float32Array {
+export function project({ count, depth, values }: Samples, vector: Float32Array): Float32Array {
   const result = new Float32Array(count);
   for (let sample = 0, at = 0; sample < count; sample++) {
     let sum = 0;

@@ -24,7 +24,7 @@ it.each([
 });
 
 it('takes a cord that leaves the photo for a cut', () => {
-  const cord = (x: number, y: number) => y < 100 && Math.abs(x - 250) < 1 + y / 6;
+  const cord = (x: number, y: number) => y < 100 && Math.abs(x - 250) < 2 + y / 8;
   expect(cutEdgesWhere((x, y) => disc(250)(x, y) || cord(x, y))).toEqual(['top']);
 });
 

@@ -11,8 +11,8 @@ import {
   type Mask,
   type Plane,
 } from '../../pixels/plane';
-import { distanceTo } from '../../pixels/regions';
-import { readingsOf, SURE } from './logits';
+import { distanceTo, regionMask, regionsOf, withoutSpecks } from '../../pixels/regions';
+import { medianOver, readingsOf, SURE } from './logits';
 import { pointPrompt } from './prompts';
 
 /** As shares of the outline's width or height. */
@@ -27,6 +27,8 @@ const GARMENT = {
 };
 /** The hanger's body is a small, wide part, all of it near the neck. */
 const BODY = { maxShare: 0.04, maxDrop: 0.16, cellsBelow: 4, minQuality: 0.7, minAspect: 1.8 };
+/** Its arms are wide, and their logits are under this share of the garment's. */
+const ARMS = { firmness: 0.5, minSpan: 0.2 };
 const SLIVER_CELLS = 2;
 
 interface Neck {
@@ -82,13 +84,15 @@ function neckOf(mask: Mask, frame: Size): Neck | null {
   return { x: stem.x, y: stem.y + 1, lowest: stem.y + BODY.maxDrop * height, curls };
 }
 
-async function bodyAt(neck: Neck, embedding: Embedding, mask: Mask): Promise<Outline | undefined> {
+async function bodyAt(neck: Neck, embedding: Embedding, mask: Mask, frame: Size) {
   const point = pointPrompt((neck.y + BODY.cellsBelow) * mask.width + neck.x, mask, 'inside');
   const areaOf = (reading: Outline) => sumOf(maskAbove(reading, 0));
   const fitting = (await readingsOf(embedding, [point])).filter((reading) => {
     const bounds = boundsOf(reading);
-    if (!bounds || bounds.width < BODY.minAspect * bounds.height) return false;
+    if (!bounds) return false;
+    const { width, height } = scaleBox(bounds, mask, frame);
     return (
+      width >= BODY.minAspect * height &&
       bounds.top + bounds.height < neck.lowest &&
       reading.quality > BODY.minQuality &&
       areaOf(reading) < BODY.maxShare * sumOf(mask)
@@ -97,7 +101,20 @@ async function bodyAt(neck: Neck, embedding: Embedding, mask: Mask): Promise<Out
   return fitting.sort((a, b) => areaOf(b) - areaOf(a)).at(0);
 }
 
-/** Takes away a clothes hanger: its hook, and what shows of its body inside the collar. */
+/** What joins the hook above the shoulders, and that the outliner took in only half-heartedly. */
+function faintTopOf(logits: Plane, mask: Mask, neck: Neck): Mask {
+  const firm = maskAbove(logits, ARMS.firmness * medianOver(logits, mask));
+  const away = distanceTo(withoutSpecks(firm, BODY.maxShare), 1).data;
+  const isFaint = (at: number) =>
+    mask.data[at] > 0 && away[at] > SLIVER_CELLS && at < neck.lowest * mask.width;
+  const isByNeck = (at: number) =>
+    Math.hypot((at % mask.width) - neck.x, at / mask.width - neck.y) < BODY.cellsBelow;
+  const top = regionsOf(maskOf(mask, isFaint)).find(({ pixels }) => pixels.some(isByNeck));
+  const fromTop = distanceTo(regionMask(mask, top ?? { pixels: new Int32Array() }), 1).data;
+  return maskOf(mask, (at) => mask.data[at] > 0 && away[at] > 0 && fromTop[at] <= SLIVER_CELLS);
+}
+
+/** Takes away a clothes hanger: its hook, and what shows of its body and arms. */
 export async function withoutHanger(
   embedding: Embedding,
   logits: Plane,
@@ -106,18 +123,19 @@ export async function withoutHanger(
   const mask = maskAbove(logits, 0);
   const neck = neckOf(mask, frame);
   if (!neck) return logits;
-  const found = await bodyAt(neck, embedding, mask);
-  if (!found && !neck.curls) return logits;
+  const found = await bodyAt(neck, embedding, mask, frame);
+  const faint = faintTopOf(logits, mask, neck);
+  const hasArms = (boundsOf(faint)?.width ?? 0) > ARMS.minSpan * mask.width;
+  if (!found && !neck.curls && !hasArms) return logits;
 
   const body = found ?? planeOf(logits, () => -2 * SURE);
   const fromBody = distanceTo(maskAbove(body, 0), 1).data;
   const firstKept = (neck.y + SLIVER_CELLS) * mask.width;
   const garment = maskOf(
     mask,
-    (at) => mask.data[at] > 0 && at >= firstKept && fromBody[at] >= SLIVER_CELLS,
+    (at) => mask.data[at] > 0 && at >= firstKept && fromBody[at] >= SLIVER_CELLS && !faint.data[at],
   );
-  const fromGarment = distanceTo(garment, 1).data;
-  return planeOf(logits, (at) =>
-    Math.min(logits.data[at], fromGarment[at] > SLIVER_CELLS ? -SURE / 2 : -body.data[at]),
-  );
+  const fromGarment = distanceTo(withoutSpecks(garment, BODY.maxShare), 1).data;
+  const goes = (at: number) => fromGarment[at] > SLIVER_CELLS || faint.data[at] > 0;
+  return planeOf(logits, (at) => Math.min(logits.data[at], goes(at) ? -SURE / 2 : -body.data[at]));
 }

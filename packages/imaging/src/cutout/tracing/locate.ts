@@ -16,8 +16,10 @@ import { findProduct } from '../finding/find';
 import { CUTOUT_SIDE, noProduct } from '../finish';
 import { boundsInPhoto, enclosing, frameAround, viewOf } from '../frames';
 import { embed, gridOf, readPart } from '../view';
+import { fillingObject } from './filling';
 import { firmUp } from './firm-up';
 import { withoutHanger } from './hanger';
+import { withLegs } from './legs';
 import { carried, joined, SURE, type Outlines } from './logits';
 import { withMargin } from './margin';
 import { withoutBlurredPieces } from './out-of-focus';
@@ -26,7 +28,7 @@ import { withoutProps } from './props';
 import { betterFrame, retrace } from './retrace';
 import { withStrands } from './strands';
 import { trace } from './trace';
-import { judge } from './verdict';
+import { followsAnEdge, judge } from './verdict';
 import { wholeObject } from './whole';
 
 const OVERVIEW_SIDE = 1024;
@@ -54,11 +56,19 @@ async function lookAt(photo: StoredPhoto, frame: Box): Promise<Look> {
 }
 
 /** Traces the object that an outline is only a part of, if there is one. */
-async function traceWhole(photo: StoredPhoto, overview: Raster, first: Look, part: Plane) {
+async function traceWhole(
+  photo: StoredPhoto,
+  overview: Raster,
+  first: Look,
+  part: Plane,
+  isUnclear: boolean,
+) {
   const whole = wholeOf(photo);
   const glance = await embed(overview, 'glance');
-  const inPhoto = carried(part, gridOf(glance), viewOf(whole, first.frame, part));
-  const object = await wholeObject(glance, maskAbove(inPhoto, 0));
+  const inPhoto = maskAbove(carried(part, gridOf(glance), viewOf(whole, first.frame, part)), 0);
+  const object =
+    (await wholeObject(glance, inPhoto)) ??
+    (isUnclear ? await fillingObject(glance, inPhoto) : null);
   const bounds = object && boundsInPhoto(object, whole);
   if (!bounds) return null;
 
@@ -68,6 +78,7 @@ async function traceWhole(photo: StoredPhoto, overview: Raster, first: Look, par
   const traced = await retrace(look.embedding, object, scaleBox(look.frame, photo, object));
   const earlier = carried(part, traced, viewOf(look.frame, first.frame, part));
   const logits = await withoutHanger(look.embedding, joined(traced, earlier), look.frame);
+  if (!(await followsAnEdge(look.sharper, logits))) return null;
   // The ground was asked for with points that lay on the rest of this object.
   return { ...look, logits, ground: planeOf(logits, () => -SURE), doubtful: true };
 }
@@ -93,15 +104,16 @@ async function search(photo: StoredPhoto, overview: Raster): Promise<Located | n
   const firm = withStrands(await firmUp(first.embedding, subject, tracing), tracing.ground);
   const alone = await withoutBlurredPieces(first.embedding, first.sharper, firm);
   const verdict = await judge(first.sharper, tracing, alone, finding);
-  if (verdict === 'nothing') return null;
-  if (await mayBeAPart(first.embedding, maskAbove(alone, 0), { finding, view })) {
-    const object = await traceWhole(photo, overview, first, alone);
+  const isUnclear = verdict === 'vague' || verdict === 'disputed';
+  if (isUnclear || (await mayBeAPart(first.embedding, maskAbove(alone, 0), { finding, view }))) {
+    const object = await traceWhole(photo, overview, first, alone, isUnclear);
     if (object) return object;
   }
 
   if (verdict === 'disputed') return null;
-  const doubtful = verdict === 'doubtful';
-  const logits = await withoutHanger(first.embedding, alone, first.frame);
+  const doubtful = verdict !== 'sound';
+  const standing = await withLegs(first.embedding, alone, tracing.ground);
+  const logits = await withoutHanger(first.embedding, standing, first.frame);
 
   const frame = betterFrame(logits, first.frame, photo);
   if (!frame) return { ...first, logits, ground: tracing.ground, doubtful };

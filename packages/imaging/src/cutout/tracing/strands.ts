@@ -1,5 +1,5 @@
 import { maskAbove, maskOf, planeOf, type Mask, type Plane } from '../../pixels/plane';
-import { distanceTo, paint, regionsOf } from '../../pixels/regions';
+import { distanceTo, regionMask, regionsOf, type Region } from '../../pixels/regions';
 import { medianOver } from './logits';
 
 /** Half the cells of a chain or a cord are no deeper than this. */
@@ -11,6 +11,28 @@ const NEAR_CELLS = 2;
 
 export const isThin = (mask: Mask) => medianOver(distanceTo(mask, 0), mask) <= THIN_CELLS;
 
+/** The narrow things that leave an outline, and that the outliner goes around when asked for the ground. */
+export function strandsOf(mask: Mask, ground: Plane): Region[] {
+  const level = UNLIKE_GROUND * medianOver(ground, mask);
+  const seen = maskOf(mask, (at) => mask.data[at] > 0 || ground.data[at] < level);
+  const halfWidth = distanceTo(seen, 0).data;
+  const away = distanceTo(mask, 1).data;
+  return regionsOf(maskOf(mask, (at) => seen.data[at] > 0 && away[at] > NEAR_CELLS)).filter(
+    ({ pixels }) =>
+      pixels.some((at) => away[at] <= NEAR_CELLS + 1.5) &&
+      pixels.every((at) => halfWidth[at] <= MAX_HALF_WIDTH_CELLS),
+  );
+}
+
+/** An outline with another one's say along the strands. */
+export function joinedAlong(strands: Region[], logits: Plane, other: Plane): Plane {
+  const pixels = Int32Array.from(strands.flatMap((strand) => [...strand.pixels]));
+  const away = distanceTo(regionMask(logits, { pixels }), 1).data;
+  return planeOf(logits, (at) =>
+    away[at] <= NEAR_CELLS + 1 ? Math.max(logits.data[at], other.data[at]) : logits.data[at],
+  );
+}
+
 /**
  * A chain's outline fades where it leaves the focus, and would end in mid-air. Asked for the ground,
  * the outliner still goes around it, and so it is followed to the edge of the picture.
@@ -19,34 +41,15 @@ export function withStrands(logits: Plane, ground: Plane): Plane {
   const mask = maskAbove(logits, 0);
   if (!isThin(mask)) return logits;
 
-  const { width, height } = mask;
-  const level = UNLIKE_GROUND * medianOver(ground, mask);
-  const seen = maskOf(mask, (at) => mask.data[at] > 0 || ground.data[at] < level);
-  const halfWidth = distanceTo(seen, 0).data;
-  const away = distanceTo(mask, 1).data;
-  const beyond = maskOf(mask, (at) => seen.data[at] > 0 && away[at] > NEAR_CELLS);
-
-  const strands = maskOf(mask, () => false);
-  let reachesTheEdge = false;
-  for (const strand of regionsOf(beyond)) {
-    const { pixels, box } = strand;
-    if (pixels.every((at) => away[at] > NEAR_CELLS + 1.5)) continue;
-    if (pixels.some((at) => halfWidth[at] > MAX_HALF_WIDTH_CELLS)) continue;
-    paint(strands, strand, 1);
-    const margin = Math.min(
-      box.left,
-      box.top,
-      width - box.left - box.width,
-      height - box.top - box.height,
-    );
-    reachesTheEdge ||= margin <= NEAR_CELLS;
-  }
+  const strands = strandsOf(mask, ground);
+  const marginOf = ({ box: { left, top, width, height } }: Region) =>
+    Math.min(left, top, mask.width - left - width, mask.height - top - height);
   // Strands that all end within the picture are likelier the shadows of thin parts.
-  if (!reachesTheEdge) return logits;
-  const toStrand = distanceTo(strands, 1).data;
-  return planeOf(logits, (at) =>
-    toStrand[at] <= NEAR_CELLS + 1
-      ? Math.max(logits.data[at], level - ground.data[at])
-      : logits.data[at],
+  if (strands.every((strand) => marginOf(strand) > NEAR_CELLS)) return logits;
+  const level = UNLIKE_GROUND * medianOver(ground, mask);
+  return joinedAlong(
+    strands,
+    logits,
+    planeOf(ground, (at) => level - ground.data[at]),
   );
 }

@@ -16,7 +16,7 @@ import type { Tracing } from './trace';
 /** Steps in colour, out of 255, across the outline: none to speak of, and white on white. */
 const STEP = { none: 7, faint: 14 };
 /** Unsure cells for each step of the outline's length. A crisp outline has under one. */
-const UNSURE_WIDTH = { doubtful: 2.5, inFeaturelessPhoto: 2 };
+const UNSURE_WIDTH = { vague: 2.5, inFeaturelessPhoto: 2 };
 /** Likely cells that the outline left out, as a share of its area. */
 const MISSED = { doubtful: 0.12, disputed: 1 };
 const LIKELY = 0.6;
@@ -25,8 +25,11 @@ const THIN_SHARE = 0.12;
 const PROPS_SHARE = 0.1;
 const PIECE = { minShare: 0.015, pairShare: 0.6 };
 
-/** A `disputed` outline is far smaller than what the finder saw: a mere part, or no product. */
-export type Verdict = 'sound' | 'doubtful' | 'disputed' | 'nothing';
+/**
+ * A `vague` outline has a wide, unsure edge. A `disputed` one follows no edge at all, or is far
+ * smaller than what the finder saw: it is a mere part, or no product.
+ */
+export type Verdict = 'sound' | 'doubtful' | 'vague' | 'disputed';
 
 /** One piece is a product and two of a size are a pair. Anything else may hold a prop. */
 function hasOddPieces(mask: Mask): boolean {
@@ -51,6 +54,11 @@ function stepsAcross({ data: inside, width, height }: Mask, { data }: Raster): F
   return Float32Array.from(steps);
 }
 
+export async function followsAnEdge(picture: Raster, logits: Plane): Promise<boolean> {
+  const mask = maskAbove(logits, 0);
+  return quantile(stepsAcross(mask, await stretch(picture, mask)), 0.5) >= STEP.none;
+}
+
 /**
  * Whether there is a product at all, and whether the seller should check it. A refusal cannot be
  * tapped away, so it takes an outline that follows no edge, or two models that plainly disagree.
@@ -65,19 +73,19 @@ export async function judge(
   const area = sumOf(mask);
   const steps = stepsAcross(mask, await stretch(picture, mask));
   const step = quantile(steps, 0.5);
-  if (step < STEP.none) return 'nothing';
+  if (step < STEP.none) return 'disputed';
 
   const unsureWidth = sumOf(maskOf(mask, (at) => Math.abs(logits.data[at]) < 1)) / steps.length;
   const traced = maskAbove(tracing.logits, 0);
   const left = maskOf(mask, (at) => tracing.belief.data[at] > LIKELY && !traced.data[at]);
   const missed = sumOf(left) / sumOf(traced);
   const isVague = unsureWidth > UNSURE_WIDTH.inFeaturelessPhoto;
-  if (isVague && step < STEP.faint) return 'nothing';
+  if (isVague && step < STEP.faint) return 'disputed';
   if (missed > MISSED.disputed * (isVague ? 1 : 3)) return 'disputed';
+  if (unsureWidth > UNSURE_WIDTH.vague) return 'vague';
 
   const isDoubtful =
     finding.isWeak ||
-    unsureWidth > UNSURE_WIDTH.doubtful ||
     (meanOf(mask) > THIN_SHARE && (missed > MISSED.doubtful || hasOddPieces(mask))) ||
     area < (1 - PROPS_SHARE) * sumOf(traced);
   return isDoubtful ? 'doubtful' : 'sound';

@@ -32,6 +32,8 @@ export interface Gaps {
   seen: Mask;
   /** From 0 to 1, on the outliner's grid: how readily the ground may show. */
   openness: Plane;
+  /** Those of them that lie in a loop. */
+  inLoops: Mask;
   isMesh: boolean;
 }
 
@@ -113,5 +115,6 @@ export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): G
     const usual = isMesh || nearLoop[cellAt[at]] ? 0 : density(product.around(at), tones, at);
     seen.data[at] = Number(asGround(at) > Math.max(GROUND_DENSITY, GROUND_ODDS * usual));
   }
-  return { seen, openness, isMesh };
+  const inLoops = maskOf(seen, (at) => seen.data[at] > 0 && loops.data[cellAt[at]] > 0);
+  return { seen, openness, inLoops, isMesh };
 }

@@ -5,11 +5,13 @@ import { boxBlur } from '../../pixels/resample';
 import type { Raster } from '../../types';
 import type { Outlines } from '../tracing/logits';
 import { unmixBand } from './band';
-import { findGaps } from './gaps';
+import { findGaps, type Gaps } from './gaps';
 import { followEdges } from './laplacian';
 import { LocalColours } from './local-colours';
 import { tonesOf } from './palette';
-import { terrainOf, type Terrain } from './terrain';
+import { shadowsFrom } from './shadows';
+import { signedDepth, terrainOf, type Terrain } from './terrain';
+import type { Sides } from './unmix';
 
 /** Opacity is worked out at this size, and then carried over to the sharper picture. */
 export const MATTE_SIDE = 800;
@@ -43,22 +45,36 @@ function groundSamples(terrain: Terrain): Mask {
   return maskOf(terrain, (at) => -depth[at] > minDistance[cellAt[at]]);
 }
 
+/** Learns both sides' colours again, now that the gaps and their shadows are known to be ground. */
+function opened(sides: Sides, traced: Terrain, gaps: Gaps): { sides: Sides; terrain: Terrain } {
+  const shadows = shadowsFrom(gaps.inLoops, sides, traced);
+  const stays = (at: number) => traced.depth[at] > 0 && !shadows.data[at] && !gaps.inLoops.data[at];
+  const terrain =
+    sumOf(shadows) > 0
+      ? { ...traced, depth: signedDepth(maskOf(traced, stays), traced.cell) }
+      : traced;
+
+  const nearGap = boxBlur(gaps.seen, 1).data;
+  const [core, around] = [productSamples(terrain).data, groundSamples(terrain).data];
+  const [product, ground] = [
+    (at: number) => core[at] > 0 && nearGap[at] < 1e-3,
+    (at: number) => around[at] > 0 || shadows.data[at] > 0,
+  ].map((isSample) => new LocalColours(sides.tones, maskOf(terrain, isSample)));
+  return { sides: { ...sides, product, ground }, terrain };
+}
+
 /** Turns a coarse outline into the opacity of each pixel of the picture. */
 export function matte(picture: Raster, outlines: Outlines): { alpha: Plane; isMesh: boolean } {
   const tones = tonesOf(picture);
-  const terrain = terrainOf(tones, outlines);
-  const samples = productSamples(terrain);
-  const sides = {
+  const traced = terrainOf(tones, outlines);
+  const sampled = {
     tones,
-    product: new LocalColours(tones, samples),
-    ground: new LocalColours(tones, groundSamples(terrain)),
+    product: new LocalColours(tones, productSamples(traced)),
+    ground: new LocalColours(tones, groundSamples(traced)),
   };
-  const gaps = findGaps(sides, terrain);
-  if (sumOf(gaps.seen) > 0) {
-    const nearGap = boxBlur(gaps.seen, 1).data;
-    const clear = maskOf(samples, (at) => samples.data[at] > 0 && nearGap[at] < 1e-3);
-    sides.product = new LocalColours(tones, clear);
-  }
+  const gaps = findGaps(sampled, traced);
+  const { sides, terrain } =
+    sumOf(gaps.seen) > 0 ? opened(sampled, traced, gaps) : { sides: sampled, terrain: traced };
 
   const { alpha, variances, pixels } = unmixBand(sides, terrain, gaps);
   const trust = Float32Array.from(

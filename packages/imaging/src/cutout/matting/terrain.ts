@@ -60,7 +60,7 @@ export interface Terrain extends Size {
   groundLikeness: Plane;
 }
 
-function signedDepth(mask: Mask, unit = 1): Float32Array {
+export function signedDepth(mask: Mask, unit = 1): Float32Array {
   const [depth, outward] = [distanceTo(mask, 0).data, distanceTo(mask, 1).data];
   for (let at = 0; at < depth.length; at++) {
     depth[at] = (mask.data[at] ? depth[at] - 0.5 : 0.5 - outward[at]) / unit;

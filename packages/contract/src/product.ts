@@ -23,6 +23,12 @@ export const stanceSchema = z.object({
     .max(0.5)
     .optional()
     .describe('The share of its height, from the top, in which a chain breaks off'),
+  hiddenBase: z
+    .number()
+    .min(0)
+    .max(0.5)
+    .optional()
+    .describe('The share of its height, from the bottom, that something partly hid in the photo'),
 });
 export type Stance = z.infer<typeof stanceSchema>;
 

@@ -112,6 +112,14 @@ describe('layoutStudio', () => {
     expect(canTurn).toBe(false);
   });
 
+  it('keeps a notched base out of the frame, and little else', () => {
+    const look = { placement: { y: -0.4, scale: 0.5, rotation: 0 } };
+    const { product, frame } = lay(shapeOf(600, 1000), look, 12, { hiddenBase: 0.15 });
+    expect(product.y + 0.85 * product.height).toBeGreaterThan(frame.height);
+    expect(product.y + 0.8 * product.height).toBeLessThan(frame.height);
+    expect(product.width / product.height).toBeCloseTo(0.6);
+  });
+
   it('gives a long, low product more of the width', () => {
     const [squat, long] = [800, 400].map((height) => lay(shapeOf(1100, height), {}, 40).product);
     expect(long.width / squat.width).toBeCloseTo(1.15);

@@ -76,13 +76,14 @@ export function layoutStudio(
   look: StudioLook,
   frame: Size = stillSizes[look.aspectRatio],
 ): StudioLayout {
-  const { looseEnds } = stance;
-  if (!looseEnds) return layOut(shape, stance, look, frame);
-  // Laid out as if the photo had cut it off below its loose ends, which then stay out of sight.
-  const cutEdges = [...new Set([...shape.cutEdges, 'top' as const])];
-  const shown = { ...shape, cutEdges, height: shape.height * (1 - looseEnds) };
+  const { looseEnds = 0, hiddenBase = 0 } = stance;
+  if (!looseEnds && !hiddenBase) return layOut(shape, stance, look, frame);
+  // Laid out as if the photo had cut off what is broken, which then stays out of sight.
+  const sound = 1 - looseEnds - hiddenBase;
+  const cutEdges = [...new Set([...shape.cutEdges, looseEnds ? 'top' : 'bottom'] as const)];
+  const shown = { ...shape, cutEdges, height: shape.height * sound };
   const { product, ...layout } = layOut(shown, stance, look, frame);
-  const height = product.height / (1 - looseEnds);
+  const height = product.height / sound;
   return { ...layout, product: { ...product, y: product.y - height * looseEnds, height } };
 }
 

@@ -149,10 +149,32 @@ it.each([
   expect((await stanceOf(`<g fill="${colour}">${cylinder(0)}</g>`, null)).dimness).toBe(dimness);
 });
 
+describe('a base that something hid', () => {
+  const leaf = '<ellipse cx="380" cy="770" rx="60" ry="60"/>';
+  const bitten = `<mask id="m"><rect width="1000" height="1000" fill="#fff"/>${leaf}</mask><g mask="url(#m)">${cylinder(8)}</g>`;
+
+  it('is measured on a jar', async () => {
+    expect((await stanceOf(bitten, 'candle')).hiddenBase).toBeCloseTo(0.14, 1);
+  });
+
+  it.each([
+    ['a sound jar', cylinder(8), 'candle'],
+    ['a box seen from a corner', '<path d="M300 200H700V680L420 760 300 700z"/>', 'candle'],
+    ['a bowl on a foot', '<path d="M200 300H800L700 600H600V660H400V600H300z"/>', 'bowl'],
+    ['a product that may be of any shape', bitten, 'soft toy'],
+  ])('is not seen in %s', async (_, shapes, product) => {
+    expect((await stanceOf(shapes, product)).hiddenBase).toBeUndefined();
+  });
+});
+
 describe('the size', () => {
   it('is that of furniture for a wardrobe, but not for a toy one', async () => {
     expect((await stanceOf(cylinder(0), 'oak wardrobe')).sizeCm).toBe(150);
     expect((await stanceOf(cylinder(0), 'toy wardrobe')).sizeCm).toBe(25);
+  });
+
+  it('goes by the whole name, so that a bean bag is no handbag', async () => {
+    expect((await stanceOf(cylinder(0), 'bean bag')).sizeCm).toBe(80);
   });
 
   it("is the kind's own", async () => {

@@ -4,6 +4,7 @@ import type { Cutout } from '../types';
 import { buildOf, type Build } from './build';
 import { dimnessOf } from './dimness';
 import { carries, footprintAt, unbroken, widthOf } from './footprint';
+import { hiddenBaseOf } from './hidden-base';
 import { looseEndsOf, risesInCords } from './loose-ends';
 import { traceSilhouette, type Silhouette } from './silhouette';
 
@@ -29,6 +30,9 @@ const POINTED = 0.1;
 /** Height over width. From the side a shoe is long and low, unless it has a heel or a shaft. */
 const SHOE_FROM_OVERHEAD = 0.95;
 const TALL_SHOES = /boots|heels|wedge/;
+/** These are turned on an axis, so a ragged base is not their own shape. */
+const VESSELS =
+  /^(bowl|candle|vase|storage jar|plant pot|drinking glass|water bottle|wine|beer|juice|soft drink|honey|jam|face cream)$/;
 /** Width over height, past which a bracelet's loop is seen from the side. */
 const LOOP_FROM_THE_SIDE = 1.6;
 
@@ -83,6 +87,9 @@ export async function chooseStance(cutout: Cutout, product: string | null): Prom
   }
 
   const { cutEdges } = cutout.shape;
+  const showsItsBase = cutEdges.length === 0 && stance.angle !== 'flatLay';
+  const hiddenBase = showsItsBase && VESSELS.test(build.id ?? '') && hiddenBaseOf(outline);
+  if (hiddenBase) return { ...stance, angle: 'eyeLevel', hiddenBase };
   if (!cutEdges.includes('top')) return stance;
   // With neither end in the picture, it would stand like a pillar in front of the set.
   if (cutEdges.includes('bottom')) return { ...stance, angle: 'flatLay' };

@@ -1,7 +1,6 @@
-import { kinds, type Category, type PlainColour } from '#contract';
+import { categories, kinds, type Category, type PlainColour } from '#contract';
 
 import { findRelative, relativeNames } from '../plan/relatives';
-import { otherGoods } from './other-goods';
 
 /** One name that the photo is matched against. */
 export interface Entry {
@@ -18,14 +17,24 @@ const RARER_WEIGHT = 0.25;
 /** These name a whole class, or something else when they stand alone. */
 const unclear = new Set([
   ...'footwear, jewellery, jewelry, makeup, cookware, drink, dessert, console, dummy'.split(', '),
-  ...'kitchen towel, overshirt, shrug, charm, chain, throw, print, record'.split(', '),
+  ...'kitchen towel, overshirt, shrug, chain, throw, print, record'.split(', '),
 ]);
 
-/** A relative takes its family's category, where all the family's kinds share one. */
+/** The relatives that are worn or carried, in families whose kinds differ in category. */
+const worn: Partial<Record<Category, string>> = {
+  clothing:
+    'wetsuit, jersey, cycling jersey, leotard, tutu, nightdress, nightgown, sarong, cover up, beret, visor, braces, suspenders, pocket square, hijab, turban, bonnet, veil, top hat, baby hat, baby dress, lab coat, hi vis vest, kilt, kurta, abaya',
+  shoes: 'cleats, roller skates, ice skates, pointe shoes, cycling shoes, ski boots',
+  bag: 'camera bag, garment bag, drawstring bag, nappy bag, golf bag, cool bag, pannier',
+  glasses: 'goggles, ski goggles, swimming goggles',
+  jewellery: 'rosary, medal',
+};
+
 function categoryOfRelative(name: string): Category {
+  const listed = categories.find((category) => worn[category]?.split(', ').includes(name));
   const family = findRelative(name)?.family;
   const kin = new Set(kinds.filter((kind) => kind.family === family).map((kind) => kind.category));
-  return kin.size === 1 ? [...kin][0] : 'other';
+  return listed ?? (kin.size === 1 ? [...kin][0] : 'other');
 }
 
 const ofKinds = kinds.flatMap(({ id, synonyms, category }) => {
@@ -33,10 +42,12 @@ const ofKinds = kinds.flatMap(({ id, synonyms, category }) => {
   // A kind's names add up, so at full weight the kind with the most would win every close call.
   return names.map((name) => ({ name, product: id, category, weight: names.length ** -0.5 }));
 });
-const rarer = [
-  ...otherGoods,
-  ...relativeNames.map((name) => ({ name, category: categoryOfRelative(name) })),
-].map((good) => ({ ...good, product: good.name, weight: RARER_WEIGHT }));
+const rarer = [...relativeNames, 'bottle', 'tin'].map((name) => ({
+  name,
+  product: name,
+  category: categoryOfRelative(name),
+  weight: RARER_WEIGHT,
+}));
 
 export const vocabulary: Entry[] = [...ofKinds, ...rarer].filter(
   ({ name }, at, all) => !unclear.has(name) && all.findIndex((one) => one.name === name) === at,

@@ -12,7 +12,7 @@ const POINTS = [
   [0.7, 0.75],
 ].map(([x, y]): PromptPoint => ({ x, y, role: 'inside' }));
 const WIDEST_READING = 1;
-const CLEAR = { quality: 0.9, stability: 0.72 };
+const CLEAR = { quality: 0.85, stability: 0.72 };
 /** Shares of the photo, and of its top row. What takes more of either is the ground. */
 const MAX_SHARE = { photo: 0.9, topRow: 0.4 };
 const MIN_KEPT = 0.8;

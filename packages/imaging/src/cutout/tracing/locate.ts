@@ -16,6 +16,7 @@ import { findProduct } from '../finding/find';
 import { CUTOUT_SIDE, noProduct } from '../finish';
 import { boundsInPhoto, enclosing, frameAround, viewOf } from '../frames';
 import { embed, gridOf, readPart } from '../view';
+import { clearestObject } from './clearest';
 import { fillingObject } from './filling';
 import { firmUp } from './firm-up';
 import { withoutHanger } from './hanger';
@@ -33,11 +34,12 @@ import { wholeObject } from './whole';
 
 const OVERVIEW_SIDE = 1024;
 const POSSIBLE = 0.4;
+const BELIEVED = 0.6;
 const SPECK_SHARE = 0.06;
 /** A frame that would grow by less than this loses only some of its margin by staying. */
 const SAME_FRAME = 1.05;
 /** An outline that covers more of the photo than this is the photo's own edge. */
-const MOST_OF_THE_PHOTO = 0.95;
+const MOST_OF_THE_PHOTO = 0.9;
 
 /** A part of the photo, at the cut-out's size and as the outliner sees it. */
 interface Look {
@@ -60,8 +62,7 @@ async function traceWhole(
   photo: StoredPhoto,
   overview: Raster,
   first: Look,
-  part: Plane,
-  isUnclear: boolean,
+  { part, isUnclear }: { part: Plane; isUnclear: boolean },
 ) {
   const whole = wholeOf(photo);
   const glance = await embed(overview, 'glance');
@@ -100,27 +101,35 @@ async function search(photo: StoredPhoto, overview: Raster): Promise<Located | n
   const tracing = await trace(first.embedding, finding, view);
   if (!tracing) return null;
 
-  const subject = await withoutProps(first.embedding, tracing, { finding, view });
-  const firm = withStrands(await firmUp(first.embedding, subject, tracing), tracing.ground);
-  const alone = await withoutBlurredPieces(first.embedding, first.sharper, firm);
-  const verdict = await judge(first.sharper, tracing, alone, finding);
-  const isUnclear = verdict === 'vague' || verdict === 'disputed';
-  if (isUnclear || (await mayBeAPart(first.embedding, maskAbove(alone, 0), { finding, view }))) {
-    const object = await traceWhole(photo, overview, first, alone, isUnclear);
+  const { embedding, sharper } = first;
+  const { belief, ground, prominence } = tracing;
+  const scene = { finding, view };
+  const subject = await withoutProps(embedding, tracing, scene);
+  const firm = withStrands(await firmUp(embedding, subject, tracing), ground);
+  const alone = await withoutBlurredPieces(embedding, sharper, firm);
+  const verdict = await judge(sharper, tracing, alone, finding);
+  if (verdict === 'disputed') {
+    // With no outline to go on, the finder's belief stands in for one.
+    const believed = planeOf(belief, (at) => SURE * (belief.data[at] - BELIEVED));
+    return traceWhole(photo, overview, first, { part: believed, isUnclear: true });
+  }
+  const isUnclear = verdict === 'vague';
+  if (isUnclear || (await mayBeAPart(embedding, maskAbove(alone, 0), scene))) {
+    const object = await traceWhole(photo, overview, first, { part: alone, isUnclear });
     if (object) return object;
   }
 
-  if (verdict === 'disputed') return null;
   const doubtful = verdict !== 'sound';
-  const standing = await withLegs(first.embedding, alone, tracing.ground);
-  const logits = await withoutHanger(first.embedding, standing, first.frame);
+  const clear = isUnclear ? await clearestObject(embedding, alone, prominence, scene) : alone;
+  const standing = await withLegs(embedding, clear, ground);
+  const logits = await withoutHanger(embedding, standing, first.frame);
 
   const frame = betterFrame(logits, first.frame, photo);
-  if (!frame) return { ...first, logits, ground: tracing.ground, doubtful };
+  if (!frame) return { ...first, logits, ground, doubtful };
   const second = await lookAt(photo, frame);
   const shift = viewOf(frame, first.frame, logits);
   const closer = await retrace(second.embedding, logits, shift);
-  return { ...second, logits: closer, ground: resample(tracing.ground, closer, shift), doubtful };
+  return { ...second, logits: closer, ground: resample(ground, closer, shift), doubtful };
 }
 
 /** In a photo cropped tight, the product's rim is taken for the ground, so more ground is added. */

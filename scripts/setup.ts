@@ -1,3 +1,5 @@
+import { loadCutter } from '#models';
+
 import { fetchModelsWithProgress } from '../apps/server/src/cli/model-progress';
 import { installPrograms, programsToRun, programsToTest } from './system-programs';
 import { buildWebApp } from './web-app';
@@ -8,4 +10,6 @@ const missing = await installPrograms(forTests ? programsToTest : programsToRun)
 // Without ffmpeg the product still runs, and the film tools say so before any charge.
 if (missing && forTests) process.exit(1);
 await fetchModelsWithProgress();
+// The first load rounds the weights and keeps them, which the first photo should not wait for.
+await loadCutter();
 await buildWebApp();

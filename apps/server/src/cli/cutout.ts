@@ -1,7 +1,6 @@
 import { availableParallelism } from 'node:os';
 
 import { TaskProcess } from '../engine/task-process';
-import { writeForEachPhoto } from './batch';
 
 /** A third of a cut-out runs on one thread, so one process would leave cores idle. */
 const MAX_PROCESSES = 4;
@@ -14,6 +13,7 @@ export async function cutout(photos: string[], { out }: { out: string }): Promis
   const count = Math.min(MAX_PROCESSES, availableParallelism(), worthStarting);
   const output = { folder: out, extension: '.png' };
   if (count < 2) {
+    const { writeForEachPhoto } = await import('./batch');
     return writeForEachPhoto(photos, output, (await import('./cutout-task')).cutOutFile);
   }
 
@@ -24,7 +24,7 @@ export async function cutout(photos: string[], { out }: { out: string }): Promis
   process.env.MALLOC_MMAP_MAX_ ??= '0';
   process.env.MALLOC_TRIM_THRESHOLD_ ??= String(2 ** 30);
   const plan = { tasks, concurrency: 1 };
-  const processes = Array.from({ length: count }, () => new TaskProcess(plan));
+  const processes = Array.from({ length: count }, () => new TaskProcess(plan).started());
   const idle = [...processes];
   const cut = async (bytes: Buffer) => {
     const [child] = idle.splice(0, 1);
@@ -32,6 +32,8 @@ export async function cutout(photos: string[], { out }: { out: string }): Promis
     return (await png.finally(() => idle.push(child))) as Buffer;
   };
   try {
+    // Loaded here, while the processes are loading their own code.
+    const { writeForEachPhoto } = await import('./batch');
     await writeForEachPhoto(photos, { ...output, atOnce: count }, cut);
   } finally {
     for (const child of processes) child.close();

@@ -61,6 +61,12 @@ export class TaskProcess {
     });
   }
 
+  /** Starts the process ahead of its first task. */
+  started(): this {
+    this.child ??= this.start();
+    return this;
+  }
+
   close(): void {
     this.closed = true;
     this.end(this.child, 'was stopped');

@@ -2,7 +2,7 @@ import { Graph, type Value } from '../onnx/graph';
 import { convolution, layerNorm, linearInt8, resizePositions, sizeAlong } from '../onnx/layers';
 import { imageNetInput, pictureTensor, type Picture } from '../onnx/picture';
 import { openWeights } from '../onnx/safetensors';
-import { createSession, loadOnce } from '../onnx/session';
+import { createKeptSession, loadOnce } from '../onnx/session';
 import { transformerBlock, type BlockLayout } from '../onnx/transformer';
 import { manifest } from '../store/manifest';
 
@@ -91,7 +91,7 @@ export const loadFinder = loadOnce(async () => {
     'attention',
     graph.op('ReduceMean', [summaryAttention(graph, block), graph.ints([0])]),
   );
-  return createSession(graph);
+  return createKeptSession('find', graph);
 });
 
 /** Both sides of the picture must be multiples of `PATCH_SIDE`. */

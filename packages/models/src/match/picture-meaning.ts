@@ -34,11 +34,9 @@ function pool(graph: Graph, patches: Value, layout: BlockLayout) {
 }
 
 const session = loadOnce(async () => {
-  const { path, tensors } = await openWeights(manifest.match);
-  const forPictures = new Map([...tensors].filter(([name]) => name.startsWith(PREFIX)));
-  const graph = new Graph(
-    await compactWeights({ path, tensors: forPictures }, manifest.match.revision),
-  );
+  const published = await openWeights(manifest.match);
+  const tensors = new Map([...published.tensors].filter(([name]) => name.startsWith(PREFIX)));
+  const graph = new Graph(await compactWeights({ ...published, tensors }));
   const layout = siglipLayout(roundedLayers(graph));
   let patches = siglipPatches(graph, MATCH_SIDE, PREFIX);
   for (let index = 0; index < SIGLIP.blocks; index++) {

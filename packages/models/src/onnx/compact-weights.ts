@@ -1,11 +1,7 @@
 import { createReadStream } from 'node:fs';
-import { mkdir, realpath, rename, rm, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { writeFile } from 'node:fs/promises';
 
-import envPaths from 'env-paths';
-import { lock } from 'proper-lockfile';
-
-import { LOCK_OPTIONS } from '../store/fetch-models';
+import { cachedFile } from './cached-file';
 import { Graph } from './graph';
 import { roundMatrix, stepsName } from './int8';
 import type { StoredTensor, Weights } from './safetensors';
@@ -58,25 +54,14 @@ async function* contents(published: Weights): AsyncIterable<Uint8Array> {
   }
 }
 
-/**
- * The model with its matrices in 8 bits, a quarter of their size as floats. Rounding takes
- * seconds, so the result is kept in the user's cache folder: the models' own may be read-only.
- */
-export async function compactWeights(published: Weights, revision: string): Promise<Weights> {
-  const folder = envPaths('product-photo', { suffix: '' }).cache;
-  await mkdir(folder, { recursive: true });
-  const stem = join(await realpath(folder), `reader-${revision}`);
-  const path = `${stem}-${FORMAT}.bin`;
+/** The model with its matrices in 8 bits, a quarter of their size as floats. */
+export async function compactWeights(published: Weights): Promise<Weights> {
   const { tensors, bytes } = layOut(published);
-  const unlock = await lock(path, LOCK_OPTIONS);
-  try {
-    if ((await stat(path).catch(() => null))?.size !== bytes) {
-      await writeFile(`${path}.part`, contents(published), { flush: true });
-      await rename(`${path}.part`, path);
-      for (let old = 1; old < FORMAT; old++) await rm(`${stem}-${old}.bin`, { force: true });
-    }
-  } finally {
-    await unlock();
-  }
-  return { path, tensors };
+  const path = await cachedFile({
+    stem: `reader-${published.revision}`,
+    version: `${FORMAT}.bin`,
+    bytes,
+    write: (part) => writeFile(part, contents(published)),
+  });
+  return { ...published, path, tensors };
 }

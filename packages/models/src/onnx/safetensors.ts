@@ -14,6 +14,8 @@ export interface StoredTensor {
 /** The table of contents of a safetensors file. */
 export interface Weights {
   path: string;
+  /** The model's commit, which names whatever is worked out from it. */
+  revision: string;
   tensors: Map<string, StoredTensor>;
 }
 
@@ -35,7 +37,7 @@ export async function openWeights(model: PinnedModel): Promise<Weights> {
       const offset = LENGTH_BYTES + json.length + start;
       tensors.set(name, { dtype: entry.dtype, shape: entry.shape, offset, length: end - start });
     }
-    return { path, tensors };
+    return { path, revision: model.revision, tensors };
   } finally {
     await file.close();
   }

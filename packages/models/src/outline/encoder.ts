@@ -1,7 +1,7 @@
 import { Graph, type Value } from '../onnx/graph';
 import { pictureTensor, type Picture } from '../onnx/picture';
 import { openWeights } from '../onnx/safetensors';
-import { createSession, loadOnce } from '../onnx/session';
+import { createKeptSession, loadOnce } from '../onnx/session';
 import { manifest } from '../store/manifest';
 import { hiera } from './hiera';
 
@@ -49,7 +49,7 @@ export const loadEncoder = loadOnce(async () => {
   graph.output('coarse', graph.add(tokens, graph.weight('no_memory_embedding')));
   graph.output('middle', pointwise(graph, middle, [neck(2), 'mask_decoder.conv_s1']));
   graph.output('fine', pointwise(graph, fine, [neck(3), 'mask_decoder.conv_s0']));
-  return createSession(graph);
+  return createKeptSession('outline', graph);
 });
 
 export async function embedPicture(picture: Picture): Promise<Embedding> {

@@ -31,7 +31,7 @@ const PICTURE_EDGE = '<fake_token_around_image>';
 const OPENING = `<|im_start|>User:${PICTURE_EDGE}<global-img>${'<image>'.repeat(PICTURE_TOKENS)}${PICTURE_EDGE}`;
 
 const smolVlm = loadOnce(async () => {
-  const compact = await compactWeights(await openWeights(manifest.read), manifest.read.revision);
+  const compact = await compactWeights(await openWeights(manifest.read));
   return {
     tokenizer: await openTokenizer(manifest.read),
     shape: decoderShape(compact),

@@ -16,7 +16,7 @@ import type { Tracing } from './trace';
 /** Steps in colour, out of 255, across the outline: none to speak of, and white on white. */
 const STEP = { none: 7, faint: 14 };
 /** Unsure cells for each step of the outline's length. A crisp outline has under one. */
-const UNSURE_WIDTH = { vague: 2.5, inFeaturelessPhoto: 2 };
+const UNSURE_WIDTH = { doubtful: 2, vague: 2.5, inFeaturelessPhoto: 2 };
 /** Likely cells that the outline left out, as a share of its area. */
 const MISSED = { doubtful: 0.12, disputed: 1 };
 const LIKELY = 0.6;
@@ -86,6 +86,7 @@ export async function judge(
 
   const isDoubtful =
     finding.isWeak ||
+    unsureWidth > UNSURE_WIDTH.doubtful ||
     (meanOf(mask) > THIN_SHARE && (missed > MISSED.doubtful || hasOddPieces(mask))) ||
     area < (1 - PROPS_SHARE) * sumOf(traced);
   return isDoubtful ? 'doubtful' : 'sound';

@@ -6,6 +6,7 @@ import { getSystemErrorMap } from 'node:util';
 import { pMapIterable } from 'p-map';
 
 import { photoLimits } from '#contract';
+import { manifest } from '#models';
 
 import { fetchModelsWithProgress } from './model-progress';
 import { outputPaths } from './output-paths';
@@ -27,7 +28,7 @@ export async function forEachPhoto(
   work: (bytes: Buffer, index: number) => Promise<string>,
   concurrency = PHOTOS_AT_ONCE,
 ): Promise<void> {
-  await fetchModelsWithProgress();
+  await fetchModelsWithProgress([manifest.find, manifest.outline]);
   const attempt = async (photo: string, index: number) => {
     try {
       return { photo, result: await work(await readPhoto(photo), index) };

@@ -1,5 +1,6 @@
 import type { LargerModel } from '#copywriter';
 import { cutOut, takeIn, type Cutout } from '#imaging';
+import { manifest } from '#models';
 
 import { startEngine, type Engine } from '../engine/engine';
 import { fetchModelsWithProgress } from './model-progress';
@@ -13,7 +14,7 @@ export async function withReader(
   largerModel: LargerModel | undefined,
   work: (recognise: Recognise) => Promise<void>,
 ): Promise<void> {
-  await fetchModelsWithProgress();
+  await fetchModelsWithProgress([manifest.match]);
   const engine = startEngine({ largerModel: largerModel !== undefined });
   // A failure is met again, and reported, by the first photo.
   if (!largerModel) engine.reader.warmUp().catch(() => {});

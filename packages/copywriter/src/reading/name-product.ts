@@ -31,7 +31,7 @@ const widerKinds: Record<string, string> = {
   'plant pot': 'plant',
 };
 /** True of too much to be worth saying, while any narrower kind fits better. */
-const tooWide = new Set(['bag', 'shoes', 'top', 'toy', 'bottle', 'ball']);
+const tooWide = new Set(['bag', 'shoes', 'top', 'toy', 'ball']);
 
 /** An instant camera is a camera, and an armchair is a chair. */
 function isWider({ product: wide }: Candidate, { product: narrow }: Candidate): boolean {

@@ -42,7 +42,7 @@ const ofKinds = kinds.flatMap(({ id, synonyms, category }) => {
   // A kind's names add up, so at full weight the kind with the most would win every close call.
   return names.map((name) => ({ name, product: id, category, weight: names.length ** -0.5 }));
 });
-const rarer = [...relativeNames, 'bottle', 'tin'].map((name) => ({
+const rarer = relativeNames.map((name) => ({
   name,
   product: name,
   category: categoryOfRelative(name),

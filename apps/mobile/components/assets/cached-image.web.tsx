@@ -35,6 +35,8 @@ export function CachedImage(props: CachedImageProps) {
   return (
     <Image
       source={{ uri }}
+      // Without it the first frame has the label but no picture, which screen readers cannot name.
+      defaultSource={{ uri }}
       resizeMode={fit === 'fill' ? 'stretch' : fit}
       accessibilityLabel={label}
       onLoad={onLoad}

@@ -63,3 +63,5 @@ export function present(parts: Part[]): string[] {
 export const sentences = (...parts: Part[]) => present(parts).join(' ');
 export const lines = (...parts: Part[]) => present(parts).join('\n');
 export const paragraphs = (...parts: Part[]) => present(parts).join('\n\n');
+
+export const wordSet = (words: string) => new Set(words.split(' '));

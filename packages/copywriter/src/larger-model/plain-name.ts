@@ -1,8 +1,7 @@
 import { knownMaterials, matchKind, plainColours, type Kind } from '#contract';
 
+import { wordSet } from '../grammar/words';
 import { findRelative } from '../plan/relatives';
-
-const wordSet = (words: string) => new Set(words.split(' '));
 
 /** What a photo cannot prove, and words that say nothing. */
 const unwanted = new Set([

@@ -11,7 +11,7 @@ import {
 
 import { lexiconOf } from '../grammar/lexicon';
 import type { FamilyName } from '../grammar/pack';
-import { withoutAccents } from '../grammar/words';
+import { withoutAccents, wordSet } from '../grammar/words';
 import { findRelative, type Relative } from './relatives';
 
 export interface Identity {
@@ -28,8 +28,6 @@ export interface Identity {
   relative?: string;
   family: FamilyName;
 }
-
-const wordSet = (words: string) => new Set(words.split(' '));
 
 /** Words that make another product of any noun: a dog's coat is not a coat. */
 const changers = wordSet(

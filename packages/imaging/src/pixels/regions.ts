@@ -58,9 +58,9 @@ export function paint({ data }: Plane | Mask, { pixels }: Pick<Region, 'pixels'>
   for (let index = 0; index < pixels.length; index++) data[pixels[index]] = value;
 }
 
-export function regionMask({ width, height }: Size, region: Pick<Region, 'pixels'>): Mask {
+export function regionMask({ width, height }: Size, ...regions: Pick<Region, 'pixels'>[]): Mask {
   const mask = { width, height, data: new Uint8Array(width * height) };
-  paint(mask, region, 1);
+  for (const region of regions) paint(mask, region, 1);
   return mask;
 }
 

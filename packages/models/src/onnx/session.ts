@@ -42,15 +42,14 @@ export function createSession(
 
 /** For a graph that rounds its weights as it loads. That takes a second, so the result is kept. */
 export async function createKeptSession(name: string, graph: Graph): Promise<InferenceSession> {
-  const source = createHash('sha256')
+  const hash = createHash('sha256')
     .update(graph.encode())
-    .update(graph.weights?.revision ?? '');
+    .update(graph.weights?.revision ?? '')
+    .update(env.versions.node ?? '')
+    .digest('hex');
   const path = await cachedFile({
     stem: name,
-    version: `${source
-      .update(env.versions.node ?? '')
-      .digest('hex')
-      .slice(0, 16)}.onnx`,
+    version: `${hash.slice(0, 16)}.onnx`,
     async write(optimizedModelFilePath) {
       // The higher levels suit one processor only, and a cache folder may be shared.
       const options = { optimizedModelFilePath, graphOptimizationLevel: 'basic' } as const;

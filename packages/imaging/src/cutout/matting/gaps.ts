@@ -30,10 +30,10 @@ const MESH = {
 export interface Gaps {
   /** Pixels inside the outline that look like the ground showing through. */
   seen: Mask;
-  /** From 0 to 1, on the outliner's grid: how readily the ground may show. */
-  openness: Plane;
   /** Those of them that lie in a loop. */
   inLoops: Mask;
+  /** From 0 to 1, on the outliner's grid: how readily the ground may show. */
+  openness: Plane;
   isMesh: boolean;
 }
 

@@ -14,6 +14,7 @@ const MAX_TINT = 40;
  * that ground, this follows the shadow in for as long as it only grows gently darker.
  */
 export function shadowsFrom(gaps: Mask, { tones, ground }: Sides, { depth }: Terrain): Mask {
+  if (sumOf(gaps) === 0) return gaps;
   const { width, values } = tones;
   const light = boxBlur(
     planeOf(tones, (at) => values[at * 3]),

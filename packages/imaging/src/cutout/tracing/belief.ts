@@ -14,12 +14,10 @@ import { distanceTo } from '../../pixels/regions';
 import { boxBlur, resample } from '../../pixels/resample';
 import type { Finding } from '../finding/find';
 import { gridOf } from '../view';
-import { SURE } from './logits';
+import { SURE, WIDEST_READING } from './logits';
 import { spreadPrompt } from './prompts';
 
 const GROUND_POINTS = 8;
-/** Of the model's four readings, this is the widest: it follows the ground into loops. */
-const WIDEST_READING = 1;
 /** What is left of the belief in a place that belongs with the product but is not prominent. */
 const BASE_BELIEF = 0.35;
 

@@ -1,7 +1,7 @@
 import type { Embedding, Outline, PromptPoint } from '#models';
 
 import { maskAbove, meanOf, type Mask } from '../../pixels/plane';
-import { readingsOf, shareOf, stabilityOf } from './logits';
+import { readingsOf, shareOf, stabilityOf, WIDEST_READING } from './logits';
 
 /** These all lie on a thing that fills the photo, and mostly clear of a print on its chest. */
 const POINTS = [
@@ -11,7 +11,6 @@ const POINTS = [
   [0.3, 0.75],
   [0.7, 0.75],
 ].map(([x, y]): PromptPoint => ({ x, y, role: 'inside' }));
-const WIDEST_READING = 1;
 const CLEAR = { quality: 0.85, stability: 0.72 };
 /** Shares of the photo, and of its top row. What takes more of either is the ground. */
 const MAX_SHARE = { photo: 0.9, topRow: 0.4 };

@@ -7,6 +7,8 @@ import { boxBlur, resample } from '../../pixels/resample';
 /** Logits nearer to zero than this mean that the model is unsure. */
 export const UNSURE = 1.5;
 export const SURE = 10;
+/** Of the model's four readings, this is the widest: it follows the ground into loops. */
+export const WIDEST_READING = 1;
 
 /** The model shies from the picture's border, which would fray a product that the border cuts. */
 function toTheBorder({ data, width, height }: Plane): void {

@@ -44,8 +44,7 @@ export async function withoutBlurredPieces(
       piece.pixels.length < CRUMB * main.pixels.length ||
       meanOver(affinity, piece) < STRANGER_LOGIT,
   );
-  const pixels = Int32Array.from(strangers.flatMap((piece) => [...piece.pixels]));
-  const away = distanceTo(regionMask(mask, { pixels }), 1).data;
+  const away = distanceTo(regionMask(mask, ...strangers), 1).data;
   return planeOf(logits, (at) => {
     const goes = away[at] <= (mask.data[at] ? 0 : RIM_CELLS);
     return goes ? -SURE / 2 : logits.data[at];

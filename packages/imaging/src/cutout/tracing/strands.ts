@@ -26,8 +26,7 @@ export function strandsOf(mask: Mask, ground: Plane): Region[] {
 
 /** An outline with another one's say along the strands. */
 export function joinedAlong(strands: Region[], logits: Plane, other: Plane): Plane {
-  const pixels = Int32Array.from(strands.flatMap((strand) => [...strand.pixels]));
-  const away = distanceTo(regionMask(logits, { pixels }), 1).data;
+  const away = distanceTo(regionMask(logits, ...strands), 1).data;
   return planeOf(logits, (at) =>
     away[at] <= NEAR_CELLS + 1 ? Math.max(logits.data[at], other.data[at]) : logits.data[at],
   );

@@ -12,6 +12,7 @@ it.each([
   ['napkin ring', 'napkin ring'],
   ['hobo bag', 'hobo bag'],
   ['navy tuning fork', 'tuning fork'],
+  ['charcoal sweater', 'sweater'],
   ['product', undefined],
   ['', undefined],
 ])('reduces %j to %j', (answer, name) => {

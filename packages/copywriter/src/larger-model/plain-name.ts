@@ -7,7 +7,9 @@ import { findRelative } from '../plan/relatives';
 const unwanted = new Set([
   ...knownMaterials.flatMap((material) => material.split(/[ -]/)),
   ...plainColours,
-  ...wordSet('ivory gray maroon burgundy navy teal turquoise tan khaki golden bronze transparent'),
+  ...wordSet(
+    'jet ivory gray charcoal maroon burgundy crimson scarlet magenta fuchsia rose peach coral amber rust mustard olive lime mint navy teal turquoise cyan aqua indigo violet lavender lilac bronze copper chestnut tan khaki cream nude golden chrome transparent',
+  ),
   ...wordSet(
     'wooden woolen woollen metallic fabric fur furry satin lace diamond pearl gemstone stone wicker',
   ),

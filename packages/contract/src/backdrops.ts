@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type { CameraAngle } from './product';
 
 export const backdropGroups = ['colour', 'concept', 'location'] as const;
@@ -79,14 +77,6 @@ export const backdrops: readonly Backdrop[] = [
     hasFloor: true,
   },
 ];
-
-const backdropIds = backdrops.map(({ id }) => id);
-
-export const backdropIdSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .pipe(z.enum(backdropIds, `Choose one of these backdrops: ${backdropIds.join(', ')}.`));
 
 export interface BackdropChoice {
   backdrop: string;

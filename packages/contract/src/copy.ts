@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { marketplaces } from './choices';
 import { categorySchema } from './product';
 import { typedLine, typedText } from './text';
 
@@ -26,7 +27,6 @@ export const cardsOfOutput: Record<CopyOutput, CardType[]> = {
   marketplace: ['marketplace'],
 };
 
-export const marketplaces = ['amazon', 'etsy', 'ebay', 'shopify'] as const;
 export const marketplaceSchema = z.enum(marketplaces);
 export type Marketplace = z.infer<typeof marketplaceSchema>;
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { aspectRatios } from './choices';
+
 export interface Size {
   width: number;
   height: number;
@@ -17,7 +19,6 @@ export function fitInto(picture: Size, room: Size): Size {
   return { width: picture.width * scale, height: picture.height * scale };
 }
 
-export const aspectRatios = ['1:1', '4:5', '9:16', '16:9'] as const;
 export const aspectRatioSchema = z.enum(aspectRatios);
 export type AspectRatio = z.infer<typeof aspectRatioSchema>;
 

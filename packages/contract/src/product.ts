@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
-export const photoLimits = { minSide: 600, maxSide: 8000, maxBytes: 20 * 1024 * 1024 };
+import { cameraAngles } from './choices';
 
 export const categories = ['bag', 'glasses', 'shoes', 'jewellery', 'clothing', 'other'] as const;
 export const categorySchema = z.enum(categories);
 export type Category = z.infer<typeof categorySchema>;
 
-export const cameraAngles = ['eyeLevel', 'above', 'flatLay'] as const;
 export const cameraAngleSchema = z.enum(cameraAngles);
 export type CameraAngle = z.infer<typeof cameraAngleSchema>;
 
@@ -31,8 +30,6 @@ export const stanceSchema = z.object({
     .describe('The share of its height, from the bottom, that something partly hid in the photo'),
 });
 export type Stance = z.infer<typeof stanceSchema>;
-
-export const FOOTING_COLUMNS = 32;
 
 /** What layout needs to know about a cut-out without its pixels. */
 export const cutoutShapeSchema = z.object({

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { backdrops } from './backdrops';
-import { aspectRatios } from './frames';
+import { aspectRatios, cameraAngles } from './choices';
 import { neutralMood } from './mood';
-import { cameraAngles, type CutoutShape, type Stance } from './product';
+import type { CutoutShape, Stance } from './product';
 import { layoutStudio, moodInFrame, studioLookSchema } from './studio-layout';
 
 const shapeOf = (width: number, height: number, more: Partial<CutoutShape> = {}): CutoutShape => ({

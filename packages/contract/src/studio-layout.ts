@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { backdropIdSchema, findBackdrop, WHITE_BACKDROP, type Backdrop } from './backdrops';
+import { backdrops, findBackdrop, WHITE_BACKDROP, type Backdrop } from './backdrops';
 import { hexColourSchema } from './brand';
 import {
   aspectRatioSchema,
@@ -15,6 +15,14 @@ import { cameraAngleSchema, type CameraAngle, type CutoutShape, type Stance } fr
 import { angleThatGrounds, bleedOff, closeCropScales } from './studio-layout-bleed';
 import { frameGround, frameSet, GROUND_FROM_ABOVE, type Framing } from './studio-layout-crop';
 import { depthOfBase, dropBelowCentre, isLow, turnedSize } from './studio-layout-footing';
+
+const backdropIds = backdrops.map(({ id }) => id);
+
+export const backdropIdSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.enum(backdropIds, `Choose one of these backdrops: ${backdropIds.join(', ')}.`));
 
 export const studioLookSchema = z.object({
   backdrop: backdropIdSchema.default(WHITE_BACKDROP),

@@ -5,7 +5,7 @@ import { getSystemErrorMap } from 'node:util';
 
 import { pMapIterable } from 'p-map';
 
-import { photoLimits } from '#contract';
+import { photoLimits } from '#contract/plain';
 import { manifest } from '#models';
 
 import { fetchModelsWithProgress } from './model-progress';

@@ -23,7 +23,8 @@ export async function cutout(photos: string[], { out }: { out: string }): Promis
   // These processes are short-lived, so glibc may keep freed pages for the next photo's tensors.
   process.env.MALLOC_MMAP_MAX_ ??= '0';
   process.env.MALLOC_TRIM_THRESHOLD_ ??= String(2 ** 30);
-  const plan = { tasks, concurrency: 1 };
+  // With every core taken, code would run unoptimised for long while its compiling waits for one.
+  const plan = { tasks, concurrency: 1, nodeOptions: ['--single-threaded'] };
   const processes = Array.from({ length: count }, () => new TaskProcess(plan).started());
   const idle = [...processes];
   const cut = async (bytes: Buffer) => {

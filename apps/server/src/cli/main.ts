@@ -1,7 +1,12 @@
 import { Argument, InvalidArgumentError, Option, program } from 'commander';
-import { ZodError } from 'zod';
 
-import { aspectRatios, backdrops, cameraAngles, marketplaces, WHITE_BACKDROP } from '#contract';
+import {
+  aspectRatios,
+  backdrops,
+  cameraAngles,
+  marketplaces,
+  WHITE_BACKDROP,
+} from '#contract/plain';
 
 import { version } from '../../../../package.json';
 
@@ -85,6 +90,7 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
+  const { ZodError } = await import('zod');
   const causes = error instanceof ZodError ? error.issues : [error as Error];
   program.error(causes.map(({ message }) => message).join('\n'));
 }

@@ -1,5 +1,5 @@
 /** The far side of `TaskProcess`: loads one file of tasks and runs the calls that it is sent. */
-import { Refusal } from '#contract';
+import { Refusal } from '#contract/plain';
 
 export interface Call {
   id: number;

@@ -3,7 +3,7 @@ import { setPriority } from 'node:os';
 
 import PQueue from 'p-queue';
 
-import { Refusal } from '#contract';
+import { Refusal } from '#contract/plain';
 
 import type { Answer, Call } from './child';
 
@@ -15,6 +15,7 @@ export interface ProcessPlan {
   niceness?: number;
   /** Stop after this long without work, to give its memory back. */
   idleSeconds?: number;
+  nodeOptions?: string[];
 }
 
 export interface TaskPlan {
@@ -83,11 +84,11 @@ export class TaskProcess {
   }
 
   private start(): Child {
-    const { tasks, niceness } = this.plan;
+    const { tasks, niceness, nodeOptions = [] } = this.plan;
     const child: Child = {
       waiting: new Map(),
       process: fork(new URL('./child-entry.js', import.meta.url), [tasks.href], {
-        execArgv: [],
+        execArgv: nodeOptions,
         serialization: 'advanced',
         // glibc's default of an arena for each thread never gives freed pictures back.
         env: { MALLOC_ARENA_MAX: '2', ...process.env },

@@ -1,4 +1,4 @@
-import { clamp } from '#contract';
+import { clamp } from '#contract/plain';
 import { MATCH_SIDE } from '#models';
 
 import type { Box } from '../pixels/plane';

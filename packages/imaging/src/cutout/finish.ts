@@ -1,4 +1,4 @@
-import { Refusal, type Size } from '#contract';
+import { Refusal, type Size } from '#contract/plain';
 
 import { boundsOf, type Box } from '../pixels/plane';
 import { openRaster, readRaster } from '../pixels/raster';

@@ -1,4 +1,4 @@
-import { clamp, FOOTING_COLUMNS, type CutoutShape } from '#contract';
+import { clamp, FOOTING_COLUMNS, type CutoutShape } from '#contract/plain';
 
 import type { Mask } from '../pixels/plane';
 import type { Raster } from '../types';

@@ -1,4 +1,4 @@
-import { photoLimits, Refusal } from '#contract';
+import { photoLimits, Refusal } from '#contract/plain';
 
 const MEGABYTE = 1024 * 1024;
 const { minSide, maxSide, maxBytes } = photoLimits;

@@ -1,6 +1,6 @@
 import sharp, { type Metadata, type Sharp } from 'sharp';
 
-import { photoLimits } from '#contract';
+import { photoLimits } from '#contract/plain';
 
 import type { StoredPhoto } from '../types';
 import { bareJpeg } from './bare-jpeg';

@@ -1,4 +1,4 @@
-import { clamp, type Size } from '#contract';
+import { clamp, type Size } from '#contract/plain';
 
 /** One number a pixel, row by row. */
 export interface Plane extends Size {

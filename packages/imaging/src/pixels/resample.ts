@@ -1,4 +1,4 @@
-import { clamp, type Size } from '#contract';
+import { clamp, type Size } from '#contract/plain';
 
 import { emptyPlane, wholeOf, type Box, type Mask, type Plane } from './plane';
 

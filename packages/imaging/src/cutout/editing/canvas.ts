@@ -1,4 +1,4 @@
-import { clamp, type Size } from '#contract';
+import { clamp, type Size } from '#contract/plain';
 
 import { emptyPlane, growBox, sigmoid, type Box, type Plane } from '../../pixels/plane';
 import { resample } from '../../pixels/resample';

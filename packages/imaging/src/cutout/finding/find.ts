@@ -1,4 +1,4 @@
-import { clamp, type Size } from '#contract';
+import { clamp, type Size } from '#contract/plain';
 import { describePatches, PATCH_SIDE } from '#models';
 
 import { meanOf, planeOf, quantile, sigmoid, type Plane } from '../../pixels/plane';

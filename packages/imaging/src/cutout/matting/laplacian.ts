@@ -1,4 +1,4 @@
-import { clamp } from '#contract';
+import { clamp } from '#contract/plain';
 
 import type { Plane } from '../../pixels/plane';
 import { conjugateGradient } from '../../pixels/solve';

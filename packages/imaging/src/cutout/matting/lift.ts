@@ -1,4 +1,4 @@
-import { clamp, type Size } from '#contract';
+import { clamp, type Size } from '#contract/plain';
 
 import type { Plane } from '../../pixels/plane';
 import { bilinearTaps } from '../../pixels/resample';

@@ -1,4 +1,4 @@
-import { clamp } from '#contract';
+import { clamp } from '#contract/plain';
 
 import type { Mask } from '../../pixels/plane';
 import { PALETTE_SIZE, type Tones } from './palette';

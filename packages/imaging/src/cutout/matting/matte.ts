@@ -1,4 +1,4 @@
-import { clamp } from '#contract';
+import { clamp } from '#contract/plain';
 
 import { maskOf, sumOf, type Mask, type Plane } from '../../pixels/plane';
 import { boxBlur } from '../../pixels/resample';

@@ -1,4 +1,4 @@
-import { clamp } from '#contract';
+import { clamp } from '#contract/plain';
 
 import { density, falloff, groundDensity, SHADE, type LocalColours } from './local-colours';
 import type { Tones } from './palette';

@@ -1,4 +1,4 @@
-import { clamp } from '#contract';
+import { clamp } from '#contract/plain';
 import { outline, type Embedding } from '#models';
 
 import {

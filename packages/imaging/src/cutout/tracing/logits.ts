@@ -1,4 +1,4 @@
-import { clamp, type Size } from '#contract';
+import { clamp, type Size } from '#contract/plain';
 import { outline, type Embedding, type Outline, type PromptPoint } from '#models';
 
 import { planeOf, quantile, type Box, type Mask, type Plane } from '../../pixels/plane';

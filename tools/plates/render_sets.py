@@ -6,7 +6,7 @@ from collections.abc import Callable
 from pathlib import Path
 
 from kit.cycles import new_scene
-from sets import cafe, coast, concepts, garden, loft
+from sets import cafe, coast, concepts, garden, lawn, loft
 from sets.plate import Quality, render_draft, render_plate
 from sets.stage import VIEWS, Stage, View, place_camera
 
@@ -25,6 +25,7 @@ BUILDERS: dict[str, Callable[[View], Stage]] = {
     "slate": concepts.slate,
     "cafe": cafe.build,
     "garden": garden.build,
+    "lawn": lawn.build,
     "coast": coast.build,
     "loft": loft.build,
     "loft-floor": loft.build_floor,

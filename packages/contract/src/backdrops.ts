@@ -68,6 +68,7 @@ export const backdrops: readonly Backdrop[] = [
     dressedSide: { ...onTheLeft, flatLay: 'right' },
   },
   set('location', 'garden', 'Garden', '#7f9a54', 'botanical plants organic outdoor nature'),
+  set('location', 'lawn', 'Lawn', '#6b8c3a', 'grass park picnic meadow'),
   {
     ...set('location', 'coast', 'Coast', '#8fc0cf', 'beach sea ocean coastal summer mediterranean'),
     dressedSide: { flatLay: 'left' },

@@ -11,6 +11,7 @@ from PIL import Image
 from kit.cycles import trace
 from kit.fields import Field, coordinates, linear, paint, ramp
 from kit.materials import add_node, set_shader
+from kit.shapes import Solid
 from sets.stage import FOCAL, Stage, View
 
 GUIDE_SIDE = 512
@@ -46,6 +47,11 @@ def _shade_share(stage: Stage, lit: Image.Image) -> Image.Image:
     return _picture(linear(shaded) / (linear(_resized(lit, GUIDE_SIDE)) + 1e-4))
 
 
+def _hide(solids: list[Solid], *, hidden: bool) -> None:
+    for solid in solids:
+        solid.hide_render = hidden
+
+
 def _depth_and_walls(stage: Stage) -> tuple[Image.Image, Image.Image]:
     scene = bpy.context.scene
     for solid in scene.objects:
@@ -61,7 +67,9 @@ def _depth_and_walls(stage: Stage) -> tuple[Image.Image, Image.Image]:
     scene.render.film_transparent = True
     walls = trace(WALL_SIDE, 4, raw=True, denoise=False) if stage.walls else np.zeros((1, 1, 3))
     scene.camera.data.dof.use_dof = False
+    _hide(stage.nap, hidden=True)
     depth = trace(GUIDE_SIDE, 1, raw=True, denoise=False, pixel=0.01)[::-1, :, 0]
+    _hide(stage.nap, hidden=False)
     scene.camera.data.dof.use_dof, scene.render.film_transparent = True, False
     scene.view_layers[0].material_override = None
     nearness = np.where(depth > 0, NEAREST / np.maximum(depth, NEAREST), 0)
@@ -79,15 +87,10 @@ def _save(stage: Stage, stem: Path, pixels: Field, quality: Quality) -> Image.Im
     return lit
 
 
-def _hide_props(stage: Stage, *, hidden: bool) -> None:
-    for prop in stage.props:
-        prop.hide_render = hidden
-
-
 def _add_props(stage: Stage, bare: Field, quality: Quality) -> Field:
     """Renders again only the part of the plate that the props change."""
     without = trace(SCOUT_SIDE, 8)
-    _hide_props(stage, hidden=False)
+    _hide(stage.props, hidden=False)
     rows, columns = np.nonzero(np.abs(trace(SCOUT_SIDE, 8) - without).max(2) > VISIBLE_CHANGE)
     low = (np.array([columns.min(), rows.min()]) - 1) / SCOUT_SIDE - 2 * SEAM
     high = (np.array([columns.max(), rows.max()]) + 2) / SCOUT_SIDE + 2 * SEAM
@@ -110,7 +113,7 @@ def render_plate(stage: Stage, view: View, folder: Path, quality: Quality) -> No
     if bpy.context.scene.camera.data.dof.aperture_fstop >= ALL_IN_FOCUS:
         # With all in focus the denoiser's guides are clean, and filtering them blurs the grain.
         bpy.context.scene.cycles.denoising_prefilter = "NONE"
-    _hide_props(stage, hidden=True)
+    _hide(stage.props, hidden=True)
     bare = trace(quality.side, quality.samples)
     lit = _save(stage, folder / view.name, bare, quality)
     if stage.props:

@@ -61,6 +61,8 @@ class Stage:
     """What a brand's colour may paint."""
     props: list[Solid] = field(default_factory=list)
     """Things of a known size. A set that has any is also rendered without them."""
+    nap: list[Solid] = field(default_factory=list)
+    """What is too fine for the depth map, which holds the ground under it instead."""
 
 
 def place_camera(view: View) -> Any:

@@ -1,5 +1,5 @@
 import type { Graph, Value } from '../onnx/graph';
-import { attention, layerNorm, linear, linearInt8 } from '../onnx/layers';
+import { attention, convolution, layerNorm, linear, linearInt8 } from '../onnx/layers';
 
 export const CHANNELS = { coarse: 256, middle: 64, fine: 32 };
 export const MASKS_PER_PROMPT = 4;
@@ -124,6 +124,28 @@ export function buildDecoder(graph: Graph): void {
 
   const quality = feedForward(graph, token(QUALITY_TOKEN), `${DECODER}iou_prediction_head`);
   graph.output('quality', graph.op('Sigmoid', [quality]));
+}
+
+/** Writes an earlier outline into the picture's tokens, where the decoder expects to find none. */
+export function buildReminder(graph: Graph): void {
+  const at = 'prompt_encoder.mask_embed.';
+  const [channelsFirst, channelsLast] = [
+    (x: Value) => graph.transpose(x, [0, 3, 1, 2]),
+    (x: Value) => graph.transpose(x, [0, 2, 3, 1]),
+  ];
+  const shrunk = [1, 2].reduce(
+    (x, step) => {
+      const halved = channelsLast(convolution(graph, x, `${at}conv${step}`, 2));
+      return channelsFirst(graph.op('Gelu', [layerNorm(graph, halved, `${at}layer_norm${step}`)]));
+    },
+    graph.input('logits', [1, 1, 'height', 'width']),
+  );
+  const reminder = graph.op('Sub', [
+    channelsLast(convolution(graph, shrunk, `${at}conv3`)),
+    graph.weight('prompt_encoder.no_mask_embed.weight'),
+  ]);
+  const coarse = graph.input('coarse', [1, 'rows', 'columns', CHANNELS.coarse]);
+  graph.output('reminded', graph.add(coarse, reminder));
 }
 
 /** The positions of the picture's tokens, which depend on its size alone. */

@@ -6,7 +6,13 @@ import { Graph } from '../onnx/graph';
 import { openWeights } from '../onnx/safetensors';
 import { createSession, loadOnce } from '../onnx/session';
 import { manifest } from '../store/manifest';
-import { buildDecoder, buildPositions, CHANNELS, MASKS_PER_PROMPT } from './decoder-graph';
+import {
+  buildDecoder,
+  buildPositions,
+  buildReminder,
+  CHANNELS,
+  MASKS_PER_PROMPT,
+} from './decoder-graph';
 import type { Embedding } from './encoder';
 
 const ROLES = ['outside', 'inside', 'topLeft', 'bottomRight'] as const;
@@ -34,6 +40,7 @@ const sessionOf = (build: (graph: Graph) => void) =>
   });
 export const loadDecoder = sessionOf(buildDecoder);
 const positioner = sessionOf(buildPositions);
+const reminder = sessionOf(buildReminder);
 
 const positionsBySize = new Map<string, Tensor>();
 
@@ -50,6 +57,19 @@ async function tokenPositions({ columns, rows }: Embedding): Promise<Tensor> {
   const { positions } = await (await positioner()).run({ places });
   positionsBySize.set(size, positions);
   return positions;
+}
+
+/** An embedding whose prompts correct an earlier outline, and do not start afresh. */
+export async function remindedOf(embedding: Embedding, earlier: Float32Array): Promise<Embedding> {
+  const { columns, rows, coarse } = embedding;
+  const [height, width] = [rows, columns].map((tokens) => tokens * CELLS_PER_TOKEN);
+  const { reminded } = await (
+    await reminder()
+  ).run({
+    logits: new Tensor('float32', earlier, [1, 1, height, width]),
+    coarse: new Tensor('float32', coarse, [1, rows, columns, CHANNELS.coarse]),
+  });
+  return { ...embedding, coarse: reminded.data as Float32Array };
 }
 
 /**

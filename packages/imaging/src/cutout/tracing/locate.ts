@@ -28,6 +28,7 @@ import { mayBeAPart } from './part';
 import { withoutProps } from './props';
 import { betterFrame, retrace } from './retrace';
 import { withStrands } from './strands';
+import { withoutStubs } from './stubs';
 import { trace } from './trace';
 import { followsAnEdge, judge } from './verdict';
 import { wholeObject } from './whole';
@@ -150,5 +151,5 @@ export async function locate(photo: StoredPhoto): Promise<Located> {
   const overview = await overviewOf(photo);
   const located = (await searchWithMargin(photo, overview)) ?? (await search(photo, overview));
   if (!located) throw noProduct();
-  return located;
+  return { ...located, logits: await withoutStubs(located.embedding, located.logits) };
 }

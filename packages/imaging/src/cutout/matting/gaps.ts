@@ -1,9 +1,10 @@
 import { emptyPlane, maskOf, planeOf, ramp, type Mask, type Plane } from '../../pixels/plane';
-import { meanOver, paint, regionsOf, type Region } from '../../pixels/regions';
+import { meanOver, paint, regionMask, regionsOf, type Region } from '../../pixels/regions';
 import { boxBlur, resample } from '../../pixels/resample';
 import { density, groundDensity } from './local-colours';
 import { FRINGE_STANDING, type Terrain } from './terrain';
 import type { Sides } from './unmix';
+import { waveringHoles } from './wavering';
 
 /** A colour that is rarer than this on the ground nearby is not the ground. */
 const GROUND_DENSITY = 1e-6;
@@ -17,6 +18,8 @@ const BUSY = { from: 5, to: 8 };
 const LOOP = { likeness: 0.3, minCells: 6, slenderCells: 16, slenderLikeness: 0.18 };
 /** The white side of a box is somewhat like a white ground too, but the outliner is firm on it. */
 const SURFACE = { likeness: 0.45, firmness: 0.5 };
+/** A place where the outliner wavers is a loop if this share of it has the ground's colours. */
+const WAVERING_LOOP_SHARE = 0.35;
 /** A mesh is many small holes that take much of a product, which is framed all round. */
 const MESH = {
   holes: 30,
@@ -80,8 +83,12 @@ export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): G
   const half = { width: Math.ceil(width / 2), height: Math.ceil(height / 2) };
   const pixelOf = (at: number) => 2 * (Math.floor(at / half.width) * width + (at % half.width));
   const depth = planeOf(half, (at) => terrain.depth[pixelOf(at)]);
+  const wavering = waveringHoles(terrain.firmness, terrain.groundLikeness);
+  const wavers = regionMask(furry, ...wavering).data;
   const asGround = (pixel: number) =>
-    tones.values[pixel * 3] < BLACK ? 0 : groundDensity(ground.around(pixel), tones, pixel);
+    tones.values[pixel * 3] < BLACK && !wavers[cellAt[pixel]]
+      ? 0
+      : groundDensity(ground.around(pixel), tones, pixel);
   const alike = maskOf(half, (at) => depth.data[at] > 0 && asGround(pixelOf(at)) > GROUND_DENSITY);
 
   const cellArea = (terrain.cell / 2) ** 2;
@@ -100,6 +107,10 @@ export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): G
       !isSlender && likeness < SURFACE.likeness && meanOver(firmness, hole) > SURFACE.firmness;
     if (likeness < minLikeness || isSurface || !isEnclosed(hole, alike, depth)) continue;
     paint(loops, { pixels: hole.pixels.map((at) => cellAt[pixelOf(at)]) }, 1);
+  }
+  const alikeCells = resample(alike, furry);
+  for (const hole of wavering) {
+    if (meanOver(alikeCells, hole) > WAVERING_LOOP_SHARE) paint(loops, hole, 1);
   }
 
   const busy = terrain.busy.data;

@@ -18,12 +18,15 @@ import { pointPrompt } from './prompts';
 /** As shares of the outline's width or height. */
 const HOOK = { maxSpan: 0.2, minHeight: 0.025, maxHeight: 0.22, offCentre: 0.12 };
 const STEM = { maxSpan: 0.05, curl: 2.5 };
+/** A hanger's top is narrow for this share of the height, where a collar is flat or hollow. */
+const PEAK_HEIGHT = 0.035;
 const GARMENT = {
   shoulderDrop: 0.2,
   shoulderSpan: 0.55,
   minHeight: 0.8,
   sleeves: 1.25,
   waist: 0.75,
+  minSpan: 0.35,
 };
 /** The hanger's body is a small, wide part, all of it near the neck. */
 const BODY = { maxShare: 0.04, maxDrop: 0.16, cellsBelow: 4, minQuality: 0.7, minAspect: 1.8 };
@@ -65,16 +68,19 @@ function neckOf(mask: Mask, frame: Size): Neck | null {
 
   const rise = stem.y + 1 - top;
   const sleeves = Math.max(...rows.slice(0, height / 2).map(({ span }) => span));
-  // A wire hook is often too thin to be traced, and then only a shirt's shape gives it away.
+  // A wire hook is often too thin to be traced, and then only a peak above a shirt gives it away.
+  const hasPeak = narrow.length > PEAK_HEIGHT * height;
   const hasSleeves = sleeves > GARMENT.sleeves * rows[Math.floor(GARMENT.waist * height)].span;
   const isHook =
-    (rise > HOOK.minHeight * height || hasSleeves) &&
+    (rise > HOOK.minHeight * height || (hasPeak && hasSleeves)) &&
     rise < HOOK.maxHeight * height &&
     Math.abs(stem.x - left - width / 2) < HOOK.offCentre * width;
   const shoulders = rows[rise + Math.round(GARMENT.shoulderDrop * height)];
   const inPhoto = scaleBox(bounds, mask, frame);
+  const isBroad = ({ span }: typeof shoulders) => span > GARMENT.minSpan * width;
   const isGarment =
     shoulders?.ink > GARMENT.shoulderSpan * width &&
+    rows.slice(shoulders.y - top, GARMENT.waist * height).every(isBroad) &&
     inPhoto.height > GARMENT.minHeight * inPhoto.width;
   if (!isHook || !isGarment) return null;
 

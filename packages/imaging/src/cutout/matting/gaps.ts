@@ -1,4 +1,14 @@
-import { emptyPlane, maskOf, planeOf, ramp, type Mask, type Plane } from '../../pixels/plane';
+import type { Size } from '#contract';
+
+import {
+  boundsOf,
+  emptyPlane,
+  maskOf,
+  planeOf,
+  ramp,
+  type Mask,
+  type Plane,
+} from '../../pixels/plane';
 import { meanOver, paint, regionMask, regionsOf, type Region } from '../../pixels/regions';
 import { boxBlur, resample } from '../../pixels/resample';
 import { density, groundDensity } from './local-colours';
@@ -14,6 +24,8 @@ const BLACK = 28;
 const GROUND_ODDS = 0.35;
 /** Mean steps in brightness from pixel to pixel: a plain surface, and twigs or hair. */
 const BUSY = { from: 5, to: 8 };
+/** Knobs make a rough outline too. Unless it is green, gaps are looked for only this many cells in. */
+const SHALLOW = { from: 10, to: 6 };
 /** Ground between strands is usual in a necklace, so a slender product needs less proof of it. */
 const LOOP = { likeness: 0.3, minCells: 6, slenderCells: 16, slenderLikeness: 0.18 };
 /** The white side of a box is somewhat like a white ground too, but the outliner is firm on it. */
@@ -29,6 +41,8 @@ const MESH = {
   firmness: 0.7,
   rimCells: 2.5,
 };
+/** Stripes run for this much of a product's long side. A mesh has less of its openings in such runs. */
+const STRIPES = { length: 0.25, share: 0.3 };
 
 export interface Gaps {
   /** Pixels inside the outline that look like the ground showing through. */
@@ -64,8 +78,14 @@ function isMeshOf(holes: Region[], alike: Mask, depth: Plane, firmness: Plane): 
     sum.rim++;
     sum.rimHoles += alike.data[at];
   }
+  const longSide = ({ width, height }: Size) => Math.max(width, height);
+  const stripe = STRIPES.length * longSide(boundsOf(depth) ?? depth);
+  const inStripes = holes
+    .filter(({ box }) => longSide(box) > stripe)
+    .reduce((area, { pixels }) => area + pixels.length, 0);
   return (
     holes.length >= MESH.holes &&
+    inStripes < STRIPES.share * sum.holes &&
     holes[0].pixels.length < MESH.largestShare * sum.holes &&
     sum.holes > MESH.share * sum.area &&
     sum.rimHoles < MESH.rimShare * sum.rim &&
@@ -115,10 +135,12 @@ export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): G
 
   const busy = terrain.busy.data;
   const nearLoop = boxBlur(loops, 1).data.map((share) => Number(share > 1e-3));
+  const cellDepth = resample(depth, furry).data;
   const openness = planeOf(furry, (at) => {
     if (isMesh || nearLoop[at]) return 1;
     const inFringe = standing.data[at] < FRINGE_STANDING ? furry.data[at] : 0;
-    return Math.max(inFringe, leafy.data[at] * ramp(busy[at], BUSY));
+    const inReach = Math.max(terrain.greenery.data[at], ramp(cellDepth[at], SHALLOW));
+    return Math.max(inFringe, leafy.data[at] * ramp(busy[at], BUSY) * inReach);
   });
   const seen = maskOf(terrain, () => false);
   for (let at = 0; at < cellAt.length; at++) {

@@ -14,10 +14,13 @@ import {
 import { distanceTo, paint, regionsOf } from '../../pixels/regions';
 import { boxBlur, resample } from '../../pixels/resample';
 import type { Outlines } from '../tracing/logits';
+import { greeneryOf } from './greenery';
 import type { Tones } from './palette';
 
 /** Cells that smoothing would move, for each cell along the outline: a clean edge, and leaves. */
 const LEAFY = { from: 0.125, to: 0.175 };
+/** The outliner smooths over very fine leaves, so a green edge counts as this much rougher. */
+const GREEN_GAIN = 0.4;
 /** The outliner's firmness just inside the outline: at a hard edge, and in a fringe of hair. */
 const FURRY = { from: 0.54, to: 0.38 };
 const JUST_INSIDE = { from: 1.5, to: 3 };
@@ -54,6 +57,7 @@ export interface Terrain extends Size {
   /** From 0 to 1: how much the outline nearby is like that of fur, and of leaves. */
   furry: Plane;
   leafy: Plane;
+  greenery: Plane;
   /** The mean step in brightness from one pixel to the next. */
   busy: Plane;
   /** When the outliner is asked for the ground: 0 as on the product, 1 as on the ground. */
@@ -88,7 +92,12 @@ function busyness({ values, width }: Tones, cellAt: Int32Array, grid: Size): Pla
   return steps;
 }
 
-function edgeKinds(mask: Mask, firmness: Plane, steps: Plane): Pick<Terrain, 'furry' | 'leafy'> {
+function edgeKinds(
+  mask: Mask,
+  firmness: Plane,
+  steps: Plane,
+  greenery: Plane,
+): Pick<Terrain, 'furry' | 'leafy'> {
   const depth = signedDepth(mask);
   const smoothed = boxBlur(boxBlur(mask, 2), 2).data;
   const moved = maskOf(mask, (at) => smoothed[at] > 0.5 !== mask.data[at] > 0);
@@ -116,7 +125,7 @@ function edgeKinds(mask: Mask, firmness: Plane, steps: Plane): Pick<Terrain, 'fu
   };
   return {
     furry: whereCommon((at) => ramp(ringFirmness[at], FURRY) * ramp(ringSteps[at], TEXTURED)),
-    leafy: whereCommon((at) => ramp(roughness[at], LEAFY)),
+    leafy: whereCommon((at) => ramp(roughness[at] * (1 + GREEN_GAIN * greenery.data[at]), LEAFY)),
   };
 }
 
@@ -176,10 +185,12 @@ export function terrainOf(tones: Tones, { logits, ground }: Outlines): Terrain {
   const cellAt = cellsOf(size, logits);
   const depth = signedDepth(maskAbove(resample(logits, size), 0), cell);
   const steps = busyness(tones, cellAt, logits);
+  const greenery = greeneryOf(tones, cellAt, mask);
   const span = Math.max(MIN_GROUND_SPAN, onGround - onProduct);
   return {
     ...size,
-    ...edgeKinds(mask, firmness, steps),
+    ...edgeKinds(mask, firmness, steps, greenery),
+    greenery,
     busy: boxBlur(steps, REACH.busy),
     cell,
     cellAt,

@@ -11,6 +11,8 @@ const MIN_STABILITY = 0.86;
 /** As shares of the vague outline, and of the object that must lie within it. */
 const MIN_SHARE = 0.3;
 const MIN_WITHIN = 0.9;
+/** A label is crisp too, but takes in less than this of the outline's most prominent part. */
+const MIN_OF_CORE = 0.85;
 /** The other of a pair has this many patches that are this much like the object's own. */
 const TWIN = { likeness: 0.7, share: 0.6 };
 /** Nearer than this, a patch holds some of the object itself. */
@@ -37,8 +39,9 @@ export async function clearestObject(
 ): Promise<Plane> {
   const mask = maskAbove(logits, 0);
   const level = medianOver(prominence, mask);
-  const core = maskOf(mask, (at) => mask.data[at] > 0 && prominence.data[at] >= level);
-  const points = spreadPrompt(withoutSpecks(core, 1), 3, 'inside');
+  const prominent = maskOf(mask, (at) => mask.data[at] > 0 && prominence.data[at] >= level);
+  const core = withoutSpecks(prominent, 1);
+  const points = spreadPrompt(core, 3, 'inside');
   const readings = [
     ...(await readingsOf(embedding, points.slice(0, 1))),
     ...(await readingsOf(embedding, points)),
@@ -47,6 +50,7 @@ export async function clearestObject(
     .filter((reading) => stabilityOf(reading) > MIN_STABILITY)
     .map((reading) => ({ reading, object: withoutSpecks(maskAbove(reading, 0), SPECK_SHARE) }))
     .filter(({ object }) => shareOf(mask, object) > MIN_SHARE && shareOf(object, mask) > MIN_WITHIN)
+    .filter(({ object }) => shareOf(core, object) > MIN_OF_CORE)
     .sort((a, b) => sumOf(b.object) - sumOf(a.object))
     .at(0);
   if (!largest || hasTwin(largest.object, mask, scene)) return logits;

@@ -29,7 +29,14 @@ const GARMENT = {
   minSpan: 0.35,
 };
 /** The hanger's body is a small, wide part, all of it near the neck. */
-const BODY = { maxShare: 0.04, maxDrop: 0.16, cellsBelow: 4, minQuality: 0.7, minAspect: 1.8 };
+const BODY = {
+  maxShare: 0.04,
+  maxDrop: 0.16,
+  minSpan: 0.1,
+  cellsBelow: 4,
+  minQuality: 0.7,
+  minAspect: 1.8,
+};
 /** Its arms are wide, and their logits are under this share of the garment's. */
 const ARMS = { firmness: 0.5, minSpan: 0.2 };
 const SLIVER_CELLS = 2;
@@ -94,8 +101,11 @@ async function bodyAt(neck: Neck, embedding: Embedding, mask: Mask, frame: Size)
   const point = pointPrompt((neck.y + BODY.cellsBelow) * mask.width + neck.x, mask, 'inside');
   const areaOf = (reading: Outline) => sumOf(maskAbove(reading, 0));
   const fitting = (await readingsOf(embedding, [point])).filter((reading) => {
-    const bounds = boundsOf(reading);
-    if (!bounds) return false;
+    // The hook often comes with the body, and would make it seem tall.
+    const bounds = boundsOf(
+      maskOf(mask, (at) => reading.data[at] > 0 && at >= neck.y * mask.width),
+    );
+    if (!bounds || bounds.width < BODY.minSpan * mask.width) return false;
     const { width, height } = scaleBox(bounds, mask, frame);
     return (
       width >= BODY.minAspect * height &&

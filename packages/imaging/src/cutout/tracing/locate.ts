@@ -28,6 +28,7 @@ import { mayBeAPart } from './part';
 import { withoutProps } from './props';
 import { betterFrame, retrace } from './retrace';
 import { withStrands } from './strands';
+import { withoutStrays } from './strays';
 import { withoutStubs } from './stubs';
 import { trace } from './trace';
 import { followsAnEdge, judge } from './verdict';
@@ -151,5 +152,6 @@ export async function locate(photo: StoredPhoto): Promise<Located> {
   const overview = await overviewOf(photo);
   const located = (await searchWithMargin(photo, overview)) ?? (await search(photo, overview));
   if (!located) throw noProduct();
-  return { ...located, logits: await withoutStubs(located.embedding, located.logits) };
+  const logits = await withoutStubs(located.embedding, withoutStrays(located.logits));
+  return { ...located, logits };
 }

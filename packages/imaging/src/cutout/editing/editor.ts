@@ -11,8 +11,15 @@ import { unpackState, type EditState } from './state';
 import { tappedPart } from './tap';
 
 const PREVIEW_SIDE = 1024;
+const EARLIER_TAPS = 2;
 
 type Tap = Extract<CutoutEdit, { type: 'tap' }>;
+
+/** The edits before one, and what they changed. */
+interface Earlier {
+  edits: CutoutEdit[];
+  changes: Change[];
+}
 
 /** Turns one photo's edits into changes, and remembers them, so that a new tap costs only itself. */
 export class Editor {
@@ -43,7 +50,8 @@ export class Editor {
     for (const [step, edit] of edits.entries()) {
       const text = JSON.stringify(edit);
       if (known[step]?.edit !== text) known = [];
-      const change = known[step] ? known[step].change : await this.changeOf(edit, changes);
+      const earlier = { edits: edits.slice(0, step), changes };
+      const change = known[step] ? known[step].change : await this.changeOf(edit, earlier);
       history.push({ edit: text, change });
       if (change) changes.push(change);
     }
@@ -51,7 +59,7 @@ export class Editor {
     return changes;
   }
 
-  private async changeOf(edit: CutoutEdit, earlier: Change[]): Promise<Change | null> {
+  private async changeOf(edit: CutoutEdit, earlier: Earlier): Promise<Change | null> {
     const { width, height } = this.photo;
     if (edit.type === 'brush') {
       const path = edit.path.map(({ x, y }) => ({ x: x * width, y: y * height }));
@@ -61,20 +69,29 @@ export class Editor {
     const { frame, embedding } = this.state;
     const close = embedding && (await this.tap(edit, frame, embedding, earlier));
     if (close && !(edit.keep && this.runsOff(close))) return close;
+    const mayLieBeyond = edit.keep || earlier.changes.some(({ keep }) => keep);
+    if (embedding && !mayLieBeyond) return null;
     this.wholeEmbedding ??= embed(this.overview, 'quick');
     return this.tap(edit, wholeOf(this.photo), await this.wholeEmbedding, earlier);
   }
 
-  private async tap({ at, keep }: Tap, frame: Box, embedding: Embedding, earlier: Change[]) {
-    const x = (at.x * this.photo.width - frame.left) / frame.width;
-    const y = (at.y * this.photo.height - frame.top) / frame.height;
-    if (Math.min(x, y) < 0 || Math.max(x, y) > 1) return null;
+  private async tap({ at, keep }: Tap, frame: Box, embedding: Embedding, earlier: Earlier) {
+    const inFrame = (inPhoto: Tap['at']) => {
+      const x = (inPhoto.x * this.photo.width - frame.left) / frame.width;
+      const y = (inPhoto.y * this.photo.height - frame.top) / frame.height;
+      return Math.min(x, y) < 0 || Math.max(x, y) > 1 ? [] : [{ x, y }];
+    };
+    const [place] = inFrame(at);
+    if (!place) return null;
+    const removals = earlier.edits
+      .flatMap((edit) => (edit.type === 'tap' && !edit.keep ? inFrame(edit.at) : []))
+      .slice(-EARLIER_TAPS);
 
     const canvas = new Canvas(frame, gridOf(embedding), this.state);
-    for (const change of earlier) canvas.apply(change);
+    for (const change of earlier.changes) canvas.apply(change);
     const kept = maskAbove(canvas.alpha, 0.5);
-    const part = await tappedPart(embedding, { place: { x, y }, keep, kept });
-    return part && { keep, frame, part };
+    const part = await tappedPart(embedding, { place, keep, kept, earlier: removals });
+    return part ? { keep, frame, part } : null;
   }
 
   /** Whether a tapped part goes on beyond the frame that the stored embedding covers. */

@@ -1,34 +1,26 @@
 import type { Embedding, Outline, PromptPoint } from '#models';
 
-import {
-  maskAbove,
-  maskOf,
-  planeOf,
-  quantile,
-  sumOf,
-  type Mask,
-  type Plane,
-} from '../../pixels/plane';
-import { distanceTo, meanOver, paint, regionsOf } from '../../pixels/regions';
-import { readingsOf, stabilityOf, SURE } from '../tracing/logits';
-import { spreadPrompt } from '../tracing/prompts';
+import { maskAbove, maskOf, planeOf, sumOf, type Mask, type Plane } from '../../pixels/plane';
+import { distanceTo, meanOver, paint, regionMask, regionsOf } from '../../pixels/regions';
+import { readingsOf, shareOf, stabilityOf, SURE } from '../tracing/logits';
+import { pointPrompt } from '../tracing/prompts';
+import { CRUMB_SHARE, SLIVER_CELLS, withLeftovers } from './leftovers';
 
-/** This share of the product, which the tap's widest reading wants least, is taken as not meant. */
-const UNRELATED_SHARE = 0.2;
-/** A separate piece goes whole when a tap takes this much of it, so that no rim or lid is left. */
-const MOST_OF_A_PIECE = 0.8;
 /** The first reading is for prompts of several points. */
 const FIRST_OF_ONE_POINT = 1;
-/** A reading may be this much worse than the best and still win by taking in more. */
+/** A reading may be this much worse than the best and still win by adding more. */
 const QUALITY_SLACK = 0.25;
-/** A tap removes a part, so a reading that takes more of the product than this is not meant. */
-const MAX_REMOVED_SHARE = 0.8;
 /** A reading that adds more than this share of the picture is the ground. */
 const MAX_ADDED_SHARE = 0.6;
-/** Two outlines of one edge differ by up to this many cells, which would leave a sliver. */
-const SLIVER_CELLS = 2;
-/** A piece that only the removed part held on to, and is this much smaller, goes with it. */
-const CRUMB_SHARE = 0.1;
+/** A tap removes a part, so a reading that takes more of the product than this is not meant. */
+const MAX_REMOVED_SHARE = 0.8;
+/** A separate piece goes whole when a tap takes this much of it, so that no rim or lid is left. */
+const MOST_OF_A_PIECE = 0.8;
+/** A whole piece cuts nothing, so it would always win. One with this share likely holds the product. */
+const WHOLE_PIECE = { cost: 0.25, mainShare: 0.55, mainCost: 1 };
+/** A finger may miss a small part by this many cells. It is then moved this deep into it. */
+const FINGER = { reach: 6, depth: 2 };
+const REPAIR_CELLS = 15;
 
 interface Place {
   x: number;
@@ -40,99 +32,124 @@ interface Tap {
   keep: boolean;
   /** The cells that are kept so far. */
   kept: Mask;
+  /** Where the latest removing taps were. */
+  earlier: Place[];
 }
 
-/** The part of a reading that the finger is on. One tap never changes places far from it. */
-function partAt(reading: Outline, { x, y }: Place): Mask {
-  const mask = maskAbove(reading, 0);
-  const column = Math.min(Math.floor(x * mask.width), mask.width - 1);
-  const row = Math.min(Math.floor(y * mask.height), mask.height - 1);
-  const isUnderFinger = (at: number) =>
-    Math.hypot((at % mask.width) - column, Math.floor(at / mask.width) - row) <= SLIVER_CELLS;
-  const away = distanceTo(mask, 1).data;
-  const bridged = maskOf(mask, (at) => away[at] < SLIVER_CELLS);
-  const part = maskOf(mask, () => false);
-  for (const region of regionsOf(bridged)) {
-    if (region.pixels.some(isUnderFinger)) paint(part, region, 1);
-  }
-  return part;
-}
+const cellAt = ({ x, y }: Place, { width, height }: Mask) =>
+  Math.min(Math.floor(y * height), height - 1) * width + Math.min(Math.floor(x * width), width - 1);
 
-/** The largest part under the finger that scores nearly as well as any, and changes no more than it may. */
-function choose(readings: Outline[], { place, keep, kept }: Tap): Plane | undefined {
-  const options = readings.map((reading) => {
-    const near = partAt(reading, place).data;
-    const part = planeOf(reading, (at) =>
+const pointsAt = (places: Place[], role: PromptPoint['role']) =>
+  places.map((place) => ({ ...place, role }));
+
+const cellsBetween = (a: number, b: number, { width }: Mask) =>
+  Math.hypot((a % width) - (b % width), Math.floor(a / width) - Math.floor(b / width));
+
+/** The rival readings of a cell, each cut down to the part that it is on: a tap changes no far place. */
+async function partsAt(
+  embedding: Embedding,
+  cell: number,
+  grid: Mask,
+  others: PromptPoint[],
+): Promise<Outline[]> {
+  const readings = await readingsOf(embedding, [...others, pointPrompt(cell, grid, 'inside')]);
+  return readings.slice(others.length > 0 ? 0 : FIRST_OF_ONE_POINT).map((reading) => {
+    const away = distanceTo(maskAbove(reading, 0), 1).data;
+    const underFinger = regionsOf(maskOf(grid, (at) => away[at] < SLIVER_CELLS)).filter(
+      ({ pixels }) => pixels.some((at) => cellsBetween(at, cell, grid) <= SLIVER_CELLS),
+    );
+    const near = regionMask(grid, ...underFinger).data;
+    const part = planeOf(grid, (at) =>
       near[at] ? reading.data[at] : Math.min(reading.data[at], -SURE / 2),
     );
-    const changed = sumOf(maskOf(part, (at) => part.data[at] > 0 && kept.data[at] > 0 !== keep));
-    return { part, changed, quality: reading.quality };
+    return { ...part, quality: reading.quality };
   });
-
-  const limit = keep ? MAX_ADDED_SHARE * kept.data.length : MAX_REMOVED_SHARE * sumOf(kept);
-  const bySize = options.filter(({ changed }) => changed > 0).sort((a, b) => b.changed - a.changed);
-  const plausible = bySize.filter(({ changed }) => changed <= limit);
-  const best = Math.max(...plausible.map(({ quality }) => quality));
-  return (plausible.find(({ quality }) => quality >= best - QUALITY_SLACK) ?? bySize.at(-1))?.part;
 }
 
-/** Points on what the tap's widest reading wants least of the product. They say what is not meant. */
-function elsewhere({ data }: Plane, kept: Mask): PromptPoint[] {
-  const level = quantile(
-    data.filter((_, at) => kept.data[at]),
-    UNRELATED_SHARE,
-  );
-  return spreadPrompt(
-    maskOf(kept, (at) => kept.data[at] > 0 && data[at] <= level),
-    2,
-    'outside',
-  );
+/** The largest part that scores nearly as well as any, and is not the ground. */
+function toAdd(parts: Outline[], kept: Mask): Plane | undefined {
+  const bySize = parts
+    .map((part) => ({
+      part,
+      added: sumOf(maskOf(kept, (at) => part.data[at] > 0 && !kept.data[at])),
+    }))
+    .filter(({ added }) => added > 0)
+    .sort((a, b) => b.added - a.added);
+  const plausible = bySize.filter(({ added }) => added <= MAX_ADDED_SHARE * kept.data.length);
+  const best = Math.max(...plausible.map(({ part }) => part.quality));
+  return (plausible.find(({ part }) => part.quality >= best - QUALITY_SLACK) ?? bySize.at(-1))
+    ?.part;
+}
+
+/** How much of a part's edge runs through what is kept: little of a prop's, and all of a label's. */
+function cutShareOf({ data: taken, width }: Mask, kept: Mask): number {
+  let [cut, edge] = [0, Number.EPSILON];
+  for (let at = 0; at < taken.length; at++) {
+    if (!taken[at]) continue;
+    for (const next of [at - 1, at + 1, at - width, at + width]) {
+      if (taken[next]) continue;
+      edge++;
+      if (kept.data[next]) cut++;
+    }
+  }
+  return cut / edge;
+}
+
+/** The part that is crispest and cuts least. The model's own guess at quality is no guide to that. */
+function toRemove(parts: Outline[], kept: Mask): Plane | undefined {
+  const pieces = regionsOf(kept);
+  const options = parts
+    .map((reading) => {
+      const [crispness, traced] = [stabilityOf(reading, kept), maskAbove(reading, 0)];
+      const piece = pieces.find(
+        (region) =>
+          region.pixels.length > CRUMB_SHARE * sumOf(traced) &&
+          meanOver(traced, region) > MOST_OF_A_PIECE,
+      );
+      if (piece) paint(reading, piece, SURE / 2);
+      const part = withLeftovers(reading, kept);
+      const taken = maskOf(kept, (at) => kept.data[at] > 0 && part.data[at] > 0);
+      const removed = shareOf(kept, taken);
+      const cost = removed > WHOLE_PIECE.mainShare ? WHOLE_PIECE.mainCost : WHOLE_PIECE.cost;
+      return { part, removed, score: crispness - cutShareOf(taken, kept) - (piece ? cost : 0) };
+    })
+    .filter(({ removed }) => removed > 0)
+    .sort((a, b) => a.removed - b.removed);
+  const plausible = options.filter(({ removed }) => removed <= MAX_REMOVED_SHARE);
+  return (plausible.sort((a, b) => b.score - a.score).at(0) ?? options.at(0))?.part;
+}
+
+/** The kept cell that a removing tap aims at, if any is within the finger's reach. */
+function aimedAt(cell: number, kept: Mask): number | undefined {
+  if (kept.data[cell]) return cell;
+  const depth = distanceTo(kept, 0).data;
+  const miss = (at: number) => cellsBetween(at, cell, kept) - 2 * Math.min(depth[at], FINGER.depth);
+  return [...kept.data.keys()]
+    .filter((at) => kept.data[at] && cellsBetween(at, cell, kept) <= FINGER.reach)
+    .sort((a, b) => miss(a) - miss(b))
+    .at(0);
 }
 
 /** The outline of the part that a tap means. */
-export async function tappedPart(embedding: Embedding, tap: Tap): Promise<Plane | null> {
-  const { place, keep, kept } = tap;
-  const point: PromptPoint = { ...place, role: 'inside' };
-  const alone = (await readingsOf(embedding, [point])).slice(FIRST_OF_ONE_POINT);
-  const first = choose(alone, tap);
-  if (!first || keep) return first ?? null;
-
-  const taken = maskAbove(first, 0);
-  const piece = regionsOf(kept).find(
-    (region) =>
-      region.pixels.length > CRUMB_SHARE * sumOf(taken) &&
-      meanOver(taken, region) > MOST_OF_A_PIECE,
-  );
-  if (piece) {
-    paint(first, piece, SURE / 2);
-    return withLeftovers(first, kept);
+export async function tappedPart(
+  embedding: Embedding,
+  { place, keep, kept, earlier }: Tap,
+): Promise<Plane | undefined> {
+  const tapped = cellAt(place, kept);
+  if (keep) {
+    // Beside the product, it takes back what a removal took too much of, and not the prop as well.
+    const isRepair = distanceTo(kept, 1).data[tapped] <= REPAIR_CELLS;
+    const props = earlier.filter(
+      (other) => isRepair && cellsBetween(cellAt(other, kept), tapped, kept) > REPAIR_CELLS,
+    );
+    return toAdd(await partsAt(embedding, tapped, kept, pointsAt(props, 'outside')), kept);
   }
 
-  // What touches the product is parted from it best by a reading that is firm where it crosses it.
-  const apart = await readingsOf(embedding, [point, ...elsewhere(alone[0], kept)]);
-  const weighed = [...alone, ...apart].map((reading) => ({
-    ...reading,
-    quality: reading.quality * stabilityOf(reading, kept),
-  }));
-  return withLeftovers(choose(weighed, tap) ?? first, kept);
-}
-
-/** Grows a part that is being removed over the slivers and crumbs that it would leave. */
-function withLeftovers(part: Plane, kept: Mask): Plane {
-  const fromPart = distanceTo(maskAbove(part, 0), 1).data;
-  const sound = maskOf(kept, (at) => kept.data[at] > 0 && fromPart[at] > SLIVER_CELLS);
-  const crumbs = maskOf(kept, () => false);
-  const largestCrumb = CRUMB_SHARE * sumOf(maskAbove(part, 0));
-  for (const piece of regionsOf(sound).slice(1)) {
-    const touches = piece.pixels.some((at) => fromPart[at] <= 2 * SLIVER_CELLS);
-    if (!touches || piece.pixels.length > largestCrumb) continue;
-    paint(sound, piece, 0);
-    paint(crumbs, piece, 1);
-  }
-  const [fromSound, fromCrumb] = [sound, crumbs].map((mask) => distanceTo(mask, 1).data);
-  const isLeftover = (at: number) =>
-    Math.min(fromPart[at], fromCrumb[at]) <= 2 * SLIVER_CELLS && fromSound[at] > SLIVER_CELLS + 0.5;
-  return planeOf(part, (at) =>
-    isLeftover(at) ? Math.max(part.data[at], SURE / 2) : part.data[at],
-  );
+  const cell = aimedAt(tapped, kept);
+  if (cell === undefined) return undefined;
+  const alone = await partsAt(embedding, cell, kept, []);
+  // Two taps on two bits of one thing, such as a reflection, say what neither says alone.
+  const together =
+    earlier.length > 0 ? await partsAt(embedding, cell, kept, pointsAt(earlier, 'inside')) : [];
+  return toRemove([...alone, ...together], kept);
 }

@@ -8,6 +8,8 @@ const THIN_CELLS = 2.5;
 const UNLIKE_GROUND = 0.25;
 const MAX_HALF_WIDTH_CELLS = 6;
 const NEAR_CELLS = 2;
+/** A strand that lies this flat is the table's edge. */
+const HORIZON_ASPECT = 5;
 
 export const isThin = (mask: Mask) => medianOver(distanceTo(mask, 0), mask) <= THIN_CELLS;
 
@@ -40,7 +42,9 @@ export function withStrands(logits: Plane, ground: Plane): Plane {
   const mask = maskAbove(logits, 0);
   if (!isThin(mask)) return logits;
 
-  const strands = strandsOf(mask, ground);
+  const strands = strandsOf(mask, ground).filter(
+    ({ box }) => box.width < HORIZON_ASPECT * box.height,
+  );
   const marginOf = ({ box: { left, top, width, height } }: Region) =>
     Math.min(left, top, mask.width - left - width, mask.height - top - height);
   // Strands that all end within the picture are likelier the shadows of thin parts.

@@ -43,6 +43,10 @@ export const cutoutShapeSchema = z.object({
     .describe("Sides where the photo's edge cuts the product off"),
   warmth: z.number().describe('Colour of the light on the product, from -1 (cold) to 1 (warm)'),
   doubtful: z.boolean().describe('The seller should check the cut-out before paying'),
+  inGrass: z
+    .boolean()
+    .optional()
+    .describe('It was photographed in grass, which may cover its base'),
 });
 export type CutoutShape = z.infer<typeof cutoutShapeSchema>;
 

@@ -4,11 +4,21 @@ import {
   suggestBackdrop,
   untouchedPlacement,
   type Brand,
+  type ReadyProduct,
   type StudioLook,
 } from '#contract';
 
-export function openingLook(brand: Brand | undefined): StudioLook {
-  return studioLookSchema.parse({ backdrop: suggestBackdrop(brand)?.id });
+/** Width over height, past which a product that hangs from the top leaves half a square empty. */
+const TOO_WIDE_FOR_A_SQUARE = 1.6;
+
+/** Blades of grass over a product's base look like damage anywhere but on the lawn. */
+export function openingLook(brand: Brand | undefined, { shape }: ReadyProduct): StudioLook {
+  const { cutEdges, width, height, inGrass } = shape;
+  const hangsFromTheTop = cutEdges.includes('top') && !cutEdges.includes('bottom');
+  return studioLookSchema.parse({
+    backdrop: suggestBackdrop(brand)?.id ?? (inGrass ? 'lawn' : undefined),
+    aspectRatio: hangsFromTheTop && width > TOO_WIDE_FOR_A_SQUARE * height ? '16:9' : undefined,
+  });
 }
 
 /** The scale and baseline carry over to the next product. The angle and turn were that photo's own. */

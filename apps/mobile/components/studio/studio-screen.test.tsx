@@ -63,6 +63,16 @@ test('the preview follows each choice at once, and only Generate orders a job', 
   });
 });
 
+test.each([
+  ['shot in grass', { inGrass: true }, 'Lawn, 1:1'],
+  ['wide and cut at the top', { cutEdges: ['top'], height: 800 }, 'Pure white, 16:9'],
+  ['tall and cut at the top', { cutEdges: ['top'] }, 'Pure white, 1:1'],
+])('a product that is %s opens with the look that suits it', async (_, shape, look) => {
+  await open({ [productRoute]: aProduct({ shape }) });
+  layOut('preview-stage');
+  expect(screen.getByLabelText(`Preview: ${look}`)).toBeOnTheScreen();
+});
+
 test('a retry after a lost reply reuses its key, and the next job gets a new one', async () => {
   const replies = [timedOut, aJob(), aJob()];
   const orders = await open({ 'POST /jobs': () => replies.shift() });

@@ -60,14 +60,15 @@ function StudioSetup({ project, product }: { project: ProjectDetail; product: Re
   const [reference, setReference] = useState<Asset>();
   const start = useStartJob();
 
-  const look = { ...openingLook(brand), ...chosen };
+  const opening = openingLook(brand, product);
+  const look = { ...opening, ...chosen };
   const choose = (change: Partial<StudioLook>) => setChosen((old) => ({ ...old, ...change }));
   const params = { ...look, referenceAssetId: reference?.id };
   const { shape, stance } = product;
   const layout = layoutStudio(shape, stance, look);
   const mood = moodFor({ brand, reference: reference?.mood, shape, stance });
   const offerLastLook =
-    lastLook && !chosen?.backdrop && start.isIdle && !looksAlike(lastLook, openingLook(brand));
+    lastLook && !chosen?.backdrop && start.isIdle && !looksAlike(lastLook, opening);
   const shortcut = offerLastLook
     ? {
         label: `Last look: ${describeLook(lastLook)}`,

@@ -1,19 +1,17 @@
 import { takeIn } from '../intake/take-in';
 import { fitWithin } from '../pixels/plane';
 import { openRaster } from '../pixels/raster';
-import type { Cutout, Raster, StoredPhoto } from '../types';
+import type { Cutout, StoredPhoto } from '../types';
 import { closeUpOf } from './close-up';
 import { packState, type EditState } from './editing/state';
-import { CUTOUT_SIDE, finish } from './finish';
+import { CUTOUT_SIDE, finish, type Lifted } from './finish';
 import { lift } from './matting/lift';
 import { matte, MATTE_SIDE } from './matting/matte';
 import { frameOfOwnAlpha, hasOwnAlpha, liftOwn, readAlpha } from './own-alpha';
 import { locate } from './tracing/locate';
 import { readPart, stretch } from './view';
 
-interface Separated extends EditState {
-  /** The frame with its ground made transparent. */
-  pixels: Raster;
+interface Separated extends EditState, Lifted {
   doubtful: boolean;
 }
 
@@ -32,7 +30,8 @@ async function separate(photo: StoredPhoto, longSide: number): Promise<Separated
   const picture = await stretch(sharper, fitWithin(sharper, MATTE_SIDE));
   const { alpha, isMesh } = matte(picture, located);
   const pixels = lift(await full, { picture, alpha });
-  return { frame, pixels, alpha, embedding, doubtful: located.doubtful || isMesh };
+  const doubtful = located.doubtful || isMesh;
+  return { frame, pixels, alpha, embedding, doubtful, matte: { picture, alpha } };
 }
 
 /** The product alone, and what the reader and tap-to-fix need. Refuses a photo that shows no product. */

@@ -5,6 +5,8 @@ import { openRaster, readRaster } from '../pixels/raster';
 import type { Cutout, Raster } from '../types';
 import { cutEdgesOf } from './cut-edges';
 import { boundsInPhoto } from './frames';
+import { standsInGrass } from './grass';
+import type { Matte } from './matting/lift';
 import { alphaOf, footingOf, warmthOf } from './shape';
 
 export const CUTOUT_SIDE = 2560;
@@ -17,11 +19,13 @@ export const noProduct = () => new Refusal('no_product', 'No product found in th
 export interface Lifted {
   pixels: Raster;
   frame: Box;
+  /** A photo that came with its own transparency has none. */
+  matte?: Matte;
 }
 
 /** Trims the product to its outline and measures it. */
 export async function finish(
-  { pixels, frame }: Lifted,
+  { pixels, frame, matte }: Lifted,
   photo: Size,
   doubtful: boolean,
 ): Promise<Cutout> {
@@ -39,6 +43,7 @@ export async function finish(
     cutEdges: cutEdgesOf(alphaOf(trimmed), place, photo),
     warmth: warmthOf(trimmed),
     doubtful,
+    ...(matte && standsInGrass(matte) && { inGrass: true }),
   };
   return { png: await png, shape };
 }

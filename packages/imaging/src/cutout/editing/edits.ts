@@ -1,4 +1,5 @@
-import { clamp, Refusal, type CutoutEdit, type Size } from '#contract';
+import type { CutoutEdit } from '#contract';
+import { clamp, Refusal, type Size } from '#contract/plain';
 
 import {
   fitWithin,
@@ -108,6 +109,6 @@ export async function applyEdits(
   }
   const sharper = await readPart(photo.jpeg, photo, frame, CUTOUT_SIDE);
   const picture = await stretch(sharper, size);
-  const pixels = lift(sharper, { picture, alpha: withFineEdges(picture, canvas) });
-  return finish({ pixels, frame }, photo, false);
+  const edited = { picture, alpha: withFineEdges(picture, canvas) };
+  return finish({ pixels: lift(sharper, edited), frame, matte: edited }, photo, false);
 }

@@ -40,4 +40,18 @@ export default defineConfig(
   mayNotImport('packages/copywriter', ['#imaging']),
   mayNotImport('packages/models', ['#imaging', '#copywriter']),
   mayNotImport('packages/contract', ['#imaging', '#copywriter', '#models', 'node:*']),
+  {
+    files: ['packages/imaging/src/{cutout,intake,pixels}/**/*.ts'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: '#contract',
+          allowTypeImports: true,
+          message: 'Use #contract/plain: building the schemas slows the start of `cutout`.',
+        },
+      ],
+    },
+  },
 );

@@ -98,7 +98,7 @@ function isMeshOf(holes: Region[], alike: Mask, depth: Plane, firmness: Plane): 
  * on a white ground, so it counts only among leaves or hair, in a mesh, or inside a loop.
  */
 export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): Gaps {
-  const { width, height, cellAt, furry, leafy, standing } = terrain;
+  const { width, height, cellAt, furry, leafy, standing, strands } = terrain;
   // Every other pixel of every other row is enough to tell what kind of place this is.
   const half = { width: Math.ceil(width / 2), height: Math.ceil(height / 2) };
   const pixelOf = (at: number) => 2 * (Math.floor(at / half.width) * width + (at % half.width));
@@ -106,7 +106,7 @@ export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): G
   const wavering = waveringHoles(terrain.firmness, terrain.groundLikeness);
   const wavers = regionMask(furry, ...wavering).data;
   const asGround = (pixel: number) =>
-    tones.values[pixel * 3] < BLACK && !wavers[cellAt[pixel]]
+    strands.data[cellAt[pixel]] || (tones.values[pixel * 3] < BLACK && !wavers[cellAt[pixel]])
       ? 0
       : groundDensity(ground.around(pixel), tones, pixel);
   const alike = maskOf(half, (at) => depth.data[at] > 0 && asGround(pixelOf(at)) > GROUND_DENSITY);
@@ -119,13 +119,15 @@ export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): G
   const groundLikeness = resample(terrain.groundLikeness, half);
   const isSlender = terrain.thickness.data.every((cells) => cells < LOOP.slenderCells);
   const minLikeness = isSlender ? LOOP.slenderLikeness : LOOP.likeness;
+  const hasStrands = strands.data.includes(1);
   const loops = emptyPlane(furry);
   for (const hole of regionsOf(maskOf(half, (at) => alike.data[at] > 0 && depth.data[at] > 1))) {
-    if (hole.pixels.length < LOOP.minCells * cellArea) break;
+    if (hole.pixels.length < (hasStrands ? 1 : LOOP.minCells) * cellArea) break;
     const likeness = meanOver(groundLikeness, hole);
     const isSurface =
       !isSlender && likeness < SURFACE.likeness && meanOver(firmness, hole) > SURFACE.firmness;
-    if (likeness < minLikeness || isSurface || !isEnclosed(hole, alike, depth)) continue;
+    if (likeness < minLikeness || isSurface || !(hasStrands || isEnclosed(hole, alike, depth)))
+      continue;
     paint(loops, { pixels: hole.pixels.map((at) => cellAt[pixelOf(at)]) }, 1);
   }
   const alikeCells = resample(alike, furry);

@@ -13,7 +13,11 @@ const MAX_TINT = 40;
  * The outline often closes over the shadow of a thin part, with the ground between the two. From
  * that ground, this follows the shadow in for as long as it only grows gently darker.
  */
-export function shadowsFrom(gaps: Mask, { tones, ground }: Sides, { depth }: Terrain): Mask {
+export function shadowsFrom(
+  gaps: Mask,
+  { tones, ground }: Sides,
+  { depth, cellAt, strands }: Terrain,
+): Mask {
   if (sumOf(gaps) === 0) return gaps;
   const { width, values } = tones;
   const light = boxBlur(
@@ -21,6 +25,7 @@ export function shadowsFrom(gaps: Mask, { tones, ground }: Sides, { depth }: Ter
     1,
   ).data;
   const isShade = (at: number) => {
+    if (strands.data[cellAt[at]]) return false;
     const [usual] = ground.around(at);
     const share = values[at * 3] / usual?.brightness;
     if (!(share > LIGHT.least && share < LIGHT.most)) return false;

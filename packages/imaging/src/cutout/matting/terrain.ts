@@ -14,6 +14,7 @@ import {
 import { distanceTo, paint, regionsOf } from '../../pixels/regions';
 import { boxBlur, resample } from '../../pixels/resample';
 import type { Outlines } from '../tracing/logits';
+import { isThin } from '../tracing/strands';
 import { greeneryOf } from './greenery';
 import type { Tones } from './palette';
 
@@ -39,6 +40,10 @@ const STRONG_STEP = 20;
 const MEAN_WEIGHT = 0.4;
 /** A smaller gap than this between the ground's and the product's logits means little. */
 const MIN_GROUND_SPAN = 6;
+/** A strand is less like the ground than this, even where its beads have the ground's colour. */
+const STRAND_LIKENESS = 0.125;
+/** Two strands and the ground between them are traced as one, which is up to this deep. */
+const STRANDS_DEPTH_CELLS = 3;
 
 /** What the traced outline says about the picture. The planes are on the outliner's grid. */
 export interface Terrain extends Size {
@@ -62,6 +67,8 @@ export interface Terrain extends Size {
   busy: Plane;
   /** When the outliner is asked for the ground: 0 as on the product, 1 as on the ground. */
   groundLikeness: Plane;
+  /** The strands of a necklace or a cord. Empty for a plant, or any bulkier product. */
+  strands: Mask;
 }
 
 export function signedDepth(mask: Mask, unit = 1): Float32Array {
@@ -187,6 +194,8 @@ export function terrainOf(tones: Tones, { logits, ground }: Outlines): Terrain {
   const steps = busyness(tones, cellAt, logits);
   const greenery = greeneryOf(tones, cellAt, mask);
   const span = Math.max(MIN_GROUND_SPAN, onGround - onProduct);
+  const groundLikeness = planeOf(ground, (at) => (ground.data[at] - onProduct) / span);
+  const evened = isThin(mask, STRANDS_DEPTH_CELLS) ? boxBlur(groundLikeness, 1).data : null;
   return {
     ...size,
     ...edgeKinds(mask, firmness, steps, greenery),
@@ -198,6 +207,10 @@ export function terrainOf(tones: Tones, { logits, ground }: Outlines): Terrain {
     thickness: thicknessOf(depth, cellAt, logits),
     firmness,
     standing: standingOf(logits),
-    groundLikeness: planeOf(ground, (at) => (ground.data[at] - onProduct) / span),
+    groundLikeness,
+    strands: maskOf(
+      mask,
+      (at) => evened !== null && evened[at] < STRAND_LIKENESS && greenery.data[at] < 0.5,
+    ),
   };
 }

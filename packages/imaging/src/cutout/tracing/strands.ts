@@ -11,7 +11,8 @@ const NEAR_CELLS = 2;
 /** A strand that lies this flat is the table's edge. */
 const HORIZON_ASPECT = 5;
 
-export const isThin = (mask: Mask) => medianOver(distanceTo(mask, 0), mask) <= THIN_CELLS;
+export const isThin = (mask: Mask, cells = THIN_CELLS) =>
+  medianOver(distanceTo(mask, 0), mask) <= cells;
 
 /** The narrow things that leave an outline, and that the outliner goes around when asked for the ground. */
 export function strandsOf(mask: Mask, ground: Plane): Region[] {

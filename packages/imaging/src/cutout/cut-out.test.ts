@@ -48,7 +48,7 @@ describe('hard outlines', () => {
     ['the ground inside a necklace', 'necklace', 'paper', 0.93],
     ['a thin cord', 'cord', 'wall', 0.93],
     ['a chain', 'chain', 'stone', 0.96],
-    ['the gaps between leaves', 'plant', 'paper', 0.89],
+    ['the gaps between leaves', 'plant', 'paper', 0.95],
     ['a mesh', 'mesh', 'paper', 0.9],
     ['fur', 'fur', 'wall', 0.89],
     ['white on white, without its shadow', 'white', 'paper', 0.98],

@@ -22,6 +22,8 @@ const GROUND_DENSITY = 1e-6;
 const BLACK = 28;
 /** Among leaves, a colour must also be this much as usual on the ground as inside the outline. */
 const GROUND_ODDS = 0.35;
+/** Real foliage needs this much less, or its many gaps would pass for one of its own colours. */
+const GREEN_EASING = 0.6;
 /** Mean steps in brightness from pixel to pixel: a plain surface, and twigs or hair. */
 const BUSY = { from: 5, to: 8 };
 /** Knobs make a rough outline too. Unless it is green, gaps are looked for only this many cells in. */
@@ -98,7 +100,7 @@ function isMeshOf(holes: Region[], alike: Mask, depth: Plane, firmness: Plane): 
  * on a white ground, so it counts only among leaves or hair, in a mesh, or inside a loop.
  */
 export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): Gaps {
-  const { width, height, cellAt, furry, leafy, standing, strands } = terrain;
+  const { width, height, cellAt, furry, leafy, greenery, standing, strands } = terrain;
   // Every other pixel of every other row is enough to tell what kind of place this is.
   const half = { width: Math.ceil(width / 2), height: Math.ceil(height / 2) };
   const pixelOf = (at: number) => 2 * (Math.floor(at / half.width) * width + (at % half.width));
@@ -141,14 +143,15 @@ export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): G
   const openness = planeOf(furry, (at) => {
     if (isMesh || nearLoop[at]) return 1;
     const inFringe = standing.data[at] < FRINGE_STANDING ? furry.data[at] : 0;
-    const inReach = Math.max(terrain.greenery.data[at], ramp(cellDepth[at], SHALLOW));
+    const inReach = Math.max(greenery.data[at], ramp(cellDepth[at], SHALLOW));
     return Math.max(inFringe, leafy.data[at] * ramp(busy[at], BUSY) * inReach);
   });
   const seen = maskOf(terrain, () => false);
   for (let at = 0; at < cellAt.length; at++) {
     if (openness.data[cellAt[at]] < 0.5 || terrain.depth[at] <= 0) continue;
     const usual = isMesh || nearLoop[cellAt[at]] ? 0 : density(product.around(at), tones, at);
-    seen.data[at] = Number(asGround(at) > Math.max(GROUND_DENSITY, GROUND_ODDS * usual));
+    const odds = GROUND_ODDS * (1 - GREEN_EASING * greenery.data[cellAt[at]]);
+    seen.data[at] = Number(asGround(at) > Math.max(GROUND_DENSITY, odds * usual));
   }
   const inLoops = maskOf(seen, (at) => seen.data[at] > 0 && loops.data[cellAt[at]] > 0);
   return { seen, openness, inLoops, isMesh };

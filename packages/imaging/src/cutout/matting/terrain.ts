@@ -21,7 +21,7 @@ import type { Tones } from './palette';
 /** Cells that smoothing would move, for each cell along the outline: a clean edge, and leaves. */
 const LEAFY = { from: 0.125, to: 0.175 };
 /** The outliner smooths over very fine leaves, so a green edge counts as this much rougher. */
-const GREEN_GAIN = 0.4;
+const GREEN_GAIN = 0.6;
 /** The outliner's firmness just inside the outline: at a hard edge, and in a fringe of hair. */
 const FURRY = { from: 0.54, to: 0.38 };
 const JUST_INSIDE = { from: 1.5, to: 3 };

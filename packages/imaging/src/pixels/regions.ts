@@ -101,3 +101,12 @@ export function distanceTo(mask: Mask, value: 0 | 1): Plane {
   }
   return result;
 }
+
+/** How far each pixel is from a mask's edge, in `unit` pixels: positive inside, negative outside. */
+export function signedDepth(mask: Mask, unit = 1): Float32Array {
+  const [depth, outward] = [distanceTo(mask, 0).data, distanceTo(mask, 1).data];
+  for (let at = 0; at < depth.length; at++) {
+    depth[at] = (mask.data[at] ? depth[at] - 0.5 : 0.5 - outward[at]) / unit;
+  }
+  return depth;
+}

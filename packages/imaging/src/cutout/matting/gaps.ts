@@ -1,17 +1,8 @@
-import type { Size } from '#contract';
-
-import {
-  boundsOf,
-  emptyPlane,
-  maskOf,
-  planeOf,
-  ramp,
-  type Mask,
-  type Plane,
-} from '../../pixels/plane';
+import { emptyPlane, maskOf, planeOf, ramp, type Mask, type Plane } from '../../pixels/plane';
 import { meanOver, paint, regionMask, regionsOf, type Region } from '../../pixels/regions';
 import { boxBlur, resample } from '../../pixels/resample';
 import { density, groundDensity } from './local-colours';
+import { isMeshOf } from './mesh';
 import { FRINGE_STANDING, type Terrain } from './terrain';
 import type { Sides } from './unmix';
 import { waveringHoles } from './wavering';
@@ -34,17 +25,6 @@ const LOOP = { likeness: 0.3, minCells: 6, slenderCells: 16, slenderLikeness: 0.
 const SURFACE = { likeness: 0.45, firmness: 0.5 };
 /** A place where the outliner wavers is a loop if this share of it has the ground's colours. */
 const WAVERING_LOOP_SHARE = 0.35;
-/** A mesh is many small holes that take much of a product, which is framed all round. */
-const MESH = {
-  holes: 30,
-  share: 0.18,
-  largestShare: 0.22,
-  rimShare: 0.12,
-  firmness: 0.7,
-  rimCells: 2.5,
-};
-/** Stripes run for this much of a product's long side. A mesh has less of its openings in such runs. */
-const STRIPES = { length: 0.25, share: 0.3 };
 
 export interface Gaps {
   /** Pixels inside the outline that look like the ground showing through. */
@@ -66,33 +46,6 @@ function isEnclosed({ pixels }: Region, alike: Mask, depth: Plane): boolean {
     }
   }
   return sides.product > sides.open;
-}
-
-/** A print in the ground's colour differs in that the outliner is less firm on it. */
-function isMeshOf(holes: Region[], alike: Mask, depth: Plane, firmness: Plane): boolean {
-  const sum = { area: 0, holes: 0, rim: 0, rimHoles: 0, firmness: 0 };
-  for (let at = 0; at < depth.data.length; at++) {
-    if (depth.data[at] <= 1) continue;
-    sum.area++;
-    sum.holes += alike.data[at];
-    sum.firmness += alike.data[at] * firmness.data[at];
-    if (depth.data[at] > MESH.rimCells) continue;
-    sum.rim++;
-    sum.rimHoles += alike.data[at];
-  }
-  const longSide = ({ width, height }: Size) => Math.max(width, height);
-  const stripe = STRIPES.length * longSide(boundsOf(depth) ?? depth);
-  const inStripes = holes
-    .filter(({ box }) => longSide(box) > stripe)
-    .reduce((area, { pixels }) => area + pixels.length, 0);
-  return (
-    holes.length >= MESH.holes &&
-    inStripes < STRIPES.share * sum.holes &&
-    holes[0].pixels.length < MESH.largestShare * sum.holes &&
-    sum.holes > MESH.share * sum.area &&
-    sum.rimHoles < MESH.rimShare * sum.rim &&
-    sum.firmness > MESH.firmness * sum.holes
-  );
 }
 
 /**
@@ -128,8 +81,8 @@ export function findGaps({ tones, product, ground }: Sides, terrain: Terrain): G
     const likeness = meanOver(groundLikeness, hole);
     const isSurface =
       !isSlender && likeness < SURFACE.likeness && meanOver(firmness, hole) > SURFACE.firmness;
-    if (likeness < minLikeness || isSurface || !(hasStrands || isEnclosed(hole, alike, depth)))
-      continue;
+    if (likeness < minLikeness || isSurface) continue;
+    if (!hasStrands && !isEnclosed(hole, alike, depth)) continue;
     paint(loops, { pixels: hole.pixels.map((at) => cellAt[pixelOf(at)]) }, 1);
   }
   const alikeCells = resample(alike, furry);

@@ -1,6 +1,7 @@
 import { clamp } from '#contract/plain';
 
 import { maskOf, sumOf, type Mask, type Plane } from '../../pixels/plane';
+import { signedDepth } from '../../pixels/regions';
 import { boxBlur } from '../../pixels/resample';
 import type { Raster } from '../../types';
 import type { Outlines } from '../tracing/logits';
@@ -10,7 +11,7 @@ import { followEdges } from './laplacian';
 import { LocalColours } from './local-colours';
 import { tonesOf } from './palette';
 import { shadowsFrom } from './shadows';
-import { signedDepth, terrainOf, type Terrain } from './terrain';
+import { terrainOf, type Terrain } from './terrain';
 import type { Sides } from './unmix';
 
 /** Opacity is worked out at this size, and then carried over to the sharper picture. */

@@ -4,40 +4,23 @@ import {
   emptyPlane,
   maskAbove,
   maskOf,
-  meanOf,
   planeOf,
   quantile,
-  ramp,
   type Mask,
   type Plane,
 } from '../../pixels/plane';
-import { distanceTo, paint, regionsOf } from '../../pixels/regions';
+import { paint, regionsOf, signedDepth } from '../../pixels/regions';
 import { boxBlur, resample } from '../../pixels/resample';
 import type { Outlines } from '../tracing/logits';
 import { isThin } from '../tracing/strands';
+import { edgeKinds, type EdgeKinds } from './edge-kinds';
 import { greeneryOf } from './greenery';
 import type { Tones } from './palette';
 
-/** Cells that smoothing would move, for each cell along the outline: a clean edge, and leaves. */
-const LEAFY = { from: 0.125, to: 0.175 };
-/** The outliner smooths over very fine leaves, so a green edge counts as this much rougher. */
-const GREEN_GAIN = 0.6;
-/** The outliner's firmness just inside the outline: at a hard edge, and in a fringe of hair. */
-const FURRY = { from: 0.54, to: 0.38 };
-const JUST_INSIDE = { from: 1.5, to: 3 };
-/** Chains and straps have rough outlines too, but cover little of the space around them. */
-const BULKY = { from: 0.15, to: 0.3 };
 /** Radii, in cells, of the neighbourhoods over which these are measured. */
-const REACH = { edge: 14, bulk: 12, firmness: 9, busy: 5 };
-/** Fur or leaves along less of the outline than this are taken for a buckle or a doubt. */
-const COMMON = { from: 0.12, to: 0.3 };
+const REACH = { firmness: 9, busy: 5 };
 export const FRINGE_STANDING = 0.8;
-/** The outliner wavers on plastic and glass too, but hair has fine detail wherever it does. */
-const TEXTURED = { from: 4.5, to: 7 };
-const AMPLE_STEP = 10;
 const STRONG_STEP = 20;
-/** Far from any edge, the whole outline's mean stands in, with this weight. */
-const MEAN_WEIGHT = 0.4;
 /** A smaller gap than this between the ground's and the product's logits means little. */
 const MIN_GROUND_SPAN = 6;
 /** A strand is less like the ground than this, even where its beads have the ground's colour. */
@@ -46,7 +29,7 @@ const STRAND_LIKENESS = 0.125;
 const STRANDS_DEPTH_CELLS = 3;
 
 /** What the traced outline says about the picture. The planes are on the outliner's grid. */
-export interface Terrain extends Size {
+export interface Terrain extends Size, EdgeKinds {
   /** The side of one of the outliner's cells, in pixels. */
   cell: number;
   /** The cell that each pixel lies in. */
@@ -59,9 +42,6 @@ export interface Terrain extends Size {
   firmness: Plane;
   /** The same, as a share of the highest ones nearby. It is low in a fringe, but not on a strap. */
   standing: Plane;
-  /** From 0 to 1: how much the outline nearby is like that of fur, and of leaves. */
-  furry: Plane;
-  leafy: Plane;
   greenery: Plane;
   /** The mean step in brightness from one pixel to the next. */
   busy: Plane;
@@ -69,23 +49,6 @@ export interface Terrain extends Size {
   groundLikeness: Plane;
   /** The strands of a necklace or a cord. Empty for a plant, or any bulkier product. */
   strands: Mask;
-}
-
-export function signedDepth(mask: Mask, unit = 1): Float32Array {
-  const [depth, outward] = [distanceTo(mask, 0).data, distanceTo(mask, 1).data];
-  for (let at = 0; at < depth.length; at++) {
-    depth[at] = (mask.data[at] ? depth[at] - 0.5 : 0.5 - outward[at]) / unit;
-  }
-  return depth;
-}
-
-/** The sum of `values` around each cell, over the number of `counted` cells there. */
-function localMean(values: Plane | Mask, counted: Mask): Float32Array {
-  const [sums, counts] = [values, counted].map((cells) => {
-    const usual = MEAN_WEIGHT * meanOf(cells) + 1e-6;
-    return boxBlur(boxBlur(cells, REACH.edge), REACH.edge).data.map((value) => value + usual);
-  });
-  return sums.map((sum, at) => sum / counts[at]);
 }
 
 function busyness({ values, width }: Tones, cellAt: Int32Array, grid: Size): Plane {
@@ -97,43 +60,6 @@ function busyness({ values, width }: Tones, cellAt: Int32Array, grid: Size): Pla
     steps.data[cellAt[at]] += Math.min(step, STRONG_STEP) * perPixel;
   }
   return steps;
-}
-
-function edgeKinds(
-  mask: Mask,
-  firmness: Plane,
-  steps: Plane,
-  greenery: Plane,
-): Pick<Terrain, 'furry' | 'leafy'> {
-  const depth = signedDepth(mask);
-  const smoothed = boxBlur(boxBlur(mask, 2), 2).data;
-  const moved = maskOf(mask, (at) => smoothed[at] > 0.5 !== mask.data[at] > 0);
-  const roughness = localMean(
-    moved,
-    maskOf(mask, (at) => Math.abs(depth[at]) < 0.6),
-  );
-  const ring = maskOf(mask, (at) => depth[at] >= JUST_INSIDE.from && depth[at] <= JUST_INSIDE.to);
-  const ringFirmness = localMean(
-    planeOf(mask, (at) => ring.data[at] * Math.min(firmness.data[at], 1)),
-    ring,
-  );
-  const ringSteps = localMean(
-    planeOf(mask, (at) => ring.data[at] * Math.min(steps.data[at], AMPLE_STEP)),
-    ring,
-  );
-  const bulk = boxBlur(mask, REACH.bulk).data;
-  const whereCommon = (valueAt: (at: number) => number) => {
-    const { data } = planeOf(mask, (at) => valueAt(at) * ramp(bulk[at], BULKY));
-    const common = ramp(
-      meanOf(planeOf(mask, (at) => ring.data[at] * data[at])) / (meanOf(ring) + 1e-6),
-      COMMON,
-    );
-    return planeOf(mask, (at) => data[at] * common);
-  };
-  return {
-    furry: whereCommon((at) => ramp(ringFirmness[at], FURRY) * ramp(ringSteps[at], TEXTURED)),
-    leafy: whereCommon((at) => ramp(roughness[at] * (1 + GREEN_GAIN * greenery.data[at]), LEAFY)),
-  };
 }
 
 function cellsOf({ width, height }: Size, grid: Size): Int32Array {

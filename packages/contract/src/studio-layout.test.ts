@@ -32,10 +32,10 @@ const looks = fc.record({
 });
 
 describe('studioLookSchema', () => {
-  it('offers 13 colours, five concepts and four locations', () => {
+  it('offers 13 colours, five concepts and five locations', () => {
     const count = (group: string) =>
       backdrops.filter((backdrop) => backdrop.group === group).length;
-    expect(['colour', 'concept', 'location'].map(count)).toEqual([13, 5, 4]);
+    expect(['colour', 'concept', 'location'].map(count)).toEqual([13, 5, 5]);
   });
 
   it('defaults to a white square, forgives letter case, and lists the ids when it refuses', () => {

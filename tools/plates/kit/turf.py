@@ -29,7 +29,8 @@ class Plot:
         count = round(per_square_metre * (self.far - self.near) * self.far_width)
         along, across = chance.random(count), (chance.random(count) - 0.5) * self.far_width
         is_seen = 2 * abs(across) < self.near_width + along * (self.far_width - self.near_width)
-        return np.stack([across, self.near + along * (self.far - self.near)], -1)[is_seen]
+        places: Field = np.stack([across, self.near + along * (self.far - self.near)], -1)[is_seen]
+        return places
 
 
 def _patches(places: Field, seed: int) -> Field:
@@ -84,5 +85,7 @@ def turf(plot: Plot, height: float) -> list[Solid]:
         _blades(tufts[is_lush], height, foliage("#4c7234", "#98b860"), chance),
         _blades(tufts[~is_lush], height, foliage("#68883e", "#b8c978"), chance),
         _blades(plot.scatter(1_500, chance), 0.7 * height, foliage("#8d7f45", "#d2c68c"), chance),
-        _clover(plants[_patches(plants, 9) + chance.normal(0, 0.5, len(plants)) > 1], height, chance),
+        _clover(
+            plants[_patches(plants, 9) + chance.normal(0, 0.5, len(plants)) > 1], height, chance
+        ),
     ]

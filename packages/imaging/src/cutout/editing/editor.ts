@@ -83,7 +83,10 @@ export class Editor {
     };
     const [place] = inFrame(at);
     if (!place) return null;
+    // A removal that may have been taken back must not widen this one.
+    const since = keep ? 0 : earlier.edits.findLastIndex((edit) => edit.keep) + 1;
     const removals = earlier.edits
+      .slice(since)
       .flatMap((edit) => (edit.type === 'tap' && !edit.keep ? inFrame(edit.at) : []))
       .slice(-EARLIER_TAPS);
 

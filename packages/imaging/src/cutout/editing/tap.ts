@@ -20,6 +20,7 @@ const MOST_OF_A_PIECE = 0.8;
 const WHOLE_PIECE = { cost: 0.25, mainShare: 0.55, mainCost: 1 };
 /** A finger may miss a small part by this many cells. It is then moved this deep into it. */
 const FINGER = { reach: 6, depth: 2 };
+/** A keeping tap this near to the product repairs it, and one this near to a removing tap undoes that. */
 const REPAIR_CELLS = 15;
 
 interface Place {

@@ -50,6 +50,9 @@ export const cutoutShapeSchema = z.object({
 });
 export type CutoutShape = z.infer<typeof cutoutShapeSchema>;
 
+export const entersFromTheTop = ({ cutEdges }: CutoutShape) =>
+  cutEdges.includes('top') && !cutEdges.includes('bottom');
+
 /** Fractions of the photo's width and height. */
 const photoPoint = z.object({ x: z.number().min(0).max(1), y: z.number().min(0).max(1) });
 

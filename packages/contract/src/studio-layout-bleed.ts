@@ -1,5 +1,5 @@
 import type { Size } from './frames';
-import type { CameraAngle, CutoutShape, Stance } from './product';
+import { entersFromTheTop, type CameraAngle, type CutoutShape, type Stance } from './product';
 import type { Box } from './studio-layout';
 
 /** A cut side goes this far out of the frame, so that its soft edge goes with it. */
@@ -12,10 +12,9 @@ const GROUND_FROM = 0.7;
 
 /** A wide product that hangs from the top of the frame can only stand where the ground is high. */
 export function angleThatGrounds(shape: CutoutShape, stance: Stance, frame: Size): CameraAngle {
-  const fromTop = shape.cutEdges.includes('top') && !shape.cutEdges.includes('bottom');
   const reach =
     (widestShare(shape) * Math.min(frame.width, frame.height) * shape.height) / shape.width;
-  const fallsShort = fromTop && !stance.hangs && reach < GROUND_FROM * frame.height;
+  const fallsShort = entersFromTheTop(shape) && !stance.hangs && reach < GROUND_FROM * frame.height;
   return stance.angle === 'eyeLevel' && fallsShort ? 'above' : stance.angle;
 }
 

@@ -1,4 +1,5 @@
 import {
+  entersFromTheTop,
   findBackdrop,
   studioLookSchema,
   suggestBackdrop,
@@ -13,11 +14,10 @@ const TOO_WIDE_FOR_A_SQUARE = 1.6;
 
 /** Blades of grass over a product's base look like damage anywhere but on the lawn. */
 export function openingLook(brand: Brand | undefined, { shape }: ReadyProduct): StudioLook {
-  const { cutEdges, width, height, inGrass } = shape;
-  const hangsFromTheTop = cutEdges.includes('top') && !cutEdges.includes('bottom');
+  const isWide = shape.width > TOO_WIDE_FOR_A_SQUARE * shape.height;
   return studioLookSchema.parse({
-    backdrop: suggestBackdrop(brand)?.id ?? (inGrass ? 'lawn' : undefined),
-    aspectRatio: hangsFromTheTop && width > TOO_WIDE_FOR_A_SQUARE * height ? '16:9' : undefined,
+    backdrop: suggestBackdrop(brand)?.id ?? (shape.inGrass ? 'lawn' : undefined),
+    aspectRatio: isWide && entersFromTheTop(shape) ? '16:9' : undefined,
   });
 }
 
